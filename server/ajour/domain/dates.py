@@ -1,0 +1,13 @@
+from datetime import date, datetime
+from zoneinfo import ZoneInfo
+
+DEFAULT_TIME_ZONE = "Europe/Moscow"
+
+
+def get_local_date(moment: datetime, time_zone: str) -> date:
+    return moment.astimezone(ZoneInfo(time_zone)).date()
+
+
+def format_date(value: date) -> str:
+    """Format `value` as Russian documents print it: 01.03.2027."""
+    return value.strftime("%d.%m.%Y")
