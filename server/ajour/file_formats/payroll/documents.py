@@ -63,7 +63,10 @@ class TaxRateBlock:
 
 @dataclass(frozen=True, kw_only=True)
 class IncomeCertificate(PayrollDocument):
+    """The taxpayer status is left to fill in unless `is_tax_resident` is set."""
+
     employee: EmployeeDetails
+    is_tax_resident: bool = True
     year: int
     rate_blocks: tuple[TaxRateBlock, ...]
 
