@@ -39,7 +39,7 @@ SUBTITLE_STYLE = ParagraphStyle("subtitle", BODY_STYLE, alignment=TA_CENTER, spa
 HEADING_STYLE = ParagraphStyle("heading", BODY_STYLE, fontName=BOLD_FONT, leading=12, spaceBefore=9, keepWithNext=1)
 NOTE_STYLE = ParagraphStyle("note", fontName=REGULAR_FONT, fontSize=7.5, leading=9.5, spaceBefore=4)
 FORM_REFERENCE_STYLE = ParagraphStyle("form_reference", NOTE_STYLE, alignment=TA_RIGHT, spaceBefore=0)
-CELL_STYLE = ParagraphStyle("cell", fontName=REGULAR_FONT, fontSize=8.5, leading=10.5)
+CELL_STYLE = ParagraphStyle("cell", fontName=REGULAR_FONT, fontSize=8.5, leading=10.5, embeddedHyphenation=1)
 
 BASE_TABLE_STYLE = TableStyle(
     [

@@ -86,9 +86,9 @@ def _build_recipient_section(employee: EmployeeDetails, *, is_tax_resident: bool
     birth_date = format_date(employee.birth_date) if employee.birth_date else None
     return [
         build_paragraph("2. Сведения о физическом лице — получателе дохода", HEADING_STYLE),
-        build_field_line(Field("ИНН", employee.inn, 60)),
+        build_field_line(Field("ИНН", employee.inn, 70), Field("Фамилия", surname, 110)),
         build_field_line(
-            Field("Фамилия", surname, 70), Field("Имя", first_name, 50), Field("Отчество", patronymic, 60)
+            Field("Имя", first_name, 70), Field("Отчество", patronymic, 110)
         ),
         build_field_line(
             Field("Статус налогоплательщика", RESIDENT_STATUS_CODE if is_tax_resident else None, 70),
