@@ -51,10 +51,11 @@ YEAR = r"(?P<year>\d{4}|\d{2})"
 FULL_YEAR = r"(?P<year>\d{4})"
 SEPARATOR = r"[ .,/-]+"
 DATE_SUFFIX = re.compile(r"(?: ?г(?:ода?)?)?\.?(?:(?:,? |t)\d{1,2}:\d{2}(?::\d{2}(?:\.\d+)?)?(?: ?[ap]m)?)?$")
-# Dots always mean day first. Slashes and hyphens occur in both orders, so both are tried.
+# Dots always mean day first. Slashes and hyphens occur in several orders, so each is tried.
 DATE_PATTERNS = (
     rf"{DAY}{SEPARATOR}{MONTH}{SEPARATOR}{YEAR}",
     rf"{MONTH}[/-]{DAY}[/-]{YEAR}",
+    rf"{YEAR}-{MONTH}-{DAY}",
     rf"{FULL_YEAR}{SEPARATOR}{MONTH}{SEPARATOR}{DAY}",
     rf"{FULL_YEAR}(?P<month>\d\d)(?P<day>\d\d)",
     rf"{DAY}{SEPARATOR}{MONTH_NAME}{SEPARATOR}{YEAR}",

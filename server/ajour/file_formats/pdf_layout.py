@@ -148,6 +148,7 @@ def render_pdf(title: str, flowables: Sequence[Flowable]) -> bytes:
         canvas.setFont(NOTE_STYLE.fontName, NOTE_STYLE.fontSize)
         canvas.drawString(LEFT_MARGIN * mm, FOOTER_BASELINE_POINTS, title)
         canvas.drawRightString(PAGE_COUNT_LEFT_POINTS, FOOTER_BASELINE_POINTS, f"Страница {canvas.getPageNumber()} из ")
+        canvas.doForm(PAGE_COUNT_FORM)
 
     frame = Frame(
         LEFT_MARGIN * mm,
@@ -169,11 +170,7 @@ def render_pdf(title: str, flowables: Sequence[Flowable]) -> bytes:
 
 
 class _PageCountCanvas(Canvas):
-    """Prints the page count on every page through a PDF form that is defined after the last page."""
-
-    def showPage(self) -> None:  # noqa: N802
-        self.doForm(PAGE_COUNT_FORM)
-        super().showPage()
+    """Defines the PDF form with the page count, which every footer refers to, after the last page."""
 
     def save(self) -> None:
         self.beginForm(PAGE_COUNT_FORM)

@@ -1,11 +1,12 @@
 """The columns of a payroll entry workbook: their titles and how each one's cells are parsed."""
 
 import re
+from datetime import date
 from decimal import ROUND_HALF_UP, Decimal, localcontext
 from enum import StrEnum
 
 from ajour.domain.payroll.payment_type import PaymentType
-from ajour.domain.typed_values import build_value_error, parse_typed_amount
+from ajour.domain.typed_values import build_value_error, parse_typed_amount, parse_typed_date, parse_typed_month
 from ajour.file_formats.payroll.workbook_cells import Cell
 
 
@@ -45,6 +46,8 @@ PAYMENT_TYPE_PATTERNS = {
     PaymentType.VACATION_PAY: r"отпускные|отпуск|оплата отпуска|vacation ?(pay)?",
     PaymentType.SICK_PAY: r"больничны[йе]( лист)?|пособие по (временной )?нетрудоспособности|sick ?(pay|leave)",
 }
+# Accountants write a dash for a zero amount.
+ZERO_AMOUNT_DASHES = ("-", "–", "—")
 TOTAL_LABEL_PATTERN = r"((общий )?итог[ои]?|всего|(grand |sub)?totals?)\b"
 
 
@@ -57,15 +60,25 @@ def is_total_label(text: str) -> bool:
     return re.match(TOTAL_LABEL_PATTERN, _normalize_name(text)) is not None
 
 
-def parse_payment_type(text: str) -> PaymentType:
-    name = _normalize_name(text)
+def parse_month_cell(cell: Cell) -> date:
+    return parse_typed_month(cell.serial_date_text or cell.text)
+
+
+def parse_date_cell(cell: Cell) -> date:
+    return parse_typed_date(cell.serial_date_text or cell.text)
+
+
+def parse_payment_type_cell(cell: Cell) -> PaymentType:
+    name = _normalize_name(cell.text)
     for payment_type, pattern in PAYMENT_TYPE_PATTERNS.items():
         if re.fullmatch(pattern, name):
             return payment_type
-    raise build_value_error("payment_type_unknown", text)
+    raise build_value_error("payment_type_unknown", cell.text)
 
 
 def parse_amount_cell(cell: Cell) -> int:
+    if cell.text in ZERO_AMOUNT_DASHES:
+        return 0
     if not cell.is_number:
         return parse_typed_amount(cell.text)
     # A formula such as =50000*11/23 saves more decimals than the sheet displays.

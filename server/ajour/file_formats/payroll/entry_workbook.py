@@ -8,13 +8,15 @@ from typing import TypeVar
 
 from ajour.domain.errors import ErrorValues, InvalidInputError
 from ajour.domain.payroll.payment_type import PaymentType
-from ajour.domain.typed_values import MAX_TEXT_LENGTH, parse_typed_date, parse_typed_month
+from ajour.domain.typed_values import MAX_TEXT_LENGTH
 from ajour.file_formats.payroll.entry_columns import (
     REQUIRED_COLUMNS,
     EntryColumn,
     is_total_label,
     parse_amount_cell,
-    parse_payment_type,
+    parse_date_cell,
+    parse_month_cell,
+    parse_payment_type_cell,
 )
 from ajour.file_formats.payroll.entry_table import TableRow, find_table_rows
 from ajour.file_formats.payroll.workbook_cells import Cell, read_sheets
@@ -73,9 +75,9 @@ class _RowParser:
         self._valid_columns: set[EntryColumn] = set()
 
     def parse_entry(self) -> EntryRow | None:
-        accrual_month = self._parse_cell(EntryColumn.ACCRUAL_MONTH, lambda cell: parse_typed_month(cell.text))
-        payment_type = self._parse_cell(EntryColumn.PAYMENT_TYPE, lambda cell: parse_payment_type(cell.text))
-        paid_on = self._parse_cell(EntryColumn.PAID_ON, lambda cell: parse_typed_date(cell.text))
+        accrual_month = self._parse_cell(EntryColumn.ACCRUAL_MONTH, parse_month_cell)
+        payment_type = self._parse_cell(EntryColumn.PAYMENT_TYPE, parse_payment_type_cell)
+        paid_on = self._parse_cell(EntryColumn.PAID_ON, parse_date_cell)
         gross_kopecks = self._parse_cell(EntryColumn.GROSS, parse_amount_cell)
         deduction_kopecks = self._parse_cell(EntryColumn.DEDUCTION, parse_amount_cell)
         tax_kopecks = self._parse_cell(EntryColumn.TAX, parse_amount_cell)
@@ -99,7 +101,8 @@ class _RowParser:
             return (
                 EntryColumn.PAID_ON not in self._valid_columns and EntryColumn.PAYMENT_TYPE not in self._valid_columns
             )
-        return not self._valid_columns and self._row.get_cell(EntryColumn.GROSS) is None
+        has_amount = any(character.isdigit() for character in self._get_text(EntryColumn.GROSS))
+        return not self._valid_columns and not has_amount
 
     def _parse_cell(self, column: EntryColumn, parse_value: Callable[[Cell], Value]) -> Value | None:
         cell = self._row.get_cell(column)
@@ -119,6 +122,9 @@ class _RowParser:
         return value
 
     def _add_error(self, column: EntryColumn, code: str) -> None:
-        cell = self._row.get_cell(column)
-        text = cell.text[:MAX_TEXT_LENGTH] if cell else ""
+        text = self._get_text(column)[:MAX_TEXT_LENGTH]
         self.errors.append(RowError(self._row.row_number, code, {"column": self._row.header[column], "value": text}))
+
+    def _get_text(self, column: EntryColumn) -> str:
+        cell = self._row.get_cell(column)
+        return cell.text if cell else ""

@@ -87,9 +87,7 @@ def _build_recipient_section(employee: EmployeeDetails, *, is_tax_resident: bool
     return [
         build_paragraph("2. Сведения о физическом лице — получателе дохода", HEADING_STYLE),
         build_field_line(Field("ИНН", employee.inn, 70), Field("Фамилия", surname, 110)),
-        build_field_line(
-            Field("Имя", first_name, 70), Field("Отчество", patronymic, 110)
-        ),
+        build_field_line(Field("Имя", first_name, 70), Field("Отчество", patronymic, 110)),
         build_field_line(
             Field("Статус налогоплательщика", RESIDENT_STATUS_CODE if is_tax_resident else None, 70),
             Field("Дата рождения", birth_date, 50),

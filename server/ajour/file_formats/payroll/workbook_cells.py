@@ -11,6 +11,7 @@ from typing import Any, BinaryIO
 from zipfile import ZipFile
 
 from openpyxl import load_workbook
+from openpyxl.utils.datetime import from_excel
 
 from ajour.domain.dates import format_date
 from ajour.domain.errors import AppError, InvalidInputError, TooLargeError
@@ -19,11 +20,16 @@ MAX_EXPANDED_BYTES = 5 * 1024 * 1024
 MAX_ROW_COUNT = 2000
 MAX_ROW_COUNT_WITH_EMPTY_ROWS = 20_000
 MAX_COLUMN_COUNT = 64
+# Serial numbers of 2015 to 2042. The bounds exclude months typed without a separator, such as 042026 and 052026.
+DATE_SERIALS = range(42_100, 52_000)
 
 
 @dataclass(frozen=True)
 class Cell:
+    """`serial_date_text` is the date that a number stands for if it is a date that lost its format."""
+
     text: str
+    serial_date_text: str | None = None
     is_number: bool = False
     is_uncalculated_formula: bool = False
 
@@ -90,7 +96,12 @@ def _convert_cell(source: Any, result: Any) -> Cell:
         return Cell(str(source.value), is_uncalculated_formula=True) if result.data_type == "n" else Cell("")
     if isinstance(result.value, date):
         return Cell(format_date(result.value))
-    return Cell(unicodedata.normalize("NFC", str(result.value)).strip(), is_number=result.data_type == "n")
+    if result.data_type != "n":
+        return Cell(unicodedata.normalize("NFC", str(result.value)).strip())
+    if int(result.value) in DATE_SERIALS:
+        workbook = result.parent.parent
+        return Cell(str(result.value), format_date(from_excel(result.value, workbook.epoch)), is_number=True)
+    return Cell(str(result.value), is_number=True)
 
 
 def _build_row_limit_error() -> TooLargeError:
