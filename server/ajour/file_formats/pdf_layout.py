@@ -188,10 +188,11 @@ def _build_row(columns: Sequence[Column], texts: Sequence[str], font_name: str) 
 
 
 def _build_cell(text: str, width: float, font_name: str, alignment: Alignment) -> str | Paragraph:
+    single_line = " ".join(text.splitlines())
     # A table draws a string verbatim and several times faster than a Paragraph, but cannot wrap it.
-    if _measure_cell_width(text, font_name) <= width:
-        return text
-    return build_paragraph(text, _get_cell_style(font_name, alignment))
+    if _measure_cell_width(single_line, font_name) <= width:
+        return single_line
+    return build_paragraph(single_line, _get_cell_style(font_name, alignment))
 
 
 def _measure_cell_width(text: str, font_name: str) -> float:

@@ -54,3 +54,8 @@ def test_table_header_repeats_on_next_page():
 @pytest.mark.parametrize("row_count", range(48, 53))
 def test_total_row_never_starts_a_page(row_count):
     assert "строка Итого" in render_table_pages(row_count)[-1]
+
+
+def test_line_breaks_in_a_value_do_not_overflow_the_page():
+    [page] = extract_page_texts(render_pdf("Документ", [build_field_line(Field("Должность", "а\n" * 100))]))
+    assert " ".join("а" * 100) in page

@@ -97,12 +97,11 @@ class _RowParser:
 
     def is_total_or_note(self) -> bool:
         """Tell, after `parse_entry`, whether the row is a total or free text such as a signature line."""
-        if any(is_total_label(cell.text) for cell in self._row.cells.values()):
-            return (
-                EntryColumn.PAID_ON not in self._valid_columns and EntryColumn.PAYMENT_TYPE not in self._valid_columns
-            )
-        has_amount = any(character.isdigit() for character in self._get_text(EntryColumn.GROSS))
-        return not self._valid_columns and not has_amount
+        if self._valid_columns & {EntryColumn.PAID_ON, EntryColumn.PAYMENT_TYPE}:
+            return False
+        amount_text = self._get_text(EntryColumn.GROSS) + self._get_text(EntryColumn.TAX)
+        has_amount = any(character.isdigit() for character in amount_text)
+        return not has_amount or any(is_total_label(cell.text) for cell in self._row.cells.values())
 
     def _parse_cell(self, column: EntryColumn, parse_value: Callable[[Cell], Value]) -> Value | None:
         cell = self._row.get_cell(column)

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 
 from reportlab.lib import colors
-from reportlab.platypus import Flowable, HRFlowable, KeepTogether, PageBreak
+from reportlab.platypus import Flowable, HRFlowable, KeepTogether, PageBreak, Spacer
 
 from ajour.domain.dates import format_date
 from ajour.domain.money import format_amount, format_amount_in_words
@@ -17,7 +17,6 @@ from ajour.file_formats.payroll.labels import (
 )
 from ajour.file_formats.payroll.sections import (
     build_accountant_signature,
-    build_employee_lines,
     build_employer_lines,
     build_employer_signature,
 )
@@ -30,7 +29,6 @@ from ajour.file_formats.pdf_layout import (
     Field,
     build_field_line,
     build_paragraph,
-    build_signature_line,
     build_table,
     render_pdf,
 )
@@ -73,7 +71,7 @@ def _build_statement_table(payslips: Sequence[Payslip]) -> Flowable:
     rows = [
         [
             str(row_number),
-            f"{payslip.employee.full_name}, {payslip.employee.position}",
+            _format_employee(payslip),
             _format_salary(payslip),
             _format_paid_days(payslip),
             *_format_totals([payslip]),
@@ -99,21 +97,23 @@ def _build_statement_summary(statement: PayrollStatement) -> Flowable:
 def _build_payslip(statement: PayrollStatement, payslip: Payslip) -> Flowable:
     employer = statement.employer
     reference = f"{employer.name}, ИНН {employer.inn}. Ведомость {format_number_and_date(statement)}"
-    payable = f"{format_amount(payslip.net_kopecks)} руб. ({format_amount_in_words(payslip.net_kopecks)})"
     return KeepTogether(
         [
             build_paragraph(f"Расчётный листок за {format_month(statement.accrual_month)} г.", HEADING_STYLE),
             build_paragraph(reference, NOTE_STYLE),
-            *build_employee_lines(payslip.employee),
+            build_field_line(Field("Работник", _format_employee(payslip))),
             build_field_line(
                 Field("Оклад, руб.", _format_salary(payslip), 52),
                 _build_paid_days_field(statement, payslip),
                 Field("Вычет по НДФЛ, руб.", format_amount(payslip.deduction_kopecks), 64),
             ),
             _build_payslip_table(payslip),
-            build_field_line(Field(f"К выплате {format_date(statement.paid_on)}", payable)),
-            build_signature_line("Расчётный листок получил(а)", payslip.employee.full_name),
-            HRFlowable(width="100%", thickness=0.5, color=colors.grey, dash=(3, 3), spaceBefore=6, spaceAfter=6),
+            Spacer(0, 8),
+            build_field_line(
+                Field(f"К выплате {format_date(statement.paid_on)}", f"{format_amount(payslip.net_kopecks)} руб.", 70),
+                Field("Листок получил(а): подпись, дата", None, 110),
+            ),
+            HRFlowable(width="100%", thickness=0.5, color=colors.grey, dash=(3, 3), spaceBefore=12, spaceAfter=6),
         ]
     )
 
@@ -156,6 +156,10 @@ def _format_totals(payslips: Sequence[Payslip]) -> list[str]:
         format_amount(sum(payslip.tax_kopecks for payslip in payslips)),
         format_amount(sum(payslip.net_kopecks for payslip in payslips)),
     ]
+
+
+def _format_employee(payslip: Payslip) -> str:
+    return f"{payslip.employee.full_name}, {payslip.employee.position}"
 
 
 def _format_salary(payslip: Payslip) -> str:

@@ -17,7 +17,7 @@ from ajour.domain.dates import format_date
 from ajour.domain.errors import AppError, InvalidInputError, TooLargeError
 
 MAX_EXPANDED_BYTES = 5 * 1024 * 1024
-MAX_ROW_COUNT = 2000
+MAX_ROW_COUNT = 1000
 MAX_ROW_COUNT_WITH_EMPTY_ROWS = 20_000
 MAX_COLUMN_COUNT = 64
 # Serial numbers of 2015 to 2042. The bounds exclude months typed without a separator, such as 042026 and 052026.

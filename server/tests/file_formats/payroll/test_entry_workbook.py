@@ -33,7 +33,7 @@ EQUIVALENT_TABLES = {
         SALARY,
     ],
     "english": [["Accrual month", "Type", "Paid on", "Gross", "Deduction", "Tax"], ADVANCE, SALARY],
-    "units row": [HEADER, [None, None, None, "руб.", "руб.", "руб."], ADVANCE, SALARY],
+    "units row": [HEADER, [None, None, None, "руб.", "-", "руб."], ADVANCE, SALARY],
     "repeated header": [HEADER, ADVANCE, HEADER, SALARY],
     "totals row": [HEADER, ADVANCE, SALARY, ["Итого за март:", None, None, 75000.5, None, "=SUM(F2:F3)"]],
     "signature": [HEADER, ADVANCE, SALARY, ["Бухгалтер", None, None, "Орлова"]],

@@ -47,7 +47,7 @@ def test_each_of_100_payslips_is_complete_on_one_page():
     pages = render_pages(payslips=(PAYSLIP,) * 100)
     title_counts = [page.count("Расчётный листок за") for page in pages]
     assert sum(title_counts) == 100
-    assert [page.count("Расчётный листок получил") for page in pages] == title_counts
+    assert [page.count("Листок получил") for page in pages] == title_counts
 
 
 def test_total_of_maximum_amounts_is_not_wrapped():
