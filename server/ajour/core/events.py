@@ -1,0 +1,66 @@
+"""Socket events are queued on the database session and published only after it commits."""
+
+from uuid import UUID
+
+import structlog
+from sqlalchemy import delete
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from ajour.db.users import SocketConnection
+from ajour.gateways.publisher import Event, EventPublisher
+from ajour.schemas.events import SERVER_EVENTS
+
+MANAGERS_ROOM = "managers"
+
+logger = structlog.get_logger()
+
+
+def get_user_room(user_id: UUID) -> str:
+    return f"user:{user_id}"
+
+
+def get_company_room(company_id: UUID, *, is_confidential: bool) -> str:
+    return f"company:{company_id}:confidential" if is_confidential else f"company:{company_id}"
+
+
+def get_user_audience(user_id: UUID) -> list[str]:
+    return [get_user_room(user_id)]
+
+
+def get_company_audience(company_id: UUID, *, is_confidential: bool) -> list[str]:
+    return [get_company_room(company_id, is_confidential=is_confidential), MANAGERS_ROOM]
+
+
+def queue_event(session: AsyncSession, name: str, source: object, *, audience: list[str]) -> None:
+    """Queue the event `name`. Its payload is read from `source` now, with the schema that SERVER_EVENTS names."""
+    payload = SERVER_EVENTS[name].model_validate(source).model_dump(mode="json")
+    session.info.setdefault("events", []).append(Event(name, payload, audience))
+
+
+def queue_reconnect(session: AsyncSession, user_id: UUID) -> None:
+    """Close the user's sockets after the commit. The app connects again and joins rooms by its new access."""
+    session.info.setdefault("reconnect_user_ids", set()).add(user_id)
+
+
+async def commit_and_publish_events(session: AsyncSession) -> None:
+    publisher: EventPublisher = session.info["publisher"]
+    events: list[Event] = session.info.pop("events", [])
+    reconnect_user_ids: set[UUID] = session.info.pop("reconnect_user_ids", set())
+    await session.commit()
+    if reconnect_user_ids:
+        await disconnect_users(session, publisher, reconnect_user_ids)
+    try:
+        for event in events:
+            await publisher.publish_event(event)
+    except Exception:
+        # The write is durable, so the caller still succeeds. The app's catch-up delivers what the event carried.
+        logger.exception("event_publication_failed")
+
+
+async def disconnect_users(session: AsyncSession, publisher: EventPublisher, user_ids: set[UUID]) -> None:
+    sids = await session.scalars(
+        delete(SocketConnection).where(SocketConnection.user_id.in_(user_ids)).returning(SocketConnection.sid)
+    )
+    await session.commit()
+    for sid in sids:
+        await publisher.disconnect_socket(sid)

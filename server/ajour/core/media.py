@@ -1,0 +1,88 @@
+"""Stored files of a company: saving, attaching and access."""
+
+import shutil
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from io import BytesIO
+from pathlib import Path
+from tempfile import NamedTemporaryFile
+from typing import BinaryIO
+from uuid import UUID, uuid4
+
+import anyio.to_thread
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from ajour.core.access import CompanyAccess, build_not_found_error, get_company_resource
+from ajour.core.services import Services
+from ajour.db.media import Media
+from ajour.db.users import User
+from ajour.domain.documents import MediaVisibility
+from ajour.domain.errors import InvalidInputError
+from ajour.domain.roles import Permission
+from ajour.file_formats.inspection import inspect_file
+from ajour.gateways.worker_process import run_in_worker
+
+
+@asynccontextmanager
+async def copy_to_temporary_file(source: BinaryIO) -> AsyncIterator[Path]:
+    """Give `source` a path that a worker process can open."""
+    with NamedTemporaryFile() as file:
+        await anyio.to_thread.run_sync(shutil.copyfileobj, source, file)
+        file.flush()
+        yield Path(file.name)
+
+
+async def store_media(
+    services: Services, source: BinaryIO, *, file_name: str, company_id: UUID, uploader_id: UUID
+) -> Media:
+    """Validate `source` and make it durable. The caller adds the returned row to its session."""
+    async with copy_to_temporary_file(source) as path:
+        properties = await run_in_worker(inspect_file, path)
+    media = Media(
+        id=uuid4(),
+        company_id=company_id,
+        uploader_id=uploader_id,
+        file_name=file_name,
+        mime=properties.mime,
+        size_bytes=source.tell(),
+        sha256=properties.sha256,
+        page_count=properties.page_count,
+        width=properties.width,
+        height=properties.height,
+        has_thumbnail=properties.thumbnail is not None,
+        created_at=services.get_time(),
+    )
+    source.seek(0)
+    await services.media_store.save_file(media.content_key, source)
+    if properties.thumbnail is not None:
+        await services.media_store.save_file(media.thumbnail_key, BytesIO(properties.thumbnail))
+    return media
+
+
+async def claim_upload(session: AsyncSession, media_id: UUID, access: CompanyAccess, *, is_confidential: bool) -> Media:
+    """Show one of the user's own unattached uploads to the audience of the resource that it is attached to."""
+    media = await session.scalar(
+        select(Media)
+        .where(
+            Media.id == media_id,
+            Media.company_id == access.company.id,
+            Media.uploader_id == access.user.id,
+            Media.visibility == MediaVisibility.UPLOADER,
+        )
+        .with_for_update()
+    )
+    if media is None:
+        raise InvalidInputError("upload_not_found", f"media_id={media_id} is not an unattached upload of this user")
+    media.visibility = MediaVisibility.CONFIDENTIAL if is_confidential else MediaVisibility.COMPANY
+    return media
+
+
+async def get_media(session: AsyncSession, media_id: UUID, user: User) -> Media:
+    media, access = await get_company_resource(session, Media, media_id, user, Permission.MEMBER)
+    is_foreign_upload = media.visibility is MediaVisibility.UPLOADER and media.uploader_id != user.id
+    if is_foreign_upload or media.visibility is MediaVisibility.REMOVED:
+        raise build_not_found_error(Media, media_id)
+    if media.visibility is MediaVisibility.CONFIDENTIAL:
+        access.require_permission(Permission.CONFIDENTIAL)
+    return media

@@ -1,0 +1,17 @@
+from datetime import datetime
+
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from ajour.db.users import User
+from ajour.domain.identifiers import is_email
+from ajour.domain.language import Language
+
+
+async def get_or_create_user(session: AsyncSession, identifier: str, *, language: Language, now: datetime) -> User:
+    """Return the account of a normalized `identifier`. An invitation creates it before the first sign-in."""
+    column = User.email if is_email(identifier) else User.phone
+    new_values = {column: identifier, User.language: language, User.created_at: now}
+    await session.execute(insert(User).values(new_values).on_conflict_do_nothing())
+    return (await session.scalars(select(User).where(column == identifier))).one()

@@ -1,0 +1,35 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from ajour.db.base import CompanyResource
+from ajour.domain.documents import MediaVisibility
+
+
+class Media(CompanyResource):
+    """A stored file. Its bytes are in the media store under `content_key`."""
+
+    __tablename__ = "media"
+    __table_args__ = (Index(None, "company_id", "sha256"),)
+
+    uploader_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    visibility: Mapped[MediaVisibility] = mapped_column(default=MediaVisibility.UPLOADER)
+    file_name: Mapped[str]
+    mime: Mapped[str]
+    size_bytes: Mapped[int]
+    sha256: Mapped[str]
+    page_count: Mapped[int | None]
+    width: Mapped[int | None]
+    height: Mapped[int | None]
+    has_thumbnail: Mapped[bool]
+    created_at: Mapped[datetime]
+
+    @property
+    def content_key(self) -> str:
+        return f"{self.company_id}/{self.id}"
+
+    @property
+    def thumbnail_key(self) -> str:
+        return f"{self.content_key}.thumbnail"

@@ -1,0 +1,60 @@
+from datetime import date, datetime
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from ajour.db.attachments import Attachment
+from ajour.db.base import Base, CompanyResource
+from ajour.db.users import User
+from ajour.domain.messages import MessageKind, TaskState
+from ajour.domain.roles import Role, StaffRole
+
+
+class Message(CompanyResource):
+    __tablename__ = "messages"
+    __table_args__ = (
+        UniqueConstraint("company_id", "author_id", "client_temp_id"),
+        Index(None, "company_id", "created_at"),
+        Index(None, "company_id", "updated_at"),
+        Index(None, "task_state", "company_id", postgresql_where=text("task_state IS NOT NULL")),
+    )
+
+    kind: Mapped[MessageKind]
+    author_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    author_role: Mapped[Role | None]
+    body: Mapped[str] = mapped_column(default="")
+    is_confidential: Mapped[bool]
+    client_temp_id: Mapped[str | None]
+    created_at: Mapped[datetime]
+    updated_at: Mapped[datetime]
+    deleted_at: Mapped[datetime | None]
+
+    system_code: Mapped[str | None]
+    system_values: Mapped[dict[str, str | int] | None] = mapped_column(JSONB(none_as_null=True))
+
+    task_state: Mapped[TaskState | None]
+    task_due: Mapped[date | None]
+    assignee_role: Mapped[StaffRole | None]
+    task_closed_by_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+
+    author: Mapped[User | None] = relationship(foreign_keys=author_id, lazy="selectin")
+    task_closed_by: Mapped[User | None] = relationship(foreign_keys=task_closed_by_id, lazy="selectin")
+    attachments: Mapped[list[Attachment]] = relationship(order_by=Attachment.position, lazy="selectin")
+
+    # A card: the resource that the message shows, if any.
+
+    @property
+    def is_task(self) -> bool:
+        return self.task_state is not None
+
+
+class ReadMarker(Base):
+    """The user has read the company's messages created up to `read_until`."""
+
+    __tablename__ = "read_markers"
+
+    company_id: Mapped[UUID] = mapped_column(ForeignKey("companies.id"), primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    read_until: Mapped[datetime]

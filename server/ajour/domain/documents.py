@@ -1,0 +1,36 @@
+import unicodedata
+from enum import StrEnum
+from pathlib import PureWindowsPath
+from urllib.parse import unquote
+
+MAX_FILE_SIZE_BYTES = 20 * 1024 * 1024
+MAX_FILE_NAME_LENGTH = 200
+
+
+class DocType(StrEnum):
+    INVOICE = "invoice"
+    ACT = "act"
+    WAYBILL = "waybill"
+    CONTRACT = "contract"
+    BANK = "bank"
+    OTHER = "other"
+
+
+class ReviewState(StrEnum):
+    RECEIVED = "received"
+    ACCEPTED = "accepted"
+    RETURNED = "returned"
+
+
+class MediaVisibility(StrEnum):
+    UPLOADER = "uploader"  # Not attached to anything yet.
+    COMPANY = "company"
+    CONFIDENTIAL = "confidential"
+    REMOVED = "removed"
+
+
+def normalize_file_name(multipart_name: str) -> str:
+    """Return the NFC base name of an upload. React Native sends `multipart_name` percent-encoded."""
+    base_name = PureWindowsPath(unquote(multipart_name)).name
+    printable_name = "".join(character if character.isprintable() else " " for character in base_name)
+    return unicodedata.normalize("NFC", printable_name).strip()[-MAX_FILE_NAME_LENGTH:] or "file"

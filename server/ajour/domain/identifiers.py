@@ -1,0 +1,25 @@
+"""The phone number or e-mail address that identifies an account."""
+
+from contextlib import suppress
+
+import phonenumbers
+from email_validator import EmailNotValidError, validate_email
+
+from ajour.domain.errors import InvalidInputError
+
+DEFAULT_PHONE_REGION = "RU"
+
+
+def is_email(identifier: str) -> bool:
+    return "@" in identifier
+
+
+def normalize_identifier(text: str) -> str:
+    """Return a lowercase e-mail address or an E.164 phone number."""
+    with suppress(EmailNotValidError, phonenumbers.NumberParseException):
+        if is_email(text):
+            return validate_email(text.strip(), check_deliverability=False).normalized.lower()
+        number = phonenumbers.parse(text, DEFAULT_PHONE_REGION)
+        if phonenumbers.is_valid_number(number):
+            return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
+    raise InvalidInputError("identifier_invalid", "identifier is neither a phone number nor an e-mail address")

@@ -1,0 +1,27 @@
+from dataclasses import dataclass, field
+from typing import Protocol
+
+import httpx
+
+from ajour.domain.errors import UnavailableError
+
+TIMEOUT_SECONDS = 10
+
+
+class SmsGateway(Protocol):
+    async def send_sms(self, phone: str, text: str) -> None: ...
+
+
+@dataclass(frozen=True)
+class HttpSmsGateway:
+    url: str
+    token: str | None = field(repr=False)
+
+    async def send_sms(self, phone: str, text: str) -> None:
+        headers = {"Authorization": f"Bearer {self.token}"} if self.token else {}
+        try:
+            async with httpx.AsyncClient(timeout=TIMEOUT_SECONDS) as client:
+                response = await client.post(self.url, json={"phone": phone, "text": text}, headers=headers)
+                response.raise_for_status()
+        except httpx.HTTPError as error:
+            raise UnavailableError("delivery_failed", f"SMS gateway failed with {type(error).__name__}") from error

@@ -1,0 +1,28 @@
+"""Runs PDF, image and workbook work in another process, where a crash or a hang fails only that call."""
+
+from collections.abc import Callable
+from typing import TypeVar, TypeVarTuple
+
+import anyio
+import anyio.to_process
+
+from ajour.domain.errors import InvalidInputError
+
+MAX_WORKER_COUNT = 2
+TIMEOUT_SECONDS = 15
+
+Arguments = TypeVarTuple("Arguments")
+Result = TypeVar("Result")
+
+worker_slots = anyio.Semaphore(MAX_WORKER_COUNT)
+
+
+async def run_in_worker(function: Callable[[*Arguments], Result], *arguments: *Arguments) -> Result:
+    """Call a top-level `function` with picklable `arguments`. The wait for a free worker is outside the timeout."""
+    async with worker_slots:
+        try:
+            with anyio.fail_after(TIMEOUT_SECONDS):
+                return await anyio.to_process.run_sync(function, *arguments, cancellable=True)
+        except (TimeoutError, MemoryError, anyio.BrokenWorkerProcess) as error:
+            message = f"{function.__name__} failed with {type(error).__name__}"
+            raise InvalidInputError("file_processing_failed", message) from error

@@ -1,0 +1,8 @@
+from ajour.core.services import Services
+from ajour.core.sign_in_codes import delete_old_codes
+
+
+async def delete_expired_rows(services: Services) -> None:
+    async with services.open_session() as session:
+        await delete_old_codes(session, services.get_time())
+        await session.commit()

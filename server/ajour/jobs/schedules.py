@@ -1,0 +1,23 @@
+"""Recurring jobs. Every server process runs every job, so a job claims its rows in PostgreSQL before it acts."""
+
+from collections.abc import Awaitable, Callable
+from datetime import UTC, datetime, timedelta
+
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+
+from ajour.core.services import Services
+from ajour.jobs.cleanup import delete_expired_rows
+
+JOB_INTERVALS: dict[Callable[[Services], Awaitable[None]], timedelta] = {
+    delete_expired_rows: timedelta(hours=1),
+}
+
+
+def build_scheduler(services: Services) -> AsyncIOScheduler:
+    """Schedule each job for now, which catches up after downtime, and then at its interval."""
+    scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
+    for job, interval in JOB_INTERVALS.items():
+        scheduler.add_job(
+            job, "interval", [services], seconds=interval.total_seconds(), next_run_time=datetime.now(UTC)
+        )
+    return scheduler

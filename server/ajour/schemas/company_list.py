@@ -1,0 +1,25 @@
+from datetime import datetime
+
+from ajour.domain.companies import CompanyState
+from ajour.schemas.base import ApiModel, PageQuery, SearchQuery
+from ajour.schemas.companies import CompanyResponse
+from ajour.schemas.messages import MessageResponse
+
+
+class CompanyListQuery(PageQuery):
+    query: SearchQuery = ""
+    state: CompanyState | None = None
+    is_unanswered: bool = False
+
+
+class CompanyListItem(CompanyResponse):
+    unread_count: int
+    open_task_count: int
+    waiting_since: datetime | None
+    last_message: MessageResponse | None
+
+
+class CompanyCounts(ApiModel):
+    unanswered_count: int
+    pending_count: int
+    suspended_count: int

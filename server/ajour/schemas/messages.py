@@ -1,0 +1,35 @@
+from datetime import date, datetime
+from uuid import UUID
+
+from ajour.domain.messages import MessageKind, TaskState
+from ajour.domain.roles import Role, StaffRole
+from ajour.schemas.attachments import AttachmentResponse
+from ajour.schemas.base import ApiModel
+from ajour.schemas.users import UserSummary
+
+
+class MessageResponse(ApiModel):
+    id: UUID
+    company_id: UUID
+    kind: MessageKind
+    author_id: UUID | None
+    author: UserSummary | None
+    author_role: Role | None
+    body: str
+    is_confidential: bool
+    client_temp_id: str | None
+    attachments: list[AttachmentResponse]
+    created_at: datetime
+    updated_at: datetime
+    deleted_at: datetime | None
+
+    system_code: str | None
+    system_values: dict[str, str | int] | None
+
+    is_task: bool
+    task_state: TaskState | None
+    task_due: date | None
+    assignee_role: StaffRole | None
+    task_closed_by: UserSummary | None
+
+    # A card: at most one of these is set.

@@ -1,0 +1,53 @@
+"""The development entry: the production application with stand-in gateways and the routes under /dev."""
+
+from dataclasses import replace
+from pathlib import Path
+from typing import Any
+
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+from pydantic_settings import PydanticBaseSettingsSource
+from sqlalchemy import make_url
+
+from ajour.config import Settings
+from ajour.core.services import Services
+from ajour.main import build_app, build_services
+from dev.databases import SERVER_DIRECTORY, get_database_url
+from dev.gateways import ConsoleGateway
+from dev.routes import build_dev_router
+
+
+class DevSettings(Settings):
+    """Ignores the environment, so that a production variable in the shell never reaches development or tests."""
+
+    @classmethod
+    def settings_customise_sources(cls, *_args: Any, **sources: Any) -> tuple[PydanticBaseSettingsSource, ...]:
+        return (sources["init_settings"],)
+
+
+def get_media_directory(database_url: str) -> Path:
+    return SERVER_DIRECTORY / "var" / str(make_url(database_url).database)
+
+
+def build_dev_services(database_url: str, media_directory: Path, gateway: ConsoleGateway) -> Services:
+    settings = DevSettings(
+        database_url=database_url,
+        media_directory=media_directory,
+        secret_key="development-only-secret-key-0123456789",
+    )
+    return replace(build_services(settings), sms_gateway=gateway, mail_gateway=gateway)
+
+
+def create_dev_app() -> FastAPI:
+    database_url = get_database_url()
+    gateway = ConsoleGateway()
+    app = build_app(build_dev_services(database_url, get_media_directory(database_url), gateway))
+    app.include_router(build_dev_router(gateway), include_in_schema=False)
+    # The browser preview is served from another port.
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origin_regex=r"http://(localhost|127\.0\.0\.1):\d+",
+        allow_methods=["*"],
+        allow_headers=["*"],
+    )
+    return app

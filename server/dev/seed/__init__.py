@@ -1,0 +1,27 @@
+"""Sample data for development, dated relative to today."""
+
+from collections.abc import Awaitable, Callable
+
+from sqlalchemy import select
+
+from ajour.core.services import Services
+from ajour.db.users import User
+from dev.seed.accounts import seed_accounts
+from dev.seed.context import SeedContext
+
+SEED_MODULES: list[Callable[[SeedContext], Awaitable[None]]] = [
+    seed_accounts,
+]
+
+
+async def seed_database(services: Services) -> None:
+    """Fill an empty database in one transaction. A database that has users is left as it is."""
+    async with services.open_session() as session:
+        if await session.scalar(select(User.id).limit(1)):
+            return
+        context = SeedContext(session, services, services.get_time())
+        for seed_module in SEED_MODULES:
+            await seed_module(context)
+        for moment, step in sorted(context.timeline, key=lambda entry: entry[0]):
+            await step(moment)
+        await session.commit()

@@ -1,0 +1,300 @@
+"""Initial schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "companies",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("legal_form", sa.Enum("llc", "sole", name="legalform", native_enum=False, length=32), nullable=False),
+        sa.Column("inn", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "industry",
+            sa.Enum(
+                "retail",
+                "wholesale",
+                "manufacturing",
+                "construction",
+                "catering",
+                "services",
+                "franchise",
+                "other",
+                name="industry",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("employee_count", sa.BigInteger(), nullable=False),
+        sa.Column("monthly_ops", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("pending", "active", "suspended", name="companystate", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("fee_override_kopecks", sa.BigInteger(), nullable=True),
+        sa.Column("guarantee_kopecks", sa.BigInteger(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("kpp", sa.Text(), nullable=True),
+        sa.Column("oktmo", sa.Text(), nullable=True),
+        sa.Column("director_name", sa.Text(), nullable=True),
+        sa.Column(
+            "tax_regime",
+            sa.Enum(
+                "general",
+                "simplified_income",
+                "simplified_profit",
+                "patent",
+                name="taxregime",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("bank_name", sa.Text(), nullable=True),
+        sa.Column("bank_bik", sa.Text(), nullable=True),
+        sa.Column("bank_account", sa.Text(), nullable=True),
+        sa.Column("bank_correspondent_account", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("thread_updated_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_companies")),
+    )
+    op.create_index(
+        op.f("ix_companies_inn"), "companies", ["inn"], unique=True, postgresql_where=sa.text("state <> 'pending'")
+    )
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("identifier", sa.Text(), nullable=False),
+        sa.Column("client_address", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.BigInteger(), nullable=False),
+        sa.Column("is_used", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_index(
+        op.f("ix_sign_in_codes_client_address_created_at"),
+        "sign_in_codes",
+        ["client_address", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_sign_in_codes_identifier_created_at"), "sign_in_codes", ["identifier", "created_at"], unique=False
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("language", sa.Enum("ru", "en", name="language", native_enum=False, length=32), nullable=False),
+        sa.Column(
+            "staff_role",
+            sa.Enum("payroll", "primary", "tax", "manager", name="staffrole", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("photo_media_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+        sa.UniqueConstraint("phone", name=op.f("uq_users_phone")),
+    )
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("device_name", sa.Text(), nullable=False),
+        sa.Column("push_token", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+    )
+    op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "media",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "visibility",
+            sa.Enum(
+                "uploader", "company", "confidential", "removed", name="mediavisibility", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("mime", sa.Text(), nullable=False),
+        sa.Column("size_bytes", sa.BigInteger(), nullable=False),
+        sa.Column("sha256", sa.Text(), nullable=False),
+        sa.Column("page_count", sa.BigInteger(), nullable=True),
+        sa.Column("width", sa.BigInteger(), nullable=True),
+        sa.Column("height", sa.BigInteger(), nullable=True),
+        sa.Column("has_thumbnail", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_media_company_id")),
+        sa.ForeignKeyConstraint(["uploader_id"], ["users.id"], name=op.f("fk_media_uploader_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),
+    )
+    op.create_index(op.f("ix_media_company_id_sha256"), "media", ["company_id", "sha256"], unique=False)
+    op.create_table(
+        "memberships",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "owner", "employee", "payroll", "primary", "tax", "manager", name="role", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_substitute", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_memberships_company_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_memberships_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_memberships")),
+        sa.UniqueConstraint("user_id", "company_id", "role", name=op.f("uq_memberships_user_id_company_id_role")),
+    )
+    op.create_index(op.f("ix_memberships_company_id"), "memberships", ["company_id"], unique=False)
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("text", "file", "bot", "system", name="messagekind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "author_role",
+            sa.Enum(
+                "owner", "employee", "payroll", "primary", "tax", "manager", name="role", native_enum=False, length=32
+            ),
+            nullable=True,
+        ),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("is_confidential", sa.Boolean(), nullable=False),
+        sa.Column("client_temp_id", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("system_code", sa.Text(), nullable=True),
+        sa.Column("system_values", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
+        sa.Column("task_state", sa.Enum("open", "done", name="taskstate", native_enum=False, length=32), nullable=True),
+        sa.Column("task_due", sa.Date(), nullable=True),
+        sa.Column(
+            "assignee_role",
+            sa.Enum("payroll", "primary", "tax", "manager", name="staffrole", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("task_closed_by_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_messages_author_id")),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_messages_company_id")),
+        sa.ForeignKeyConstraint(["task_closed_by_id"], ["users.id"], name=op.f("fk_messages_task_closed_by_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint(
+            "company_id", "author_id", "client_temp_id", name=op.f("uq_messages_company_id_author_id_client_temp_id")
+        ),
+    )
+    op.create_index(op.f("ix_messages_company_id_created_at"), "messages", ["company_id", "created_at"], unique=False)
+    op.create_index(op.f("ix_messages_company_id_updated_at"), "messages", ["company_id", "updated_at"], unique=False)
+    op.create_index(
+        op.f("ix_messages_task_state_company_id"),
+        "messages",
+        ["task_state", "company_id"],
+        unique=False,
+        postgresql_where=sa.text("task_state IS NOT NULL"),
+    )
+    op.create_table(
+        "read_markers",
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("read_until", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_read_markers_company_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_read_markers_user_id")),
+        sa.PrimaryKeyConstraint("company_id", "user_id", name=op.f("pk_read_markers")),
+    )
+    op.create_table(
+        "socket_connections",
+        sa.Column("sid", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_socket_connections_user_id")),
+        sa.PrimaryKeyConstraint("sid", name=op.f("pk_socket_connections")),
+    )
+    op.create_index(op.f("ix_socket_connections_user_id"), "socket_connections", ["user_id"], unique=False)
+    op.create_table(
+        "attachments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("media_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "doc_type",
+            sa.Enum(
+                "invoice", "act", "waybill", "contract", "bank", "other", name="doctype", native_enum=False, length=32
+            ),
+            nullable=True,
+        ),
+        sa.Column("document_date", sa.Date(), nullable=False),
+        sa.Column("counterparty", sa.Text(), nullable=True),
+        sa.Column("amount_kopecks", sa.BigInteger(), nullable=True),
+        sa.Column(
+            "review_state",
+            sa.Enum("received", "accepted", "returned", name="reviewstate", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("return_reason", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_attachments_company_id")),
+        sa.ForeignKeyConstraint(["media_id"], ["media.id"], name=op.f("fk_attachments_media_id")),
+        sa.ForeignKeyConstraint(["message_id"], ["messages.id"], name=op.f("fk_attachments_message_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_attachments")),
+        sa.UniqueConstraint("media_id", name=op.f("uq_attachments_media_id")),
+    )
+    op.create_index(
+        op.f("ix_attachments_company_id_document_date_created_at"),
+        "attachments",
+        ["company_id", "document_date", "created_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_attachments_message_id"), "attachments", ["message_id"], unique=False)
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_attachments_message_id"), table_name="attachments")
+    op.drop_index(op.f("ix_attachments_company_id_document_date_created_at"), table_name="attachments")
+    op.drop_table("attachments")
+    op.drop_index(op.f("ix_socket_connections_user_id"), table_name="socket_connections")
+    op.drop_table("socket_connections")
+    op.drop_table("read_markers")
+    op.drop_index(
+        op.f("ix_messages_task_state_company_id"),
+        table_name="messages",
+        postgresql_where=sa.text("task_state IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_messages_company_id_updated_at"), table_name="messages")
+    op.drop_index(op.f("ix_messages_company_id_created_at"), table_name="messages")
+    op.drop_table("messages")
+    op.drop_index(op.f("ix_memberships_company_id"), table_name="memberships")
+    op.drop_table("memberships")
+    op.drop_index(op.f("ix_media_company_id_sha256"), table_name="media")
+    op.drop_table("media")
+    op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
+    op.drop_table("auth_sessions")
+    op.drop_table("users")
+    op.drop_index(op.f("ix_sign_in_codes_identifier_created_at"), table_name="sign_in_codes")
+    op.drop_index(op.f("ix_sign_in_codes_client_address_created_at"), table_name="sign_in_codes")
+    op.drop_table("sign_in_codes")
+    op.drop_index(op.f("ix_companies_inn"), table_name="companies", postgresql_where=sa.text("state <> 'pending'"))
+    op.drop_table("companies")

@@ -1,0 +1,98 @@
+import pytest
+
+from ajour.db.messages import ReadMarker
+from ajour.domain.companies import CompanyState
+from ajour.domain.messages import TaskState
+
+
+async def list_companies(client, **params):
+    return (await client.get("/companies", params=params)).json()["items"]
+
+
+async def list_names(client, **params):
+    return [item["name"] for item in await list_companies(client, **params)]
+
+
+@pytest.mark.usefixtures("non_member")
+async def test_owner_sees_only_their_own_company(api, company, owner):
+    assert await list_names(api(owner)) == [company.name]
+
+
+async def test_manager_sees_a_company_without_a_team(api, factory, manager):
+    await factory.create_company(name="New", state=CompanyState.PENDING)
+    assert await list_names(api(manager), state="pending") == ["New"]
+
+
+async def test_company_with_the_latest_message_is_first(api, factory, clock, company, owner, manager):
+    clock.advance_time(minutes=1)
+    await factory.create_company(name="Quiet")
+    clock.advance_time(minutes=1)
+    await factory.create_message(company, owner)
+    assert await list_names(api(manager)) == [company.name, "Quiet"]
+
+
+async def test_next_cursor_continues_the_list(api, factory, manager):
+    for name in "ABC":
+        await factory.create_company(name=name)
+    first_page = (await api(manager).get("/companies", params={"limit": 2})).json()
+    remaining_names = await list_names(api(manager), cursor=first_page["nextCursor"])
+    assert sorted([item["name"] for item in first_page["items"]] + remaining_names) == ["A", "B", "C"]
+
+
+@pytest.mark.parametrize("params", [{"cursor": "garbage"}, {"query": "a\x00"}, {"limit": 251}])
+async def test_malformed_query_is_refused(api, manager, params):
+    response = await api(manager).get("/companies", params=params)
+    assert (response.status_code, response.json()["code"]) == (422, "invalid_input")
+
+
+@pytest.mark.parametrize("query", ["елочка", "ЁЛОЧКУ", "100%", "0012345"])
+@pytest.mark.usefixtures("company")
+async def test_search_finds_a_company_by_name_or_inn(api, factory, manager, query):
+    await factory.create_company(name="Ёлочка 100%", inn="0012345678")
+    assert await list_names(api(manager), query=query) == ["Ёлочка 100%"]
+
+
+@pytest.mark.parametrize("query", ["%", "_"])
+async def test_search_treats_wildcards_as_text(api, owner, query):
+    assert await list_names(api(owner), query=query) == []
+
+
+async def test_unread_count_starts_after_the_read_marker(api, factory, database, company, owner, accountant):
+    read_message = await factory.create_message(company, owner)
+    await factory.create_message(company, owner)
+    await database.add_row(ReadMarker(company_id=company.id, user_id=accountant.id, read_until=read_message.created_at))
+    [item] = await list_companies(api(accountant))
+    assert item["unreadCount"] == 1
+
+
+async def test_own_message_is_not_unread(api, factory, company, owner):
+    await factory.create_message(company, owner)
+    [item] = await list_companies(api(owner))
+    assert item["unreadCount"] == 0
+
+
+async def test_client_employee_sees_no_trace_of_a_confidential_task(api, factory, company, owner, client_employee):
+    await factory.create_message(company, owner, is_confidential=True, task_state=TaskState.OPEN)
+    [item] = await list_companies(api(client_employee))
+    assert (item["unreadCount"], item["openTaskCount"], item["lastMessage"]) == (0, 0, None)
+
+
+async def test_client_waits_since_the_first_unanswered_message(api, factory, clock, company, owner, accountant):
+    for author in (owner, accountant, owner, owner):
+        await factory.create_message(company, author)
+        clock.advance_time(minutes=1)
+    [item] = await list_companies(api(accountant), isUnanswered=True)
+    assert item["waitingSince"] == "2027-01-11T09:02:00Z"
+
+
+async def test_team_reply_ends_the_wait(api, factory, company, owner, accountant):
+    await factory.create_message(company, owner)
+    await factory.create_message(company, accountant)
+    assert await list_names(api(accountant), isUnanswered=True) == []
+
+
+async def test_counts_cover_each_filter(api, factory, company, owner, manager):
+    await factory.create_message(company, owner)
+    await factory.create_company(state=CompanyState.PENDING)
+    response = await api(manager).get("/company-counts")
+    assert response.json() == {"unansweredCount": 1, "pendingCount": 1, "suspendedCount": 0}

@@ -1,0 +1,30 @@
+from sqlalchemy import select
+
+
+class Database:
+    """Arranges and inspects rows. Each call has its own session, so it sees only what is committed."""
+
+    def __init__(self, services):
+        self.services = services
+
+    async def add_row(self, row):
+        async with self.services.open_session() as session:
+            session.add(row)
+            await session.commit()
+        return row
+
+    async def get_row(self, model, row_id):
+        async with self.services.open_session() as session:
+            return await session.get(model, row_id)
+
+    async def list_rows(self, model, *conditions):
+        async with self.services.open_session() as session:
+            return list(await session.scalars(select(model).where(*conditions)))
+
+    async def update_row(self, row, **values):
+        async with self.services.open_session() as session:
+            stored_row = await session.get(type(row), row.id)
+            for name, value in values.items():
+                setattr(stored_row, name, value)
+            await session.commit()
+        return stored_row
