@@ -1,0 +1,34 @@
+import type { ExpoConfig } from 'expo/config';
+
+const BRAND_COLOR = '#0A37F0';
+const APPLICATION_ID = 'ru.ajour.app';
+
+const config: ExpoConfig = {
+  name: 'Ajour',
+  slug: 'ajour',
+  scheme: 'ajour',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APPLICATION_ID },
+  android: {
+    package: APPLICATION_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: BRAND_COLOR,
+    },
+  },
+  plugins: [
+    'expo-router',
+    ['expo-localization', { supportedLocales: ['ru', 'en'] }],
+    ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 120, backgroundColor: BRAND_COLOR }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
+    ['expo-image-picker', { microphonePermission: false }],
+  ],
+};
+
+export default config;

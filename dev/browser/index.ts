@@ -1,0 +1,13 @@
+import '@expo/metro-runtime';
+
+import { registerApp } from '@/registerApp';
+
+import { datePicker } from './datePicker';
+import { API_URL_KEY } from './storageKeys';
+import { tokenStore } from './tokenStore';
+
+registerApp({
+  apiUrl: localStorage.getItem(API_URL_KEY) ?? 'http://127.0.0.1:8000',
+  datePicker,
+  tokenStore,
+});

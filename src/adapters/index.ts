@@ -1,0 +1,19 @@
+import { createContext, use } from 'react';
+
+import type { DatePicker } from './DatePicker';
+import type { TokenStore } from './TokenStore';
+
+/** What the app needs from its surroundings. The entry point supplies the implementations. */
+export interface Adapters {
+  apiUrl: string;
+  datePicker: DatePicker;
+  tokenStore: TokenStore;
+}
+
+export const AdaptersContext = createContext<Adapters | null>(null);
+
+export function useAdapters(): Adapters {
+  const adapters = use(AdaptersContext);
+  if (!adapters) throw new Error('useAdapters was called outside AdaptersContext');
+  return adapters;
+}

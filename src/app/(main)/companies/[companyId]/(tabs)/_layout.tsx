@@ -1,0 +1,24 @@
+import { Redirect } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { AppTabs } from '@/components/common/Navigators';
+import { hasPermission } from '@/domain/permissions';
+import { useCurrentCompany } from '@/state/companies';
+import type { Tab } from '@/ui/TabBar';
+
+export default function CompanyTabsLayout() {
+  const { t } = useTranslation();
+  const company = useCurrentCompany();
+  const tabs: Tab[] = [
+    { name: 'chat', icon: 'chat', label: t('common.tabs.chat') },
+    { name: 'approvals', icon: 'approvals', label: t('common.tabs.approvals') },
+    { name: 'archive', icon: 'archive', label: t('common.tabs.archive') },
+    { name: 'knowledge', icon: 'knowledge', label: t('common.tabs.knowledge') },
+    { name: 'company', icon: 'company', label: t('common.tabs.company') },
+  ];
+
+  if (company.state === 'pending' && !hasPermission(company, 'team')) {
+    return <Redirect href={`/companies/${company.id}/pending`} />;
+  }
+  return <AppTabs tabs={tabs} surfaceTabName="chat" />;
+}

@@ -1,0 +1,72 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { type PropsWithChildren, useRef, useState } from 'react';
+import { type FieldValues, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ActionBar } from '@/ui/ActionBar';
+import { ConfirmSheet } from '@/ui/ConfirmSheet';
+import { SubmitButton, type SubmitProps } from '@/ui/form/SubmitButton';
+import { spacing } from '@/ui/theme';
+import { useSheet } from '@/ui/useSheet';
+
+import { Screen, type ScreenProps } from './Screen';
+
+interface FormScreenProps<Values extends FieldValues, Output> extends ScreenProps, SubmitProps<Values, Output> {
+  submitLabel: string;
+  isSubmitDisabled?: boolean;
+}
+
+/** A form with its action pinned above the keyboard. Leaving with unsaved changes asks first, except from `onSubmit`. */
+export function FormScreen<Values extends FieldValues, Output>(
+  props: PropsWithChildren<FormScreenProps<Values, Output>>,
+) {
+  const { form, onSubmit, submitLabel, isSubmitDisabled, children, ...screenProps } = props;
+  const insets = useSafeAreaInsets();
+  const [barHeight, setBarHeight] = useState(0);
+  const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control });
+
+  return (
+    <Screen {...screenProps}>
+      <KeyboardAwareScrollView
+        bottomOffset={barHeight + spacing.xl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ gap: spacing.md, padding: spacing.md }}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView
+        offset={{ opened: insets.bottom }}
+        onLayout={(event) => setBarHeight(event.nativeEvent.layout.height)}
+      >
+        <ActionBar>
+          <SubmitButton form={form} onSubmit={onSubmit} label={submitLabel} disabled={isSubmitDisabled} />
+        </ActionBar>
+      </KeyboardStickyView>
+      <DiscardGuard isActive={isDirty && !isSubmitting && !isSubmitSuccessful} />
+    </Screen>
+  );
+}
+
+function DiscardGuard({ isActive }: { isActive: boolean }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const sheet = useSheet();
+  const leaveScreen = useRef<() => void>(null);
+  usePreventRemove(isActive, ({ data }) => {
+    leaveScreen.current = () => navigation.dispatch(data.action);
+    sheet.open();
+  });
+  return (
+    <ConfirmSheet
+      sheet={sheet}
+      title={t('common.discard.title')}
+      subtitle={t('common.discard.message')}
+      confirmLabel={t('common.discard.confirm')}
+      isDestructive
+      onConfirm={() => leaveScreen.current?.()}
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native-paper';
+
+import type { PagedQuery } from '@/state/usePagedQuery';
+import { Button } from '@/ui/Button';
+import { CardList, type CardListProps } from '@/ui/CardList';
+import { ScreenNotice, type ScreenNoticeProps } from '@/ui/ScreenNotice';
+import { spacing } from '@/ui/theme';
+
+import { QueryView } from './QueryView';
+
+interface PagedListProps<Item> extends Pick<
+  CardListProps<Item>,
+  'renderItem' | 'getSectionTitle' | 'header' | 'onRefresh'
+> {
+  query: PagedQuery<Item>;
+  empty: ScreenNoticeProps;
+  /** Whether a search or a filter is applied. An empty result then reads "Nothing found" instead of `empty`. */
+  isFiltered?: boolean;
+}
+
+/** A paged query as a list, with every state, pull to refresh and loading on scroll. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  empty,
+  isFiltered,
+  ...listProps
+}: PagedListProps<Item>) {
+  const { t } = useTranslation();
+  const emptyNotice = isFiltered ? (
+    <ScreenNotice icon="search" tone="neutral" title={t('common.noResults')} hint={t('common.noResultsHint')} />
+  ) : (
+    <ScreenNotice {...empty} />
+  );
+  const loadNextPage = () => {
+    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+  };
+
+  return (
+    <QueryView query={query}>
+      {(items) =>
+        items.length === 0 && !listProps.header ? (
+          emptyNotice
+        ) : (
+          <CardList
+            items={items}
+            footer={items.length === 0 ? emptyNotice : <NextPageStatus query={query} onRetry={loadNextPage} />}
+            onRefresh={query.refetch}
+            onEndReached={loadNextPage}
+            {...listProps}
+          />
+        )
+      }
+    </QueryView>
+  );
+}
+
+function NextPageStatus({ query, onRetry }: { query: PagedQuery<unknown>; onRetry: () => void }) {
+  const { t } = useTranslation();
+  if (query.isFetchingNextPage)
+    return <ActivityIndicator aria-label={t('common.loading')} style={{ margin: spacing.lg }} />;
+  return query.isFetchNextPageError ? <Button variant="plain" label={t('common.retry')} onPress={onRetry} /> : null;
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorCode, isAccessError } from '@/domain/errors';
+import { getErrorText } from '@/i18n/errors';
+import { ListSkeleton } from '@/ui/ListSkeleton';
+import { ScreenNotice } from '@/ui/ScreenNotice';
+
+interface QueryViewProps<Data> {
+  query: { data: Data | undefined; error: Error | null; refetch: () => unknown };
+  children: (data: Data) => ReactNode;
+}
+
+/** Shows the data of `query`, or its loading or failure state. A failed refresh keeps the cached data visible. */
+export function QueryView<Data>({ query, children }: QueryViewProps<Data>): ReactNode {
+  if (query.data !== undefined && !isAccessError(query.error)) return children(query.data);
+  if (query.error) return <ErrorNotice error={query.error} onRetry={() => query.refetch()} />;
+  return <ListSkeleton />;
+}
+
+export function ErrorNotice({ error, onRetry }: { error: unknown; onRetry: () => void }) {
+  const { t } = useTranslation();
+  const action = { label: t('common.retry'), onPress: onRetry };
+  const hint = getErrorText(error);
+  const code = getErrorCode(error);
+  if (code === 'no_connection') {
+    return (
+      <ScreenNotice
+        icon="offline"
+        tone="warning"
+        title={t('common.noConnection')}
+        hint={t('common.offlineHint')}
+        action={action}
+      />
+    );
+  }
+  if (code === 'not_found')
+    return <ScreenNotice icon="search" tone="neutral" title={t('common.notFound')} hint={hint} />;
+  if (isAccessError(error)) return <NoAccessNotice hint={hint} />;
+  return <ScreenNotice icon="error" tone="error" title={t('common.loadFailed')} hint={hint} action={action} />;
+}
+
+export function NoAccessNotice({ hint }: { hint: string }) {
+  const { t } = useTranslation();
+  return <ScreenNotice icon="confidential" tone="neutral" title={t('common.noAccess')} hint={hint} />;
+}

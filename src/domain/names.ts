@@ -1,0 +1,11 @@
+export function getInitials(name: string): string {
+  const words = name.match(/[\p{L}\p{N}]+/gu) ?? [];
+  return words
+    .slice(0, 2)
+    .map((word) => word.charAt(0).toUpperCase())
+    .join('');
+}
+
+export function getFirstName(displayName: string): string {
+  return displayName.split(' ')[0] ?? '';
+}

@@ -1,0 +1,49 @@
+import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
+import { create } from 'zustand';
+
+import { getHealth } from '@/generated';
+
+import { subscribeToHttpErrors } from './http';
+
+const OFFLINE_PROBE_INTERVAL_MS = 5000;
+const CONNECTION_ERROR_CODES = ['no_connection', 'server_unavailable'];
+
+/** Whether this product's server answers. The operating system's opinion only prompts a new probe. */
+export const useConnectivityStore = create(() => ({ isOnline: true, isProbing: false }));
+
+export function useIsOnline(): boolean {
+  return useConnectivityStore((state) => state.isOnline);
+}
+
+export function probeServer(): void {
+  if (useConnectivityStore.getState().isProbing) return;
+  useConnectivityStore.setState({ isProbing: true });
+  getHealth().then(
+    () => useConnectivityStore.setState({ isOnline: true, isProbing: false }),
+    () => useConnectivityStore.setState({ isOnline: false, isProbing: false }),
+  );
+}
+
+/** Keeps `isOnline` current. Returns the function that stops. */
+export function monitorConnectivity(): () => void {
+  // NetInfo's own reachability test would call a third party.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  const unsubscribeFromNetInfo = NetInfo.addEventListener(probeServer);
+  const unsubscribeFromErrors = subscribeToHttpErrors((error) => {
+    if (CONNECTION_ERROR_CODES.includes(error.code)) probeServer();
+  });
+  const appStateSubscription = AppState.addEventListener('change', (state) => {
+    if (state === 'active') probeServer();
+  });
+  const timer = setInterval(() => {
+    if (!useConnectivityStore.getState().isOnline) probeServer();
+  }, OFFLINE_PROBE_INTERVAL_MS);
+
+  return () => {
+    unsubscribeFromNetInfo();
+    unsubscribeFromErrors();
+    appStateSubscription.remove();
+    clearInterval(timer);
+  };
+}

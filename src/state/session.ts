@@ -1,0 +1,71 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { createContext, use } from 'react';
+import { create } from 'zustand';
+
+import type { Adapters } from '@/adapters';
+import type { UserResponse, VerifyResponse } from '@/generated';
+import { configureHttp } from '@/net/http';
+import { ServerSocket } from '@/net/ServerSocket';
+import { deleteSignedInUser, readSignedInUser, writeSignedInUser } from '@/storage/signedInUser';
+import { deleteUserData, UserStorage } from '@/storage/UserStorage';
+
+import { createQueryClient, restoreQueries } from './queryClient';
+
+/** Everything that belongs to one sign-in. The next user gets new objects, so a late response cannot reach them. */
+export interface Session {
+  token: string;
+  /** The user as of sign-in; `useProfile` has the current one. */
+  user: UserResponse;
+  storage: UserStorage;
+  queryClient: QueryClient;
+  socket: ServerSocket;
+}
+
+export const useSessionStore = create<{ isRestored: boolean; session: Session | null }>(() => ({
+  isRestored: false,
+  session: null,
+}));
+
+export const SessionContext = createContext<Session | null>(null);
+
+export function useSession(): Session {
+  const session = use(SessionContext);
+  if (!session) throw new Error('useSession was called outside SessionContext');
+  return session;
+}
+
+/** Opens the stored session, without waiting for the network. */
+export async function restoreSession(adapters: Adapters): Promise<void> {
+  const [token, user] = await Promise.all([adapters.tokenStore.readToken(), readSignedInUser()]);
+  // A token without a user was left in the iOS keychain by an earlier installation.
+  await (token && user ? openSession(adapters, { token, user }) : closeSession(adapters));
+}
+
+export async function startSession(adapters: Adapters, credentials: VerifyResponse): Promise<void> {
+  await deleteDeviceData(adapters, credentials.user.id);
+  await adapters.tokenStore.writeToken(credentials.token);
+  await writeSignedInUser(credentials.user);
+  await openSession(adapters, credentials);
+}
+
+/** Forgets the token but keeps the user's data, so that their unsent messages resume if they sign in again. */
+export async function closeSession(adapters: Adapters): Promise<void> {
+  useSessionStore.getState().session?.storage.close();
+  configureHttp(adapters.apiUrl, undefined);
+  useSessionStore.setState({ isRestored: true, session: null });
+  await Promise.all([adapters.tokenStore.deleteToken(), deleteSignedInUser()]);
+}
+
+/** Deletes what this device holds for every user except `keptUserId`. */
+export async function deleteDeviceData(_adapters: Adapters, keptUserId: string | null): Promise<void> {
+  await deleteUserData(keptUserId);
+}
+
+async function openSession(adapters: Adapters, { token, user }: VerifyResponse): Promise<void> {
+  const storage = new UserStorage(user.id);
+  const queryClient = createQueryClient();
+  await restoreQueries(queryClient, storage);
+  configureHttp(adapters.apiUrl, token);
+  const socket = new ServerSocket(adapters.apiUrl, token);
+  useSessionStore.setState({ isRestored: true, session: { token, user, storage, queryClient, socket } });
+}

@@ -1,0 +1,34 @@
+import { type InfiniteData, type QueryKey, useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+
+import { getData } from '@/net/http';
+
+interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+interface PagedQueryOptions<Item> {
+  queryKey: QueryKey;
+  fetchPage: (cursor: string | null, signal: AbortSignal) => Promise<{ data: Page<Item> }>;
+  /** Keeps the result off the device's storage, as for a search. */
+  isTransient?: boolean;
+  enabled?: boolean;
+}
+
+/** A query whose `data` holds the items of every loaded page. */
+export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
+
+export function usePagedQuery<Item>({ fetchPage, isTransient, ...options }: PagedQueryOptions<Item>): PagedQuery<Item> {
+  return useInfiniteQuery({
+    ...options,
+    queryFn: ({ pageParam, signal }) => getData(fetchPage(pageParam, signal)),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: flattenPages<Item>,
+    meta: { isTransient },
+  });
+}
+
+function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
+  return pages.flatMap((page) => page.items);
+}

@@ -1,0 +1,63 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+
+import { type ColorName, useColors } from './theme';
+
+/** Icons by purpose, in alphabetical order. Each glyph has a filled and an outline form. */
+const GLYPHS = {
+  add: 'add',
+  addPerson: 'person-add',
+  approvals: 'checkmark-circle',
+  archive: 'archive',
+  attach: 'attach',
+  back: 'arrow-back',
+  bot: 'flash',
+  calendar: 'calendar',
+  camera: 'camera',
+  chat: 'chatbubbles',
+  check: 'checkmark',
+  clock: 'time',
+  close: 'close',
+  company: 'business',
+  confidential: 'lock-closed',
+  copy: 'copy',
+  delete: 'trash',
+  demand: 'mail-unread',
+  document: 'document-text',
+  documents: 'documents',
+  download: 'download',
+  edit: 'create',
+  error: 'alert-circle',
+  expand: 'chevron-down',
+  forward: 'chevron-forward',
+  info: 'information-circle',
+  knowledge: 'book',
+  more: 'ellipsis-horizontal',
+  notes: 'reader',
+  notifications: 'notifications',
+  offline: 'cloud-offline',
+  payment: 'card',
+  people: 'people',
+  profile: 'person-circle',
+  report: 'document-attach',
+  retry: 'refresh',
+  search: 'search',
+  share: 'share',
+  task: 'checkbox',
+  tax: 'library',
+  warning: 'warning',
+} as const;
+
+export type IconName = keyof typeof GLYPHS;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+  isFilled?: boolean;
+}
+
+export function Icon({ name, size = 22, color = 'textSecondary', isFilled = false }: IconProps) {
+  const colors = useColors();
+  const glyph = GLYPHS[name];
+  return <Ionicons aria-hidden name={isFilled ? glyph : `${glyph}-outline`} size={size} color={colors[color]} />;
+}

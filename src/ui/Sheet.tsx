@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Modal from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { radius, spacing, useColors } from './theme';
+import type { SheetController } from './useSheet';
+
+const ANIMATION_DURATION_MS = 200;
+
+export interface SheetProps {
+  sheet: SheetController;
+  title: string;
+  subtitle?: string;
+  children: ReactNode;
+}
+
+export function Sheet({ sheet, title, subtitle, children }: SheetProps) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  // react-native-modal reads a duration of 0 as unset.
+  const duration = useReducedMotion() ? 1 : ANIMATION_DURATION_MS;
+
+  return (
+    <Modal
+      aria-label={title}
+      isVisible={sheet.isOpen}
+      onBackdropPress={sheet.close}
+      onBackButtonPress={sheet.close}
+      onModalHide={sheet.handleHidden}
+      animationInTiming={duration}
+      animationOutTiming={duration}
+      backdropTransitionInTiming={duration}
+      backdropTransitionOutTiming={duration}
+      backdropColor={colors.backdrop}
+      backdropOpacity={1}
+      statusBarTranslucent
+      style={styles.modal}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.container, { paddingTop: insets.top + spacing.xl }]}>
+        <View style={[styles.sheet, { backgroundColor: colors.surface }]}>
+          <View style={styles.header}>
+            <View style={styles.titles}>
+              <Text role="heading" variant="sheetTitle">
+                {title}
+              </Text>
+              {subtitle ? <Text color="textSecondary">{subtitle}</Text> : null}
+            </View>
+            <IconButton icon="close" label={t('common.close')} onPress={sheet.close} />
+          </View>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+          >
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { margin: 0 },
+  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  sheet: { flexShrink: 1, borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
+  header: { flexDirection: 'row', paddingLeft: spacing.lg, paddingRight: spacing.sm, paddingVertical: spacing.md },
+  titles: { flex: 1, gap: spacing.xxs, paddingTop: spacing.sm },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+});

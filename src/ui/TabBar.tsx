@@ -1,0 +1,81 @@
+import { Fragment, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CountBadge } from './Badge';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { fontFamilies, radius, spacing, useColors } from './theme';
+import { Touchable } from './Touchable';
+
+/** Without the bottom safe area. */
+export const TAB_BAR_HEIGHT = 58;
+
+export interface Tab {
+  name: string;
+  label: string;
+  icon: IconName;
+  badgeCount?: number;
+}
+
+export interface TabBarProps {
+  tabs: Tab[];
+  activeName: string | undefined;
+  onSelect: (name: string) => void;
+  centerButton?: ReactNode;
+}
+
+export function TabBar({ tabs, activeName, onSelect, centerButton }: TabBarProps) {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  return (
+    <View role="navigation" style={[styles.bar, { backgroundColor: colors.surface, paddingBottom: insets.bottom }]}>
+      {tabs.map((tab, index) => (
+        <Fragment key={tab.name}>
+          {index === tabs.length / 2 && centerButton ? <View style={styles.tab}>{centerButton}</View> : null}
+          <TabButton tab={tab} isActive={tab.name === activeName} onPress={() => onSelect(tab.name)} />
+        </Fragment>
+      ))}
+    </View>
+  );
+}
+
+function TabButton({ tab, isActive, onPress }: { tab: Tab; isActive: boolean; onPress: () => void }) {
+  const { label, icon, badgeCount = 0 } = tab;
+  const color = isActive ? 'info' : 'textSecondary';
+  return (
+    <Touchable
+      aria-label={badgeCount > 0 ? `${label}, ${badgeCount}` : label}
+      accessibilityState={{ selected: isActive }}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <Icon name={icon} size={24} color={color} isFilled={isActive} />
+      <Text variant="small" color={color} maxFontSizeMultiplier={1.1} style={isActive && styles.activeLabel}>
+        {label}
+      </Text>
+      <View style={styles.badge}>
+        <CountBadge count={badgeCount} background="alertFill" />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    boxShadow: '0 -1px 6px rgba(0, 0, 0, 0.08)',
+  },
+  tab: {
+    flex: 1,
+    height: TAB_BAR_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xxs,
+    borderRadius: radius.sheet,
+  },
+  activeLabel: { fontFamily: fontFamilies.medium },
+  badge: { position: 'absolute', top: spacing.xxs, left: '55%' },
+});

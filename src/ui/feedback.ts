@@ -1,0 +1,23 @@
+import { toast } from '@backpackapp-io/react-native-toast';
+import * as Haptics from 'expo-haptics';
+
+import { getErrorText } from '@/i18n/errors';
+
+export function playTapHaptic(): void {
+  void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
+}
+
+export function playErrorHaptic(): void {
+  void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error);
+}
+
+export function showSuccess(text: string): void {
+  void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+  toast.success(text, { id: text });
+}
+
+export function showError(error: unknown): void {
+  const text = getErrorText(error);
+  playErrorHaptic();
+  toast.error(text, { id: text });
+}

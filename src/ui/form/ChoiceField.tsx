@@ -1,0 +1,56 @@
+import { type FieldValues, useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip } from '../Chip';
+import { type Option, OptionSheet } from '../OptionSheet';
+import { spacing } from '../theme';
+import { useSheet } from '../useSheet';
+import { FieldFrame, type FieldProps } from './FieldFrame';
+import { PickerBox } from './PickerBox';
+
+interface ChoiceFieldProps<Values extends FieldValues, Output> extends FieldProps<Values, Output> {
+  options: Option<string | number>[];
+}
+
+/** Pills, for up to four options. */
+export function ChoiceField<Values extends FieldValues, Output>(props: ChoiceFieldProps<Values, Output>) {
+  const { form, name, options, ...frameProps } = props;
+  const { field, fieldState } = useController({ control: form.control, name });
+  return (
+    <FieldFrame {...frameProps} error={fieldState.error?.message}>
+      <View role="radiogroup" aria-label={props.label} style={styles.chips}>
+        {options.map(({ value, label }) => (
+          <Chip
+            key={value}
+            role="radio"
+            label={label}
+            isSelected={value === field.value}
+            onPress={() => field.onChange(value)}
+          />
+        ))}
+      </View>
+    </FieldFrame>
+  );
+}
+
+/** A box that opens a sheet, for longer lists of options. */
+export function SelectField<Values extends FieldValues, Output>(props: ChoiceFieldProps<Values, Output>) {
+  const { form, name, options, ...frameProps } = props;
+  const { field, fieldState } = useController({ control: form.control, name });
+  const sheet = useSheet();
+  const selected = options.find((option) => option.value === field.value);
+  return (
+    <FieldFrame {...frameProps} error={fieldState.error?.message}>
+      <PickerBox label={props.label} text={selected?.label} icon="expand" hasError={fieldState.invalid} sheet={sheet} />
+      <OptionSheet
+        sheet={sheet}
+        title={props.label}
+        options={options}
+        value={selected?.value ?? null}
+        onChange={field.onChange}
+      />
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({ chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm } });

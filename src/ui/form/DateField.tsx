@@ -1,0 +1,52 @@
+import { type FieldValues, useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { CalendarDate } from '@/domain/dates';
+import { formatFullDate } from '@/i18n/format';
+
+import { DateSheet } from '../DateSheet';
+import { IconButton } from '../IconButton';
+import { useSheet } from '../useSheet';
+import { FieldFrame, type FieldProps } from './FieldFrame';
+import { PickerBox } from './PickerBox';
+
+interface DateFieldProps<Values extends FieldValues, Output> extends FieldProps<Values, Output> {
+  minDate?: CalendarDate;
+  maxDate?: CalendarDate;
+  isClearable?: boolean;
+}
+
+/** Its value is a CalendarDate, or '' while empty. */
+export function DateField<Values extends FieldValues, Output>(props: DateFieldProps<Values, Output>) {
+  const { form, name, minDate, maxDate, isClearable, ...frameProps } = props;
+  const { label } = frameProps;
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control: form.control, name });
+  const sheet = useSheet();
+  const date: CalendarDate = field.value;
+  const text = date ? formatFullDate(date) : undefined;
+
+  return (
+    <FieldFrame {...frameProps} error={fieldState.error?.message}>
+      <View style={styles.line}>
+        <View style={styles.box}>
+          <PickerBox label={label} text={text} icon="calendar" hasError={fieldState.invalid} sheet={sheet} />
+        </View>
+        {isClearable && date ? (
+          <IconButton icon="close" label={`${t('common.clear')}, ${label}`} onPress={() => field.onChange('')} />
+        ) : null}
+        <DateSheet
+          sheet={sheet}
+          label={label}
+          value={date}
+          minDate={minDate}
+          maxDate={maxDate}
+          onChange={field.onChange}
+        />
+      </View>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({ line: { flexDirection: 'row', alignItems: 'center' }, box: { flex: 1 } });

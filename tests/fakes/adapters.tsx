@@ -1,0 +1,27 @@
+import { TextInput } from 'react-native';
+
+import type { Adapters } from '@/adapters';
+import type { DatePickerProps } from '@/adapters/DatePicker';
+import type { TokenStore } from '@/adapters/TokenStore';
+
+function FakeDatePicker({ onChange }: DatePickerProps) {
+  return <TextInput testID="date-picker" onChangeText={onChange} />;
+}
+
+function createFakeTokenStore(): TokenStore {
+  let storedToken: string | null = null;
+  return {
+    readToken: async () => storedToken,
+    writeToken: async (token) => void (storedToken = token),
+    deleteToken: async () => void (storedToken = null),
+  };
+}
+
+export function createFakeAdapters(): Adapters {
+  return {
+    // Requests reach httpMock as bare paths.
+    apiUrl: '',
+    datePicker: { presentation: 'dialog', View: FakeDatePicker },
+    tokenStore: createFakeTokenStore(),
+  };
+}
