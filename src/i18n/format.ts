@@ -78,6 +78,10 @@ export function formatDayAndTime(timestamp: string): string {
   return `${formatDay(timestamp)}, ${formatTime(timestamp)}`;
 }
 
+// In a translation: {{amountKopecks, money}} and {{dueDate, date}}.
+i18n.services.formatter?.add('money', formatMoney);
+i18n.services.formatter?.add('date', formatFullDate);
+
 /** Joins the non-empty parts of a caption: "PDF · 2 pages". */
 export function joinParts(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
