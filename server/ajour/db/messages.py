@@ -7,6 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from ajour.db.attachments import Attachment
 from ajour.db.base import Base, CompanyResource
+from ajour.db.orders import PaymentOrder
 from ajour.db.users import User
 from ajour.domain.messages import MessageKind, TaskState
 from ajour.domain.roles import Role, StaffRole
@@ -44,6 +45,8 @@ class Message(CompanyResource):
     attachments: Mapped[list[Attachment]] = relationship(order_by=Attachment.position, lazy="selectin")
 
     # A card: the resource that the message shows, if any.
+    order_id: Mapped[UUID | None] = mapped_column(ForeignKey("payment_orders.id"), index=True)
+    order: Mapped[PaymentOrder | None] = relationship(lazy="selectin")
 
     @property
     def is_task(self) -> bool:

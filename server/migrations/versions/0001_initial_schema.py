@@ -166,6 +166,85 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_memberships_company_id"), "memberships", ["company_id"], unique=False)
     op.create_table(
+        "read_markers",
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("read_until", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_read_markers_company_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_read_markers_user_id")),
+        sa.PrimaryKeyConstraint("company_id", "user_id", name=op.f("pk_read_markers")),
+    )
+    op.create_table(
+        "socket_connections",
+        sa.Column("sid", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_socket_connections_user_id")),
+        sa.PrimaryKeyConstraint("sid", name=op.f("pk_socket_connections")),
+    )
+    op.create_index(op.f("ix_socket_connections_user_id"), "socket_connections", ["user_id"], unique=False)
+    op.create_table(
+        "payment_orders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.BigInteger(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("payee", sa.Text(), nullable=False),
+        sa.Column("payee_inn", sa.Text(), nullable=False),
+        sa.Column("payee_kpp", sa.Text(), nullable=True),
+        sa.Column("amount_kopecks", sa.BigInteger(), nullable=False),
+        sa.Column("purpose", sa.Text(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column("is_confidential", sa.Boolean(), nullable=False),
+        sa.Column("is_single_tax_payment", sa.Boolean(), nullable=False),
+        sa.Column("source_media_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("bank_name", sa.Text(), nullable=True),
+        sa.Column("bank_bik", sa.Text(), nullable=True),
+        sa.Column("bank_account", sa.Text(), nullable=True),
+        sa.Column("bank_correspondent_account", sa.Text(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "awaiting",
+                "approved",
+                "rejected",
+                "expired",
+                "cancelled",
+                name="orderstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("state_changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("decided_by", sa.Uuid(), nullable=True),
+        sa.Column("reject_reason", sa.Text(), nullable=True),
+        sa.Column("paid_at", sa.Date(), nullable=True),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_payment_orders_author_id")),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_payment_orders_company_id")),
+        sa.ForeignKeyConstraint(["decided_by"], ["users.id"], name=op.f("fk_payment_orders_decided_by")),
+        sa.ForeignKeyConstraint(["source_media_id"], ["media.id"], name=op.f("fk_payment_orders_source_media_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payment_orders")),
+        sa.UniqueConstraint("company_id", "number", name=op.f("uq_payment_orders_company_id_number")),
+    )
+    op.create_index(
+        op.f("ix_payment_orders_company_id_due_date"),
+        "payment_orders",
+        ["company_id", "due_date"],
+        unique=False,
+        postgresql_where=sa.text("state = 'awaiting'"),
+    )
+    op.create_index(
+        op.f("ix_payment_orders_company_id_payee_inn"), "payment_orders", ["company_id", "payee_inn"], unique=False
+    )
+    op.create_index(
+        op.f("ix_payment_orders_company_id_state_changed_at_number"),
+        "payment_orders",
+        ["company_id", "state_changed_at", "number"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_payment_orders_source_media_id"), "payment_orders", ["source_media_id"], unique=False)
+    op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -198,8 +277,10 @@ def upgrade() -> None:
             nullable=True,
         ),
         sa.Column("task_closed_by_id", sa.Uuid(), nullable=True),
+        sa.Column("order_id", sa.Uuid(), nullable=True),
         sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_messages_author_id")),
         sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_messages_company_id")),
+        sa.ForeignKeyConstraint(["order_id"], ["payment_orders.id"], name=op.f("fk_messages_order_id")),
         sa.ForeignKeyConstraint(["task_closed_by_id"], ["users.id"], name=op.f("fk_messages_task_closed_by_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
         sa.UniqueConstraint(
@@ -208,6 +289,7 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_messages_company_id_created_at"), "messages", ["company_id", "created_at"], unique=False)
     op.create_index(op.f("ix_messages_company_id_updated_at"), "messages", ["company_id", "updated_at"], unique=False)
+    op.create_index(op.f("ix_messages_order_id"), "messages", ["order_id"], unique=False)
     op.create_index(
         op.f("ix_messages_task_state_company_id"),
         "messages",
@@ -215,23 +297,6 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("task_state IS NOT NULL"),
     )
-    op.create_table(
-        "read_markers",
-        sa.Column("company_id", sa.Uuid(), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("read_until", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_read_markers_company_id")),
-        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_read_markers_user_id")),
-        sa.PrimaryKeyConstraint("company_id", "user_id", name=op.f("pk_read_markers")),
-    )
-    op.create_table(
-        "socket_connections",
-        sa.Column("sid", sa.Text(), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_socket_connections_user_id")),
-        sa.PrimaryKeyConstraint("sid", name=op.f("pk_socket_connections")),
-    )
-    op.create_index(op.f("ix_socket_connections_user_id"), "socket_connections", ["user_id"], unique=False)
     op.create_table(
         "attachments",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -275,17 +340,27 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_attachments_message_id"), table_name="attachments")
     op.drop_index(op.f("ix_attachments_company_id_document_date_created_at"), table_name="attachments")
     op.drop_table("attachments")
-    op.drop_index(op.f("ix_socket_connections_user_id"), table_name="socket_connections")
-    op.drop_table("socket_connections")
-    op.drop_table("read_markers")
     op.drop_index(
         op.f("ix_messages_task_state_company_id"),
         table_name="messages",
         postgresql_where=sa.text("task_state IS NOT NULL"),
     )
+    op.drop_index(op.f("ix_messages_order_id"), table_name="messages")
     op.drop_index(op.f("ix_messages_company_id_updated_at"), table_name="messages")
     op.drop_index(op.f("ix_messages_company_id_created_at"), table_name="messages")
     op.drop_table("messages")
+    op.drop_index(op.f("ix_payment_orders_source_media_id"), table_name="payment_orders")
+    op.drop_index(op.f("ix_payment_orders_company_id_state_changed_at_number"), table_name="payment_orders")
+    op.drop_index(op.f("ix_payment_orders_company_id_payee_inn"), table_name="payment_orders")
+    op.drop_index(
+        op.f("ix_payment_orders_company_id_due_date"),
+        table_name="payment_orders",
+        postgresql_where=sa.text("state = 'awaiting'"),
+    )
+    op.drop_table("payment_orders")
+    op.drop_index(op.f("ix_socket_connections_user_id"), table_name="socket_connections")
+    op.drop_table("socket_connections")
+    op.drop_table("read_markers")
     op.drop_index(op.f("ix_memberships_company_id"), table_name="memberships")
     op.drop_table("memberships")
     op.drop_index(op.f("ix_media_company_id_sha256"), table_name="media")
