@@ -1,7 +1,9 @@
 """Importing this package registers every table on `Base.metadata`."""
 
+import ajour.db.activity
 import ajour.db.attachments
 import ajour.db.companies
+import ajour.db.document_requests
 import ajour.db.media
 import ajour.db.messages
 import ajour.db.orders

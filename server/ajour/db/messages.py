@@ -7,6 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from ajour.db.attachments import Attachment
 from ajour.db.base import Base, CompanyResource
+from ajour.db.document_requests import DocumentRequest
 from ajour.db.orders import PaymentOrder
 from ajour.db.users import User
 from ajour.domain.messages import MessageKind, TaskState
@@ -47,6 +48,8 @@ class Message(CompanyResource):
     # A card: the resource that the message shows, if any.
     order_id: Mapped[UUID | None] = mapped_column(ForeignKey("payment_orders.id"), index=True)
     order: Mapped[PaymentOrder | None] = relationship(lazy="selectin")
+    document_request_id: Mapped[UUID | None] = mapped_column(ForeignKey("document_requests.id"), unique=True)
+    document_request: Mapped[DocumentRequest | None] = relationship(lazy="selectin")
 
     @property
     def is_task(self) -> bool:

@@ -5,6 +5,7 @@ from ajour.domain.messages import MessageKind, TaskState
 from ajour.domain.roles import Role, StaffRole
 from ajour.schemas.attachments import AttachmentResponse
 from ajour.schemas.base import ApiModel
+from ajour.schemas.document_requests import DocumentRequestResponse
 from ajour.schemas.orders import OrderResponse
 from ajour.schemas.users import UserSummary
 
@@ -35,3 +36,4 @@ class MessageResponse(ApiModel):
 
     # A card: at most one of these is set.
     order: OrderResponse | None
+    document_request: DocumentRequestResponse | None

@@ -108,6 +108,81 @@ def upgrade() -> None:
         sa.UniqueConstraint("phone", name=op.f("uq_users_phone")),
     )
     op.create_table(
+        "activity_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=True), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "request_created",
+                "request_cancelled",
+                "document_sent",
+                "document_accepted",
+                "document_returned",
+                "document_removed",
+                "order_created",
+                "order_approved",
+                "order_rejected",
+                "order_cancelled",
+                "order_expired",
+                "order_paid",
+                "statement_uploaded",
+                "report_filed",
+                "report_retracted",
+                "demand_received",
+                "demand_answering",
+                "demand_closed",
+                "access_granted",
+                "access_revoked",
+                "company_activated",
+                "company_suspended",
+                "archive_exported",
+                name="activityaction",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "actor_role",
+            sa.Enum(
+                "owner", "employee", "payroll", "primary", "tax", "manager", name="role", native_enum=False, length=32
+            ),
+            nullable=True,
+        ),
+        sa.Column("resource_id", sa.Uuid(), nullable=True),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("subject_user_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "subject_role",
+            sa.Enum(
+                "owner", "employee", "payroll", "primary", "tax", "manager", name="role", native_enum=False, length=32
+            ),
+            nullable=True,
+        ),
+        sa.Column("amount_kopecks", sa.BigInteger(), nullable=True),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_activity_entries_actor_id")),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_activity_entries_company_id")),
+        sa.ForeignKeyConstraint(["subject_user_id"], ["users.id"], name=op.f("fk_activity_entries_subject_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_activity_entries")),
+    )
+    op.create_index(
+        op.f("ix_activity_entries_company_id_action_created_at"),
+        "activity_entries",
+        ["company_id", "action", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_activity_entries_company_id_sequence_number"),
+        "activity_entries",
+        ["company_id", "sequence_number"],
+        unique=False,
+    )
+    op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -119,6 +194,53 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "document_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("comment", sa.Text(), nullable=True),
+        sa.Column(
+            "doc_type",
+            sa.Enum(
+                "invoice", "act", "waybill", "contract", "bank", "other", name="doctype", native_enum=False, length=32
+            ),
+            nullable=True,
+        ),
+        sa.Column("month", sa.Date(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column("counterparty", sa.Text(), nullable=True),
+        sa.Column("amount_kopecks", sa.BigInteger(), nullable=True),
+        sa.Column("paid_on", sa.Date(), nullable=True),
+        sa.Column("demand_id", sa.Uuid(), nullable=True),
+        sa.Column("is_confidential", sa.Boolean(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "open", "answered", "returned", "closed", "cancelled", name="requeststate", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("return_reason", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_document_requests_author_id")),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_document_requests_company_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_document_requests")),
+    )
+    op.create_index(
+        op.f("ix_document_requests_company_id_created_at"),
+        "document_requests",
+        ["company_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_document_requests_company_id_month_state"),
+        "document_requests",
+        ["company_id", "month", "state"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_document_requests_demand_id"), "document_requests", ["demand_id"], unique=False)
     op.create_table(
         "media",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -278,14 +400,19 @@ def upgrade() -> None:
         ),
         sa.Column("task_closed_by_id", sa.Uuid(), nullable=True),
         sa.Column("order_id", sa.Uuid(), nullable=True),
+        sa.Column("document_request_id", sa.Uuid(), nullable=True),
         sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_messages_author_id")),
         sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_messages_company_id")),
+        sa.ForeignKeyConstraint(
+            ["document_request_id"], ["document_requests.id"], name=op.f("fk_messages_document_request_id")
+        ),
         sa.ForeignKeyConstraint(["order_id"], ["payment_orders.id"], name=op.f("fk_messages_order_id")),
         sa.ForeignKeyConstraint(["task_closed_by_id"], ["users.id"], name=op.f("fk_messages_task_closed_by_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
         sa.UniqueConstraint(
             "company_id", "author_id", "client_temp_id", name=op.f("uq_messages_company_id_author_id_client_temp_id")
         ),
+        sa.UniqueConstraint("document_request_id", name=op.f("uq_messages_document_request_id")),
     )
     op.create_index(op.f("ix_messages_company_id_created_at"), "messages", ["company_id", "created_at"], unique=False)
     op.create_index(op.f("ix_messages_company_id_updated_at"), "messages", ["company_id", "updated_at"], unique=False)
@@ -334,9 +461,22 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_attachments_message_id"), "attachments", ["message_id"], unique=False)
+    op.create_table(
+        "request_answers",
+        sa.Column("attachment_id", sa.Uuid(), nullable=False),
+        sa.Column("request_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["attachment_id"], ["attachments.id"], name=op.f("fk_request_answers_attachment_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["request_id"], ["document_requests.id"], name=op.f("fk_request_answers_request_id")),
+        sa.PrimaryKeyConstraint("attachment_id", name=op.f("pk_request_answers")),
+    )
+    op.create_index(op.f("ix_request_answers_request_id"), "request_answers", ["request_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_request_answers_request_id"), table_name="request_answers")
+    op.drop_table("request_answers")
     op.drop_index(op.f("ix_attachments_message_id"), table_name="attachments")
     op.drop_index(op.f("ix_attachments_company_id_document_date_created_at"), table_name="attachments")
     op.drop_table("attachments")
@@ -365,8 +505,15 @@ def downgrade() -> None:
     op.drop_table("memberships")
     op.drop_index(op.f("ix_media_company_id_sha256"), table_name="media")
     op.drop_table("media")
+    op.drop_index(op.f("ix_document_requests_demand_id"), table_name="document_requests")
+    op.drop_index(op.f("ix_document_requests_company_id_month_state"), table_name="document_requests")
+    op.drop_index(op.f("ix_document_requests_company_id_created_at"), table_name="document_requests")
+    op.drop_table("document_requests")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
+    op.drop_index(op.f("ix_activity_entries_company_id_sequence_number"), table_name="activity_entries")
+    op.drop_index(op.f("ix_activity_entries_company_id_action_created_at"), table_name="activity_entries")
+    op.drop_table("activity_entries")
     op.drop_table("users")
     op.drop_index(op.f("ix_sign_in_codes_identifier_created_at"), table_name="sign_in_codes")
     op.drop_index(op.f("ix_sign_in_codes_client_address_created_at"), table_name="sign_in_codes")

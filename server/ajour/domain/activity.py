@@ -1,0 +1,27 @@
+from enum import StrEnum
+
+
+class ActivityAction(StrEnum):
+    REQUEST_CREATED = "request_created"
+    REQUEST_CANCELLED = "request_cancelled"
+    DOCUMENT_SENT = "document_sent"
+    DOCUMENT_ACCEPTED = "document_accepted"
+    DOCUMENT_RETURNED = "document_returned"
+    DOCUMENT_REMOVED = "document_removed"
+    ORDER_CREATED = "order_created"
+    ORDER_APPROVED = "order_approved"
+    ORDER_REJECTED = "order_rejected"
+    ORDER_CANCELLED = "order_cancelled"
+    ORDER_EXPIRED = "order_expired"
+    ORDER_PAID = "order_paid"
+    STATEMENT_UPLOADED = "statement_uploaded"
+    REPORT_FILED = "report_filed"
+    REPORT_RETRACTED = "report_retracted"
+    DEMAND_RECEIVED = "demand_received"
+    DEMAND_ANSWERING = "demand_answering"
+    DEMAND_CLOSED = "demand_closed"
+    ACCESS_GRANTED = "access_granted"
+    ACCESS_REVOKED = "access_revoked"
+    COMPANY_ACTIVATED = "company_activated"
+    COMPANY_SUSPENDED = "company_suspended"
+    ARCHIVE_EXPORTED = "archive_exported"
