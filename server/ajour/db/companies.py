@@ -46,6 +46,8 @@ class Membership(CompanyResource):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     role: Mapped[Role]
     is_substitute: Mapped[bool] = mapped_column(default=False)
+    # Set from the invitation until the user first opens the company. Meanwhile other members see only this value.
+    invited_identifier: Mapped[str | None]
     created_at: Mapped[datetime]
 
     user: Mapped[User] = relationship(lazy="joined", innerjoin=True)

@@ -193,6 +193,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
     )
+    op.create_index(op.f("ix_auth_sessions_push_token"), "auth_sessions", ["push_token"], unique=False)
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
     op.create_table(
         "document_requests",
@@ -280,6 +281,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("is_substitute", sa.Boolean(), nullable=False),
+        sa.Column("invited_identifier", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_memberships_company_id")),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_memberships_user_id")),
@@ -510,6 +512,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_document_requests_company_id_created_at"), table_name="document_requests")
     op.drop_table("document_requests")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
+    op.drop_index(op.f("ix_auth_sessions_push_token"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
     op.drop_index(op.f("ix_activity_entries_company_id_sequence_number"), table_name="activity_entries")
     op.drop_index(op.f("ix_activity_entries_company_id_action_created_at"), table_name="activity_entries")

@@ -4,6 +4,7 @@ from ajour.api.routes import (
     company_list,
     health,
     media,
+    memberships,
     profile,
 )
 
@@ -13,5 +14,6 @@ ROUTERS = [
     company_list.router,
     health.router,
     media.router,
+    memberships.router,
     profile.router,
 ]
