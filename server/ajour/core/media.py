@@ -5,7 +5,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from io import BytesIO
 from pathlib import Path
-from tempfile import NamedTemporaryFile
+from tempfile import NamedTemporaryFile, TemporaryDirectory
 from typing import BinaryIO
 from uuid import UUID, uuid4
 
@@ -17,10 +17,11 @@ from ajour.core.access import CompanyAccess, build_not_found_error, get_company_
 from ajour.core.services import Services
 from ajour.db.media import Media
 from ajour.db.users import User
-from ajour.domain.documents import MediaVisibility
+from ajour.domain.documents import MediaVisibility, correct_file_extension
 from ajour.domain.errors import InvalidInputError
 from ajour.domain.roles import Permission
 from ajour.file_formats.inspection import inspect_file
+from ajour.file_formats.photo_pdf import write_photo_pdf
 from ajour.gateways.worker_process import run_in_worker
 
 
@@ -43,7 +44,7 @@ async def store_media(
         id=uuid4(),
         company_id=company_id,
         uploader_id=uploader_id,
-        file_name=file_name,
+        file_name=correct_file_extension(file_name, properties.mime),
         mime=properties.mime,
         size_bytes=source.tell(),
         sha256=properties.sha256,
@@ -76,6 +77,31 @@ async def claim_upload(session: AsyncSession, media_id: UUID, access: CompanyAcc
         raise InvalidInputError("upload_not_found", f"media_id={media_id} is not an unattached upload of this user")
     media.visibility = MediaVisibility.CONFIDENTIAL if is_confidential else MediaVisibility.COMPANY
     return media
+
+
+async def merge_photos(services: Services, photos: list[Media]) -> Media:
+    """Replace `photos` with one PDF, which takes the name and the visibility of the first."""
+    first_photo = photos[0]
+    with TemporaryDirectory() as directory:
+        photo_paths = [Path(directory, str(photo.id)) for photo in photos]
+        for photo, path in zip(photos, photo_paths, strict=True):
+            async with await anyio.open_file(path, "wb") as file:
+                async for chunk in services.media_store.read_chunks(photo.content_key):
+                    await file.write(chunk)
+        pdf_path = Path(directory, "merged.pdf")
+        await run_in_worker(write_photo_pdf, photo_paths, pdf_path)
+        with pdf_path.open("rb") as source:
+            document = await store_media(
+                services,
+                source,
+                file_name=first_photo.file_name,
+                company_id=first_photo.company_id,
+                uploader_id=first_photo.uploader_id,
+            )
+    document.visibility = first_photo.visibility
+    for photo in photos:
+        photo.visibility = MediaVisibility.REMOVED
+    return document
 
 
 async def get_media(session: AsyncSession, media_id: UUID, user: User) -> Media:

@@ -4,7 +4,17 @@ from pathlib import PureWindowsPath
 from urllib.parse import unquote
 
 MAX_FILE_SIZE_BYTES = 20 * 1024 * 1024
+MAX_FILE_COUNT = 10
 MAX_FILE_NAME_LENGTH = 200
+
+PDF_MIME = "application/pdf"
+# The first extension of each type is the default one.
+FILE_EXTENSIONS = {
+    PDF_MIME: (".pdf",),
+    "image/jpeg": (".jpg", ".jpeg"),
+    "image/png": (".png",),
+    "image/heic": (".heic", ".heif"),
+}
 
 
 class DocType(StrEnum):
@@ -34,3 +44,12 @@ def normalize_file_name(multipart_name: str) -> str:
     base_name = PureWindowsPath(unquote(multipart_name)).name
     printable_name = "".join(character if character.isprintable() else " " for character in base_name)
     return unicodedata.normalize("NFC", printable_name).strip()[-MAX_FILE_NAME_LENGTH:] or "file"
+
+
+def correct_file_extension(file_name: str, mime: str) -> str:
+    """Give `file_name` an extension of its real type, because other programs choose a viewer by the extension."""
+    extension = PureWindowsPath(file_name).suffix
+    if extension.lower() in FILE_EXTENSIONS[mime]:
+        return file_name
+    is_other_type = any(extension.lower() in extensions for extensions in FILE_EXTENSIONS.values())
+    return (file_name.removesuffix(extension) if is_other_type else file_name) + FILE_EXTENSIONS[mime][0]

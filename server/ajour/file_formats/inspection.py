@@ -9,9 +9,9 @@ import pillow_heif
 import pypdfium2
 from PIL import ExifTags, Image, ImageOps, UnidentifiedImageError
 
+from ajour.domain.documents import PDF_MIME
 from ajour.domain.errors import InvalidInputError
 
-PDF_MIME = "application/pdf"
 IMAGE_MIMES = {"JPEG": "image/jpeg", "MPO": "image/jpeg", "PNG": "image/png", "HEIF": "image/heic"}
 PDF_HEADER_SEARCH_BYTES = 1024
 THUMBNAIL_SIZE = 480
@@ -46,7 +46,7 @@ def inspect_pdf(path: Path, sha256: str) -> FileProperties:
         with pypdfium2.PdfDocument(path) as document:
             page = document[0]
             image = page.render(scale=THUMBNAIL_SIZE / max(page.get_size())).to_pil()
-            return FileProperties(PDF_MIME, sha256, encode_thumbnail(image), page_count=len(document))
+            return FileProperties(PDF_MIME, sha256, encode_jpeg(image), page_count=len(document))
     except pypdfium2.PdfiumError as error:
         if error.err_code == pypdfium2.raw.FPDF_ERR_PASSWORD:
             return FileProperties(PDF_MIME, sha256)
@@ -62,7 +62,7 @@ def inspect_image(path: Path, sha256: str) -> FileProperties:
             if image.getexif().get(ExifTags.Base.Orientation) in TRANSPOSED_ORIENTATIONS:
                 width, height = height, width
             image.thumbnail((THUMBNAIL_SIZE, THUMBNAIL_SIZE))
-            thumbnail = encode_thumbnail(ImageOps.exif_transpose(image))
+            thumbnail = encode_jpeg(ImageOps.exif_transpose(image))
             return FileProperties(IMAGE_MIMES[str(image.format)], sha256, thumbnail, width=width, height=height)
     except Image.DecompressionBombError:
         raise InvalidInputError("image_too_large", f"image has more than {MAX_PIXEL_COUNT} pixels") from None
@@ -72,7 +72,7 @@ def inspect_image(path: Path, sha256: str) -> FileProperties:
         raise InvalidInputError("file_damaged", f"image cannot be decoded: {error}") from None
 
 
-def encode_thumbnail(image: Image.Image) -> bytes:
+def encode_jpeg(image: Image.Image) -> bytes:
     flattened = Image.alpha_composite(Image.new("RGBA", image.size, "white"), image.convert("RGBA"))
     buffer = BytesIO()
     flattened.convert("RGB").save(buffer, "JPEG", quality=80)

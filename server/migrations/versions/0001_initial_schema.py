@@ -449,8 +449,13 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("return_reason", sa.Text(), nullable=True),
+        sa.Column("is_replaced", sa.Boolean(), nullable=False),
+        sa.Column("duplicate_of_id", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_attachments_company_id")),
+        sa.ForeignKeyConstraint(
+            ["duplicate_of_id"], ["attachments.id"], name=op.f("fk_attachments_duplicate_of_id"), ondelete="SET NULL"
+        ),
         sa.ForeignKeyConstraint(["media_id"], ["media.id"], name=op.f("fk_attachments_media_id")),
         sa.ForeignKeyConstraint(["message_id"], ["messages.id"], name=op.f("fk_attachments_message_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_attachments")),
@@ -462,6 +467,14 @@ def upgrade() -> None:
         ["company_id", "document_date", "created_at"],
         unique=False,
     )
+    op.create_index(
+        op.f("ix_attachments_created_at"),
+        "attachments",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("review_state = 'received'"),
+    )
+    op.create_index(op.f("ix_attachments_duplicate_of_id"), "attachments", ["duplicate_of_id"], unique=False)
     op.create_index(op.f("ix_attachments_message_id"), "attachments", ["message_id"], unique=False)
     op.create_table(
         "request_answers",
@@ -480,6 +493,12 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_request_answers_request_id"), table_name="request_answers")
     op.drop_table("request_answers")
     op.drop_index(op.f("ix_attachments_message_id"), table_name="attachments")
+    op.drop_index(op.f("ix_attachments_duplicate_of_id"), table_name="attachments")
+    op.drop_index(
+        op.f("ix_attachments_created_at"),
+        table_name="attachments",
+        postgresql_where=sa.text("review_state = 'received'"),
+    )
     op.drop_index(op.f("ix_attachments_company_id_document_date_created_at"), table_name="attachments")
     op.drop_table("attachments")
     op.drop_index(

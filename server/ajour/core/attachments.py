@@ -1,0 +1,115 @@
+"""Turns the uploads that a message names into its attachments."""
+
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from ajour.core.access import CompanyAccess, get_company_resource
+from ajour.core.media import claim_upload, merge_photos
+from ajour.core.services import Services
+from ajour.core.thread import mark_messages_updated
+from ajour.db.attachments import Attachment
+from ajour.db.media import Media
+from ajour.db.messages import Message
+from ajour.db.users import User
+from ajour.domain.dates import get_local_date
+from ajour.domain.documents import PDF_MIME, ReviewState
+from ajour.domain.roles import Permission
+from ajour.schemas.attachments import MessageFiles
+
+
+async def get_attachment(
+    session: AsyncSession, attachment_id: UUID, user: User, permission: Permission
+) -> tuple[Attachment, CompanyAccess]:
+    attachment, access = await get_company_resource(session, Attachment, attachment_id, user, permission)
+    if attachment.is_confidential:
+        access.require_permission(Permission.CONFIDENTIAL)
+    return attachment, access
+
+
+async def create_attachments(
+    session: AsyncSession,
+    services: Services,
+    access: CompanyAccess,
+    files: MessageFiles,
+    *,
+    is_confidential: bool,
+    now: datetime,
+) -> list[Attachment]:
+    """Return the rows for `Message.attachments` of a new message. The caller holds the company's lock."""
+    attachments = [
+        Attachment(
+            id=uuid4(),
+            company_id=access.company.id,
+            media=await claim_upload(session, file.media_id, access, is_confidential=is_confidential),
+            position=position,
+            doc_type=file.doc_type,
+            document_date=get_local_date(now, access.company.time_zone),
+            # The team reviews what the client sends, not its own files.
+            review_state=ReviewState.ACCEPTED if access.has_permission(Permission.TEAM) else ReviewState.RECEIVED,
+            created_at=now,
+        )
+        for position, file in enumerate(files.attachments)
+    ]
+    if not attachments:
+        return []
+    photos = [attachment for attachment in attachments if attachment.mime != PDF_MIME]
+    if files.merge_photos and len(photos) > 1:
+        photos[0].media = await merge_photos(services, [photo.media for photo in photos])
+        attachments = [attachment for attachment in attachments if attachment not in photos[1:]]
+    if files.replaces_attachment_id is not None:
+        await replace_returned_attachment(session, files.replaces_attachment_id, attachments[0], access, now=now)
+    earlier_copies = await list_copies(session, access.company.id, {item.media.sha256 for item in attachments})
+    flag_duplicates([*earlier_copies, *attachments])
+    return attachments
+
+
+async def replace_returned_attachment(
+    session: AsyncSession, returned_id: UUID, replacement: Attachment, access: CompanyAccess, *, now: datetime
+) -> None:
+    """Mark the returned attachment as sent again, and give `replacement` the details that the team entered for it."""
+    returned = await session.scalar(
+        select(Attachment).where(
+            Attachment.id == returned_id,
+            Attachment.company_id == access.company.id,
+            Attachment.review_state == ReviewState.RETURNED,
+        )
+    )
+    # The team may have accepted or removed it while the message was queued; the new file is still delivered.
+    if returned is None:
+        return
+    if returned.is_confidential:
+        access.require_permission(Permission.CONFIDENTIAL)
+    returned.is_replaced = True
+    if replacement.is_confidential or not returned.is_confidential:
+        replacement.doc_type = replacement.doc_type or returned.doc_type
+        replacement.document_date = returned.document_date
+        replacement.counterparty = returned.counterparty
+        replacement.amount_kopecks = returned.amount_kopecks
+    await mark_messages_updated(session, Message.id == returned.message_id, now=now)
+
+
+async def list_copies(session: AsyncSession, company_id: UUID, checksums: set[str]) -> list[Attachment]:
+    """List the company's attachments whose content has one of the SHA-256 `checksums`, in the order of sending."""
+    statement = (
+        select(Attachment)
+        .join(Media)
+        .join(Message, Message.id == Attachment.message_id)
+        .where(Media.company_id == company_id, Media.sha256.in_(checksums))
+        .order_by(Message.created_at, Attachment.position)
+    )
+    return list(await session.scalars(statement))
+
+
+def flag_duplicates(attachments: list[Attachment]) -> None:
+    """Link each of `attachments` to its first earlier copy. A link never reveals a confidential file."""
+    for index, attachment in enumerate(attachments):
+        original_ids = (
+            earlier.id
+            for earlier in attachments[:index]
+            if earlier.media.sha256 == attachment.media.sha256
+            and (attachment.is_confidential or not earlier.is_confidential)
+        )
+        attachment.duplicate_of_id = next(original_ids, None)
