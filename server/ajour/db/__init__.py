@@ -3,8 +3,11 @@
 import ajour.db.activity
 import ajour.db.attachments
 import ajour.db.companies
+import ajour.db.demands
 import ajour.db.document_requests
 import ajour.db.media
 import ajour.db.messages
+import ajour.db.notifications
 import ajour.db.orders
+import ajour.db.reports
 import ajour.db.users

@@ -7,8 +7,10 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from ajour.db.attachments import Attachment
 from ajour.db.base import Base, CompanyResource
+from ajour.db.demands import Demand
 from ajour.db.document_requests import DocumentRequest
 from ajour.db.orders import PaymentOrder
+from ajour.db.reports import Report
 from ajour.db.users import User
 from ajour.domain.messages import MessageKind, TaskState
 from ajour.domain.roles import Role, StaffRole
@@ -46,6 +48,10 @@ class Message(CompanyResource):
     attachments: Mapped[list[Attachment]] = relationship(order_by=Attachment.position, lazy="selectin")
 
     # A card: the resource that the message shows, if any.
+    report_id: Mapped[UUID | None] = mapped_column(ForeignKey("reports.id"), index=True)
+    report: Mapped[Report | None] = relationship(lazy="selectin")
+    demand_id: Mapped[UUID | None] = mapped_column(ForeignKey("demands.id"), index=True)
+    demand: Mapped[Demand | None] = relationship(lazy="selectin")
     order_id: Mapped[UUID | None] = mapped_column(ForeignKey("payment_orders.id"), index=True)
     order: Mapped[PaymentOrder | None] = relationship(lazy="selectin")
     document_request_id: Mapped[UUID | None] = mapped_column(ForeignKey("document_requests.id"), unique=True)

@@ -2,13 +2,21 @@
 
 from ajour.schemas.base import ApiModel
 from ajour.schemas.companies import CompanyEvent
+from ajour.schemas.demands import DemandResponse
 from ajour.schemas.messages import MessageResponse
+from ajour.schemas.notifications import InboxEvent
+from ajour.schemas.reports import ReportResponse
 
 # Event name: payload.
 SERVER_EVENTS: dict[str, type[ApiModel]] = {
     "company:update": CompanyEvent,
     "message:new": MessageResponse,
     "message:update": MessageResponse,
+    "notification:update": InboxEvent,
+    "demand:new": DemandResponse,
+    "demand:update": DemandResponse,
+    "report:new": ReportResponse,
+    "report:update": ReportResponse,
 }
 
 # Event name: (payload, acknowledgement). A refused event is acknowledged with {"error": ErrorResponse} instead.

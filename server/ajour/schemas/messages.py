@@ -5,8 +5,10 @@ from ajour.domain.messages import MessageKind, TaskState
 from ajour.domain.roles import Role, StaffRole
 from ajour.schemas.attachments import AttachmentResponse
 from ajour.schemas.base import ApiModel
+from ajour.schemas.demands import DemandResponse
 from ajour.schemas.document_requests import DocumentRequestResponse
 from ajour.schemas.orders import OrderResponse
+from ajour.schemas.reports import ReportResponse
 from ajour.schemas.users import UserSummary
 
 
@@ -35,5 +37,7 @@ class MessageResponse(ApiModel):
     task_closed_by: UserSummary | None
 
     # A card: at most one of these is set.
+    report: ReportResponse | None
+    demand: DemandResponse | None
     order: OrderResponse | None
     document_request: DocumentRequestResponse | None

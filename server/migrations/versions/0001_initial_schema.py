@@ -290,6 +290,14 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_memberships_company_id"), "memberships", ["company_id"], unique=False)
     op.create_table(
+        "notification_settings",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("muted_kinds", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("messages_dismissed_until", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notification_settings_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_notification_settings")),
+    )
+    op.create_table(
         "read_markers",
         sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -306,6 +314,32 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("sid", name=op.f("pk_socket_connections")),
     )
     op.create_index(op.f("ix_socket_connections_user_id"), "socket_connections", ["user_id"], unique=False)
+    op.create_table(
+        "demands",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("authority", sa.Text(), nullable=False),
+        sa.Column("summary", sa.Text(), nullable=False),
+        sa.Column("received_at", sa.Date(), nullable=False),
+        sa.Column("response_due_date", sa.Date(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum("received", "answering", "closed", name="demandstate", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("media_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_demands_company_id")),
+        sa.ForeignKeyConstraint(["media_id"], ["media.id"], name=op.f("fk_demands_media_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_demands")),
+        sa.UniqueConstraint("media_id", name=op.f("uq_demands_media_id")),
+    )
+    op.create_index(
+        op.f("ix_demands_company_id_received_at_created_at"),
+        "demands",
+        ["company_id", "received_at", "created_at"],
+        unique=False,
+    )
     op.create_table(
         "payment_orders",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -369,6 +403,56 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_payment_orders_source_media_id"), "payment_orders", ["source_media_id"], unique=False)
     op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("period", sa.Text(), nullable=False),
+        sa.Column(
+            "authority",
+            sa.Enum(
+                "tax", "pension_social", "statistics", "other", name="reportauthority", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "form",
+            sa.Enum(
+                "simplified_tax_return",
+                "advance_tax_notice",
+                "vat_return",
+                "profit_tax_return",
+                "personal_tax_return",
+                "financial_statements",
+                "payroll_tax_notice",
+                "month_end_tax_notice",
+                "contributions_report",
+                "withheld_tax_report",
+                "personal_data_report",
+                "injury_insurance_report",
+                "service_record_report",
+                name="reportform",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("filed_at", sa.Date(), nullable=False),
+        sa.Column("media_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("retracted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_reports_company_id")),
+        sa.ForeignKeyConstraint(["media_id"], ["media.id"], name=op.f("fk_reports_media_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+        sa.UniqueConstraint("media_id", name=op.f("uq_reports_media_id")),
+    )
+    op.create_index(
+        op.f("ix_reports_company_id_filed_at_created_at"),
+        "reports",
+        ["company_id", "filed_at", "created_at"],
+        unique=False,
+    )
+    op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -401,14 +485,18 @@ def upgrade() -> None:
             nullable=True,
         ),
         sa.Column("task_closed_by_id", sa.Uuid(), nullable=True),
+        sa.Column("report_id", sa.Uuid(), nullable=True),
+        sa.Column("demand_id", sa.Uuid(), nullable=True),
         sa.Column("order_id", sa.Uuid(), nullable=True),
         sa.Column("document_request_id", sa.Uuid(), nullable=True),
         sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_messages_author_id")),
         sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_messages_company_id")),
+        sa.ForeignKeyConstraint(["demand_id"], ["demands.id"], name=op.f("fk_messages_demand_id")),
         sa.ForeignKeyConstraint(
             ["document_request_id"], ["document_requests.id"], name=op.f("fk_messages_document_request_id")
         ),
         sa.ForeignKeyConstraint(["order_id"], ["payment_orders.id"], name=op.f("fk_messages_order_id")),
+        sa.ForeignKeyConstraint(["report_id"], ["reports.id"], name=op.f("fk_messages_report_id")),
         sa.ForeignKeyConstraint(["task_closed_by_id"], ["users.id"], name=op.f("fk_messages_task_closed_by_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
         sa.UniqueConstraint(
@@ -418,7 +506,9 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_messages_company_id_created_at"), "messages", ["company_id", "created_at"], unique=False)
     op.create_index(op.f("ix_messages_company_id_updated_at"), "messages", ["company_id", "updated_at"], unique=False)
+    op.create_index(op.f("ix_messages_demand_id"), "messages", ["demand_id"], unique=False)
     op.create_index(op.f("ix_messages_order_id"), "messages", ["order_id"], unique=False)
+    op.create_index(op.f("ix_messages_report_id"), "messages", ["report_id"], unique=False)
     op.create_index(
         op.f("ix_messages_task_state_company_id"),
         "messages",
@@ -477,6 +567,41 @@ def upgrade() -> None:
     op.create_index(op.f("ix_attachments_duplicate_of_id"), "attachments", ["duplicate_of_id"], unique=False)
     op.create_index(op.f("ix_attachments_message_id"), "attachments", ["message_id"], unique=False)
     op.create_table(
+        "notifications",
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "message",
+                "bot_job",
+                "order",
+                "demand",
+                "report",
+                "document_request",
+                name="notificationkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["message_id"], ["messages.id"], name=op.f("fk_notifications_message_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
+        sa.PrimaryKeyConstraint("message_id", "user_id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_created_at"),
+        "notifications",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_created_at"), "notifications", ["user_id", "created_at"], unique=False
+    )
+    op.create_table(
         "request_answers",
         sa.Column("attachment_id", sa.Uuid(), nullable=False),
         sa.Column("request_id", sa.Uuid(), nullable=False),
@@ -492,6 +617,11 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_index(op.f("ix_request_answers_request_id"), table_name="request_answers")
     op.drop_table("request_answers")
+    op.drop_index(op.f("ix_notifications_user_id_created_at"), table_name="notifications")
+    op.drop_index(
+        op.f("ix_notifications_created_at"), table_name="notifications", postgresql_where=sa.text("read_at IS NULL")
+    )
+    op.drop_table("notifications")
     op.drop_index(op.f("ix_attachments_message_id"), table_name="attachments")
     op.drop_index(op.f("ix_attachments_duplicate_of_id"), table_name="attachments")
     op.drop_index(
@@ -506,10 +636,14 @@ def downgrade() -> None:
         table_name="messages",
         postgresql_where=sa.text("task_state IS NOT NULL"),
     )
+    op.drop_index(op.f("ix_messages_report_id"), table_name="messages")
     op.drop_index(op.f("ix_messages_order_id"), table_name="messages")
+    op.drop_index(op.f("ix_messages_demand_id"), table_name="messages")
     op.drop_index(op.f("ix_messages_company_id_updated_at"), table_name="messages")
     op.drop_index(op.f("ix_messages_company_id_created_at"), table_name="messages")
     op.drop_table("messages")
+    op.drop_index(op.f("ix_reports_company_id_filed_at_created_at"), table_name="reports")
+    op.drop_table("reports")
     op.drop_index(op.f("ix_payment_orders_source_media_id"), table_name="payment_orders")
     op.drop_index(op.f("ix_payment_orders_company_id_state_changed_at_number"), table_name="payment_orders")
     op.drop_index(op.f("ix_payment_orders_company_id_payee_inn"), table_name="payment_orders")
@@ -519,9 +653,12 @@ def downgrade() -> None:
         postgresql_where=sa.text("state = 'awaiting'"),
     )
     op.drop_table("payment_orders")
+    op.drop_index(op.f("ix_demands_company_id_received_at_created_at"), table_name="demands")
+    op.drop_table("demands")
     op.drop_index(op.f("ix_socket_connections_user_id"), table_name="socket_connections")
     op.drop_table("socket_connections")
     op.drop_table("read_markers")
+    op.drop_table("notification_settings")
     op.drop_index(op.f("ix_memberships_company_id"), table_name="memberships")
     op.drop_table("memberships")
     op.drop_index(op.f("ix_media_company_id_sha256"), table_name="media")

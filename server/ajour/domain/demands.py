@@ -1,0 +1,7 @@
+from enum import StrEnum
+
+
+class DemandState(StrEnum):
+    RECEIVED = "received"
+    ANSWERING = "answering"
+    CLOSED = "closed"

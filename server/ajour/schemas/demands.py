@@ -1,0 +1,38 @@
+from datetime import date, datetime
+from uuid import UUID
+
+from ajour.domain.demands import DemandState
+from ajour.schemas.base import ApiModel, CalendarDate, LongText, PageQuery, ShortText
+from ajour.schemas.media import MediaResponse
+
+
+class NewDemand(ApiModel):
+    authority: ShortText
+    summary: LongText
+    received_at: CalendarDate
+    response_due_date: CalendarDate | None = None
+    media_id: UUID | None = None
+
+
+class DemandUpdate(ApiModel):
+    """An omitted field keeps its value."""
+
+    state: DemandState | None = None
+    response_due_date: CalendarDate | None = None
+
+
+class DemandListQuery(PageQuery):
+    is_open: bool | None = None
+
+
+class DemandResponse(ApiModel):
+    id: UUID
+    company_id: UUID
+    authority: str
+    summary: str
+    received_at: date
+    response_due_date: date | None
+    state: DemandState
+    media_id: UUID | None
+    media: MediaResponse | None
+    created_at: datetime
