@@ -1,7 +1,9 @@
 import { useCompanyLiveUpdates } from './companies';
+import { useTaskLiveUpdates } from './tasks';
 
 /** Runs each area's subscriptions for as long as the user is signed in. */
 export function LiveUpdates(): null {
   useCompanyLiveUpdates();
+  useTaskLiveUpdates();
   return null;
 }

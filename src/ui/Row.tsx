@@ -9,6 +9,8 @@ import { Touchable } from './Touchable';
 
 export interface RowProps extends AccessibilityProps {
   title: string;
+  /** Cuts a long title. By default it wraps. */
+  titleLineCount?: number;
   subtitle?: string;
   subtitleColor?: ColorName;
   /** An outline icon, as in a menu. For anything else use `leading`. */
@@ -29,6 +31,7 @@ export interface RowProps extends AccessibilityProps {
 export function Row(props: RowProps) {
   const {
     title,
+    titleLineCount,
     subtitle,
     subtitleColor = 'textSecondary',
     icon,
@@ -45,7 +48,11 @@ export function Row(props: RowProps) {
       {icon && <Icon name={icon} color={isDestructive ? 'error' : 'info'} />}
       {leading}
       <View style={styles.texts}>
-        <Text variant={icon ? 'message' : 'row'} color={isDestructive ? 'error' : 'text'}>
+        <Text
+          variant={icon ? 'message' : 'row'}
+          color={isDestructive ? 'error' : 'text'}
+          numberOfLines={titleLineCount}
+        >
           {title}
         </Text>
         {subtitle ? (

@@ -10,4 +10,5 @@ import ajour.db.messages
 import ajour.db.notifications
 import ajour.db.orders
 import ajour.db.reports
+import ajour.db.team_notes
 import ajour.db.users

@@ -315,6 +315,20 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_socket_connections_user_id"), "socket_connections", ["user_id"], unique=False)
     op.create_table(
+        "team_notes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("editor_id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_team_notes_company_id")),
+        sa.ForeignKeyConstraint(["editor_id"], ["users.id"], name=op.f("fk_team_notes_editor_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_team_notes")),
+    )
+    op.create_index(
+        op.f("ix_team_notes_company_id_updated_at"), "team_notes", ["company_id", "updated_at"], unique=False
+    )
+    op.create_table(
         "demands",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -655,6 +669,8 @@ def downgrade() -> None:
     op.drop_table("payment_orders")
     op.drop_index(op.f("ix_demands_company_id_received_at_created_at"), table_name="demands")
     op.drop_table("demands")
+    op.drop_index(op.f("ix_team_notes_company_id_updated_at"), table_name="team_notes")
+    op.drop_table("team_notes")
     op.drop_index(op.f("ix_socket_connections_user_id"), table_name="socket_connections")
     op.drop_table("socket_connections")
     op.drop_table("read_markers")

@@ -1,8 +1,11 @@
 import pytest
 
-from ajour.db.messages import ReadMarker
+from ajour.db.companies import Membership
+from ajour.db.messages import Message, ReadMarker
 from ajour.domain.companies import CompanyState
-from ajour.domain.messages import TaskState
+from ajour.domain.messages import MessageKind, TaskState
+from ajour.domain.roles import Role, StaffRole
+from dev.seed.accounts import build_sample_company
 
 
 async def list_companies(client, **params):
@@ -96,3 +99,37 @@ async def test_counts_cover_each_filter(api, factory, company, owner, manager):
     await factory.create_company(state=CompanyState.PENDING)
     response = await api(manager).get("/company-counts")
     assert response.json() == {"unansweredCount": 1, "pendingCount": 1, "suspendedCount": 0}
+
+
+async def add_clients(services, accountant, company_count):
+    now = services.get_time()
+    async with services.open_session() as session:
+        companies = [build_sample_company(now) for _ in range(company_count)]
+        for index, company in enumerate(companies):
+            company.inn = f"{company_count:05d}{index:05d}"
+        session.add_all(companies)
+        await session.flush()
+        for company in companies:
+            session.add(Membership(company_id=company.id, user_id=accountant.id, role=Role.TAX, created_at=now))
+            session.add(
+                Message(
+                    company_id=company.id,
+                    author_id=accountant.id,
+                    kind=MessageKind.TEXT,
+                    is_confidential=False,
+                    created_at=now,
+                    updated_at=now,
+                )
+            )
+        await session.commit()
+
+
+async def test_query_count_is_the_same_for_5_and_500_companies(api, services, factory, record_queries):
+    accountant = await factory.create_user(staff_role=StaffRole.TAX)
+    query_counts = []
+    for added_count in (5, 495):
+        await add_clients(services, accountant, added_count)
+        with record_queries() as statements:
+            await list_companies(api(accountant), limit=250)
+        query_counts.append(len(statements))
+    assert query_counts[0] == query_counts[1]

@@ -1,2 +1,3 @@
 export { common } from './common';
 export { staff } from './staff';
+export { tasks } from './tasks';

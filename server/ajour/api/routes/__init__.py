@@ -6,6 +6,8 @@ from ajour.api.routes import (
     media,
     memberships,
     profile,
+    tasks,
+    team_notes,
 )
 
 ROUTERS = [
@@ -16,4 +18,6 @@ ROUTERS = [
     media.router,
     memberships.router,
     profile.router,
+    tasks.router,
+    team_notes.router,
 ]

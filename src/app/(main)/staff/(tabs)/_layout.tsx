@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { AppTabs } from '@/components/common/Navigators';
+import { CreateButton } from '@/components/staff/CreateButton';
 import type { Tab } from '@/ui/TabBar';
 
 export default function StaffTabsLayout() {
@@ -11,5 +12,5 @@ export default function StaffTabsLayout() {
     { name: 'documents', icon: 'documents', label: t('staff.tabs.documents') },
     { name: 'profile', icon: 'profile', label: t('staff.tabs.profile') },
   ];
-  return <AppTabs tabs={tabs} />;
+  return <AppTabs tabs={tabs} centerButton={<CreateButton />} />;
 }

@@ -1,0 +1,35 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/common/Screen';
+import { TaskList } from '@/components/tasks/TaskList';
+import type { TaskFilter } from '@/state/tasks';
+import { Chip, ChipRow } from '@/ui/Chip';
+import { Toolbar } from '@/ui/Toolbar';
+
+const FILTERS = { mine: { isMine: true }, all: {}, done: { state: 'done' } } satisfies Record<string, TaskFilter>;
+
+type FilterName = keyof typeof FILTERS;
+
+export default function StaffTasksScreen() {
+  const { t } = useTranslation();
+  const [filterName, setFilterName] = useState<FilterName>('mine');
+  return (
+    <Screen isLarge hasBack={false} title={t('tasks.title')} subtitle={t('tasks.allClients')}>
+      <Toolbar>
+        <ChipRow>
+          {(Object.keys(FILTERS) as FilterName[]).map((name) => (
+            <Chip
+              key={name}
+              role="radio"
+              label={t(`tasks.filters.${name}`)}
+              isSelected={name === filterName}
+              onPress={() => setFilterName(name)}
+            />
+          ))}
+        </ChipRow>
+      </Toolbar>
+      <TaskList filter={FILTERS[filterName]} />
+    </Screen>
+  );
+}
