@@ -2,9 +2,11 @@
 
 import ajour.db.activity
 import ajour.db.attachments
+import ajour.db.bot_jobs
 import ajour.db.companies
 import ajour.db.demands
 import ajour.db.document_requests
+import ajour.db.employees
 import ajour.db.media
 import ajour.db.messages
 import ajour.db.notifications

@@ -7,6 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from ajour.db.attachments import Attachment
 from ajour.db.base import Base, CompanyResource
+from ajour.db.bot_jobs import BotJob
 from ajour.db.demands import Demand
 from ajour.db.document_requests import DocumentRequest
 from ajour.db.orders import PaymentOrder
@@ -48,6 +49,8 @@ class Message(CompanyResource):
     attachments: Mapped[list[Attachment]] = relationship(order_by=Attachment.position, lazy="selectin")
 
     # A card: the resource that the message shows, if any.
+    bot_job_id: Mapped[UUID | None] = mapped_column(ForeignKey("bot_jobs.id"), index=True)
+    bot_job: Mapped[BotJob | None] = relationship(lazy="selectin")
     report_id: Mapped[UUID | None] = mapped_column(ForeignKey("reports.id"), index=True)
     report: Mapped[Report | None] = relationship(lazy="selectin")
     demand_id: Mapped[UUID | None] = mapped_column(ForeignKey("demands.id"), index=True)

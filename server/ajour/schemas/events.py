@@ -5,10 +5,13 @@ from ajour.schemas.companies import CompanyEvent
 from ajour.schemas.demands import DemandResponse
 from ajour.schemas.messages import MessageResponse
 from ajour.schemas.notifications import InboxEvent
+from ajour.schemas.payroll.bot_jobs import BotJobResponse
 from ajour.schemas.reports import ReportResponse
 
 # Event name: payload.
 SERVER_EVENTS: dict[str, type[ApiModel]] = {
+    "botjob:update": BotJobResponse,
+    "payroll:update": CompanyEvent,
     "company:update": CompanyEvent,
     "message:new": MessageResponse,
     "message:update": MessageResponse,

@@ -8,6 +8,7 @@ from ajour.schemas.base import ApiModel
 from ajour.schemas.demands import DemandResponse
 from ajour.schemas.document_requests import DocumentRequestResponse
 from ajour.schemas.orders import OrderResponse
+from ajour.schemas.payroll.bot_jobs import BotJobResponse
 from ajour.schemas.reports import ReportResponse
 from ajour.schemas.users import UserSummary
 
@@ -37,6 +38,7 @@ class MessageResponse(ApiModel):
     task_closed_by: UserSummary | None
 
     # A card: at most one of these is set.
+    bot_job: BotJobResponse | None
     report: ReportResponse | None
     demand: DemandResponse | None
     order: OrderResponse | None

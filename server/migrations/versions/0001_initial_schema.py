@@ -243,6 +243,31 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_document_requests_demand_id"), "document_requests", ["demand_id"], unique=False)
     op.create_table(
+        "employees",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("full_name", sa.Text(), nullable=False),
+        sa.Column("sort_name", sa.Text(), nullable=False),
+        sa.Column("position", sa.Text(), nullable=False),
+        sa.Column("hire_date", sa.Date(), nullable=False),
+        sa.Column("inn", sa.Text(), nullable=True),
+        sa.Column("archived", sa.Boolean(), nullable=False),
+        sa.Column("monthly_salary_kopecks", sa.BigInteger(), nullable=True),
+        sa.Column("birth_date", sa.Date(), nullable=True),
+        sa.Column("passport_number", sa.Text(), nullable=True),
+        sa.Column("dismissal_date", sa.Date(), nullable=True),
+        sa.Column("is_tax_resident", sa.Boolean(), nullable=False),
+        sa.Column("is_single_parent", sa.Boolean(), nullable=False),
+        sa.Column("children", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("prior_service_months", sa.BigInteger(), nullable=True),
+        sa.Column("prior_earnings", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_employees_company_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_employees")),
+    )
+    op.create_index(
+        op.f("ix_employees_company_id_sort_name_id"), "employees", ["company_id", "sort_name", "id"], unique=False
+    )
+    op.create_table(
         "media",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -327,6 +352,34 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_team_notes_company_id_updated_at"), "team_notes", ["company_id", "updated_at"], unique=False
+    )
+    op.create_table(
+        "absences",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("employee_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("annual", "unpaid", "study", "sick", name="absencekind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.Column("certificate_number", sa.Text(), nullable=True),
+        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_absences_company_id")),
+        sa.ForeignKeyConstraint(["employee_id"], ["employees.id"], name=op.f("fk_absences_employee_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_absences")),
+    )
+    op.create_index(
+        op.f("ix_absences_company_id_certificate_number"),
+        "absences",
+        ["company_id", "certificate_number"],
+        unique=True,
+        postgresql_where=sa.text("cancelled_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_absences_employee_id_start_date_id"), "absences", ["employee_id", "start_date", "id"], unique=False
     )
     op.create_table(
         "demands",
@@ -467,6 +520,96 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "bot_jobs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("ndfl2", "payments", "vacation", "sick", name="botjobtype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("params", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("employee_name", sa.Text(), nullable=True),
+        sa.Column("absence_id", sa.Uuid(), nullable=True),
+        sa.Column("is_absence_cancelled", sa.Boolean(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("queued", "running", "done", "failed", name="botjobstate", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("attempt_count", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("number", sa.BigInteger(), nullable=True),
+        sa.Column("net_kopecks", sa.BigInteger(), nullable=True),
+        sa.Column("result_media_id", sa.Uuid(), nullable=True),
+        sa.Column("error", sa.Text(), nullable=True),
+        sa.Column("error_values", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(["absence_id"], ["absences.id"], name=op.f("fk_bot_jobs_absence_id")),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_bot_jobs_author_id")),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_bot_jobs_company_id")),
+        sa.ForeignKeyConstraint(["result_media_id"], ["media.id"], name=op.f("fk_bot_jobs_result_media_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bot_jobs")),
+    )
+    op.create_index(op.f("ix_bot_jobs_absence_id"), "bot_jobs", ["absence_id"], unique=False)
+    op.create_index(
+        op.f("ix_bot_jobs_company_id_created_at_id"), "bot_jobs", ["company_id", "created_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_bot_jobs_company_id_type_number"), "bot_jobs", ["company_id", "type", "number"], unique=False
+    )
+    op.create_table(
+        "payroll_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("employee_id", sa.Uuid(), nullable=False),
+        sa.Column("absence_id", sa.Uuid(), nullable=True),
+        sa.Column("accrual_month", sa.Date(), nullable=False),
+        sa.Column(
+            "payment_type",
+            sa.Enum(
+                "advance",
+                "salary",
+                "bonus",
+                "vacation_pay",
+                "sick_pay",
+                name="paymenttype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("paid_on", sa.Date(), nullable=False),
+        sa.Column("gross_kopecks", sa.BigInteger(), nullable=False),
+        sa.Column("deduction_kopecks", sa.BigInteger(), nullable=False),
+        sa.Column("tax_kopecks", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "source", sa.Enum("calculated", "entered", name="entrysource", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column("is_deduction_entered", sa.Boolean(), nullable=False),
+        sa.Column("is_tax_entered", sa.Boolean(), nullable=False),
+        sa.Column("monthly_salary_kopecks", sa.BigInteger(), nullable=True),
+        sa.Column("paid_day_count", sa.BigInteger(), nullable=True),
+        sa.ForeignKeyConstraint(["absence_id"], ["absences.id"], name=op.f("fk_payroll_entries_absence_id")),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_payroll_entries_company_id")),
+        sa.ForeignKeyConstraint(["employee_id"], ["employees.id"], name=op.f("fk_payroll_entries_employee_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payroll_entries")),
+        sa.UniqueConstraint("absence_id", name=op.f("uq_payroll_entries_absence_id")),
+    )
+    op.create_index(
+        op.f("ix_payroll_entries_employee_id_accrual_month_paid_on_id"),
+        "payroll_entries",
+        ["employee_id", "accrual_month", "paid_on", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_payroll_entries_employee_id_accrual_month_payment_type"),
+        "payroll_entries",
+        ["employee_id", "accrual_month", "payment_type"],
+        unique=True,
+        postgresql_where=sa.text("payment_type IN ('advance', 'salary')"),
+    )
+    op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -499,11 +642,13 @@ def upgrade() -> None:
             nullable=True,
         ),
         sa.Column("task_closed_by_id", sa.Uuid(), nullable=True),
+        sa.Column("bot_job_id", sa.Uuid(), nullable=True),
         sa.Column("report_id", sa.Uuid(), nullable=True),
         sa.Column("demand_id", sa.Uuid(), nullable=True),
         sa.Column("order_id", sa.Uuid(), nullable=True),
         sa.Column("document_request_id", sa.Uuid(), nullable=True),
         sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_messages_author_id")),
+        sa.ForeignKeyConstraint(["bot_job_id"], ["bot_jobs.id"], name=op.f("fk_messages_bot_job_id")),
         sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_messages_company_id")),
         sa.ForeignKeyConstraint(["demand_id"], ["demands.id"], name=op.f("fk_messages_demand_id")),
         sa.ForeignKeyConstraint(
@@ -518,6 +663,7 @@ def upgrade() -> None:
         ),
         sa.UniqueConstraint("document_request_id", name=op.f("uq_messages_document_request_id")),
     )
+    op.create_index(op.f("ix_messages_bot_job_id"), "messages", ["bot_job_id"], unique=False)
     op.create_index(op.f("ix_messages_company_id_created_at"), "messages", ["company_id", "created_at"], unique=False)
     op.create_index(op.f("ix_messages_company_id_updated_at"), "messages", ["company_id", "updated_at"], unique=False)
     op.create_index(op.f("ix_messages_demand_id"), "messages", ["demand_id"], unique=False)
@@ -529,6 +675,19 @@ def upgrade() -> None:
         ["task_state", "company_id"],
         unique=False,
         postgresql_where=sa.text("task_state IS NOT NULL"),
+    )
+    op.create_table(
+        "queued_bot_jobs",
+        sa.Column("position", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_queued_bot_jobs_company_id")),
+        sa.ForeignKeyConstraint(["job_id"], ["bot_jobs.id"], name=op.f("fk_queued_bot_jobs_job_id")),
+        sa.PrimaryKeyConstraint("position", name=op.f("pk_queued_bot_jobs")),
+        sa.UniqueConstraint("job_id", name=op.f("uq_queued_bot_jobs_job_id")),
+    )
+    op.create_index(
+        op.f("ix_queued_bot_jobs_company_id_position"), "queued_bot_jobs", ["company_id", "position"], unique=False
     )
     op.create_table(
         "attachments",
@@ -645,6 +804,8 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_attachments_company_id_document_date_created_at"), table_name="attachments")
     op.drop_table("attachments")
+    op.drop_index(op.f("ix_queued_bot_jobs_company_id_position"), table_name="queued_bot_jobs")
+    op.drop_table("queued_bot_jobs")
     op.drop_index(
         op.f("ix_messages_task_state_company_id"),
         table_name="messages",
@@ -655,7 +816,19 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_messages_demand_id"), table_name="messages")
     op.drop_index(op.f("ix_messages_company_id_updated_at"), table_name="messages")
     op.drop_index(op.f("ix_messages_company_id_created_at"), table_name="messages")
+    op.drop_index(op.f("ix_messages_bot_job_id"), table_name="messages")
     op.drop_table("messages")
+    op.drop_index(
+        op.f("ix_payroll_entries_employee_id_accrual_month_payment_type"),
+        table_name="payroll_entries",
+        postgresql_where=sa.text("payment_type IN ('advance', 'salary')"),
+    )
+    op.drop_index(op.f("ix_payroll_entries_employee_id_accrual_month_paid_on_id"), table_name="payroll_entries")
+    op.drop_table("payroll_entries")
+    op.drop_index(op.f("ix_bot_jobs_company_id_type_number"), table_name="bot_jobs")
+    op.drop_index(op.f("ix_bot_jobs_company_id_created_at_id"), table_name="bot_jobs")
+    op.drop_index(op.f("ix_bot_jobs_absence_id"), table_name="bot_jobs")
+    op.drop_table("bot_jobs")
     op.drop_index(op.f("ix_reports_company_id_filed_at_created_at"), table_name="reports")
     op.drop_table("reports")
     op.drop_index(op.f("ix_payment_orders_source_media_id"), table_name="payment_orders")
@@ -669,6 +842,13 @@ def downgrade() -> None:
     op.drop_table("payment_orders")
     op.drop_index(op.f("ix_demands_company_id_received_at_created_at"), table_name="demands")
     op.drop_table("demands")
+    op.drop_index(op.f("ix_absences_employee_id_start_date_id"), table_name="absences")
+    op.drop_index(
+        op.f("ix_absences_company_id_certificate_number"),
+        table_name="absences",
+        postgresql_where=sa.text("cancelled_at IS NULL"),
+    )
+    op.drop_table("absences")
     op.drop_index(op.f("ix_team_notes_company_id_updated_at"), table_name="team_notes")
     op.drop_table("team_notes")
     op.drop_index(op.f("ix_socket_connections_user_id"), table_name="socket_connections")
@@ -679,6 +859,8 @@ def downgrade() -> None:
     op.drop_table("memberships")
     op.drop_index(op.f("ix_media_company_id_sha256"), table_name="media")
     op.drop_table("media")
+    op.drop_index(op.f("ix_employees_company_id_sort_name_id"), table_name="employees")
+    op.drop_table("employees")
     op.drop_index(op.f("ix_document_requests_demand_id"), table_name="document_requests")
     op.drop_index(op.f("ix_document_requests_company_id_month_state"), table_name="document_requests")
     op.drop_index(op.f("ix_document_requests_company_id_created_at"), table_name="document_requests")
