@@ -5,6 +5,7 @@ from starlette.types import Lifespan
 from ajour.api.body_limit import JsonBodyLimitMiddleware
 from ajour.api.errors import register_error_handlers
 from ajour.api.routes import ROUTERS
+from ajour.api.sockets.client_events import register_event_handler
 from ajour.api.sockets.connections import register_connection_handlers
 from ajour.core.services import Services
 from ajour.schemas.base import ErrorResponse
@@ -30,5 +31,6 @@ def build_api(services: Services, lifespan: Lifespan[FastAPI]) -> FastAPI:
 
     socket_server = services.publisher.socket_server
     register_connection_handlers(socket_server, services)
+    register_event_handler(socket_server, services)
     app.mount("/socket.io", socketio.ASGIApp(socket_server))
     return app

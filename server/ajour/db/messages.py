@@ -36,6 +36,11 @@ class Message(CompanyResource):
     updated_at: Mapped[datetime]
     deleted_at: Mapped[datetime | None]
 
+    # A reply stores what it quotes. `quote_text` becomes null when the quoted message is deleted.
+    reply_to_id: Mapped[UUID | None] = mapped_column(ForeignKey("messages.id"))
+    quote_author_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    quote_text: Mapped[str | None]
+
     system_code: Mapped[str | None]
     system_values: Mapped[dict[str, str | int] | None] = mapped_column(JSONB(none_as_null=True))
 
@@ -45,6 +50,7 @@ class Message(CompanyResource):
     task_closed_by_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
 
     author: Mapped[User | None] = relationship(foreign_keys=author_id, lazy="selectin")
+    quote_author: Mapped[User | None] = relationship(foreign_keys=quote_author_id, lazy="selectin")
     task_closed_by: Mapped[User | None] = relationship(foreign_keys=task_closed_by_id, lazy="selectin")
     attachments: Mapped[list[Attachment]] = relationship(order_by=Attachment.position, lazy="selectin")
 
@@ -63,6 +69,11 @@ class Message(CompanyResource):
     @property
     def is_task(self) -> bool:
         return self.task_state is not None
+
+    @property
+    def visible_attachments(self) -> list[Attachment]:
+        """The files of a deleted message leave the chat and stay in the archive."""
+        return [] if self.deleted_at else self.attachments
 
 
 class ReadMarker(Base):

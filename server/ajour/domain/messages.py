@@ -1,4 +1,9 @@
+from datetime import timedelta
 from enum import StrEnum
+
+MAX_BODY_LENGTH = 4000
+MAX_QUOTE_LENGTH = 200
+DELETION_PERIOD = timedelta(minutes=10)
 
 
 class MessageKind(StrEnum):

@@ -1,6 +1,7 @@
 """The catalog of Socket.IO events. It is added to the OpenAPI file, from which the app's socket types are generated."""
 
 from ajour.schemas.base import ApiModel
+from ajour.schemas.chat import EmptyAck, ReadEvent, SendMessageAck, SendMessageRequest, TypingEvent, TypingRequest
 from ajour.schemas.companies import CompanyEvent
 from ajour.schemas.demands import DemandResponse
 from ajour.schemas.messages import MessageResponse
@@ -20,7 +21,12 @@ SERVER_EVENTS: dict[str, type[ApiModel]] = {
     "demand:update": DemandResponse,
     "report:new": ReportResponse,
     "report:update": ReportResponse,
+    "read:update": ReadEvent,
+    "typing:update": TypingEvent,
 }
 
 # Event name: (payload, acknowledgement). A refused event is acknowledged with {"error": ErrorResponse} instead.
-CLIENT_EVENTS: dict[str, tuple[type[ApiModel], type[ApiModel]]] = {}
+CLIENT_EVENTS: dict[str, tuple[type[ApiModel], type[ApiModel]]] = {
+    "message:send": (SendMessageRequest, SendMessageAck),
+    "typing:send": (TypingRequest, EmptyAck),
+}

@@ -1,6 +1,8 @@
 from datetime import date, datetime
 from uuid import UUID
 
+from pydantic import AliasChoices, Field
+
 from ajour.domain.messages import MessageKind, TaskState
 from ajour.domain.roles import Role, StaffRole
 from ajour.schemas.attachments import AttachmentResponse
@@ -23,10 +25,14 @@ class MessageResponse(ApiModel):
     body: str
     is_confidential: bool
     client_temp_id: str | None
-    attachments: list[AttachmentResponse]
+    attachments: list[AttachmentResponse] = Field(validation_alias=AliasChoices("visible_attachments", "attachments"))
     created_at: datetime
     updated_at: datetime
     deleted_at: datetime | None
+
+    reply_to_id: UUID | None
+    quote_author: UserSummary | None
+    quote_text: str | None
 
     system_code: str | None
     system_values: dict[str, str | int] | None

@@ -632,6 +632,9 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reply_to_id", sa.Uuid(), nullable=True),
+        sa.Column("quote_author_id", sa.Uuid(), nullable=True),
+        sa.Column("quote_text", sa.Text(), nullable=True),
         sa.Column("system_code", sa.Text(), nullable=True),
         sa.Column("system_values", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
         sa.Column("task_state", sa.Enum("open", "done", name="taskstate", native_enum=False, length=32), nullable=True),
@@ -655,6 +658,8 @@ def upgrade() -> None:
             ["document_request_id"], ["document_requests.id"], name=op.f("fk_messages_document_request_id")
         ),
         sa.ForeignKeyConstraint(["order_id"], ["payment_orders.id"], name=op.f("fk_messages_order_id")),
+        sa.ForeignKeyConstraint(["quote_author_id"], ["users.id"], name=op.f("fk_messages_quote_author_id")),
+        sa.ForeignKeyConstraint(["reply_to_id"], ["messages.id"], name=op.f("fk_messages_reply_to_id")),
         sa.ForeignKeyConstraint(["report_id"], ["reports.id"], name=op.f("fk_messages_report_id")),
         sa.ForeignKeyConstraint(["task_closed_by_id"], ["users.id"], name=op.f("fk_messages_task_closed_by_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),

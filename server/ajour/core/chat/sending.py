@@ -1,0 +1,91 @@
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from ajour.core.access import CompanyAccess
+from ajour.core.attachments import create_attachments
+from ajour.core.chat.access import build_thread_filter
+from ajour.core.events import get_company_audience, queue_event
+from ajour.core.locks import lock_company
+from ajour.core.request_answers import answer_document_request, find_answered_request
+from ajour.core.services import Services
+from ajour.core.thread import append_message
+from ajour.db.messages import Message
+from ajour.domain.errors import InvalidInputError
+from ajour.domain.messages import MAX_QUOTE_LENGTH, MessageKind, TaskState
+from ajour.domain.roles import Permission
+from ajour.domain.task_routing import select_assignee_role
+from ajour.schemas.chat import SendMessageRequest, TypingEvent
+
+
+async def send_message(
+    session: AsyncSession, services: Services, access: CompanyAccess, request: SendMessageRequest, *, now: datetime
+) -> Message:
+    """Append the user's message. A repeated `client_temp_id` returns the stored message and changes nothing."""
+    await lock_company(session, access.company)
+    stored_message = await session.scalar(
+        select(Message).where(
+            Message.company_id == access.company.id,
+            Message.author_id == access.user.id,
+            Message.client_temp_id == request.client_temp_id,
+        )
+    )
+    if stored_message is not None:
+        return stored_message
+    access.require_active_company()
+    if request.is_confidential:
+        access.require_permission(Permission.CONFIDENTIAL)
+
+    message = build_message(request, access)
+    if request.reply_to_id is not None:
+        await add_quote(session, message, request.reply_to_id, access)
+    document_request = await find_answered_request(
+        session, access, request_id=request.document_request_id, reply_to_id=request.reply_to_id
+    )
+    if document_request is not None and document_request.is_confidential:
+        message.is_confidential = True
+    message.attachments = await create_attachments(
+        session, services, access, request, is_confidential=message.is_confidential, now=now
+    )
+    await append_message(session, message, now=now)
+    if document_request is not None:
+        await answer_document_request(session, document_request, message, now=now)
+    return message
+
+
+def build_message(request: SendMessageRequest, access: CompanyAccess) -> Message:
+    message = Message(
+        id=uuid4(),
+        company_id=access.company.id,
+        kind=MessageKind.FILE if request.attachments else MessageKind.TEXT,
+        author_id=access.user.id,
+        author_role=access.role,
+        body=request.body,
+        is_confidential=request.is_confidential,
+        client_temp_id=request.client_temp_id,
+    )
+    if request.is_task:
+        doc_types = [attachment.doc_type for attachment in request.attachments]
+        message.task_state = TaskState.OPEN
+        message.task_due = request.task_due
+        message.assignee_role = select_assignee_role(request.task_topic, doc_types, request.body)
+    return message
+
+
+async def add_quote(session: AsyncSession, message: Message, reply_to_id: UUID, access: CompanyAccess) -> None:
+    quoted_message = await session.scalar(select(Message).where(Message.id == reply_to_id, build_thread_filter(access)))
+    if quoted_message is None:
+        raise InvalidInputError("quote_not_found", f"reply_to_id={reply_to_id} is not a visible message of this thread")
+    message.reply_to_id = quoted_message.id
+    message.quote_author_id = quoted_message.author_id
+    message.quote_text = None if quoted_message.deleted_at else quoted_message.body[:MAX_QUOTE_LENGTH]
+    message.is_confidential = message.is_confidential or quoted_message.is_confidential
+
+
+def announce_typing(session: AsyncSession, access: CompanyAccess, *, is_confidential: bool) -> None:
+    access.require_active_company()
+    event = TypingEvent(company_id=access.company.id, user=access.user)
+    audience = get_company_audience(access.company.id, is_confidential=is_confidential)
+    queue_event(session, "typing:update", event, audience=audience)
