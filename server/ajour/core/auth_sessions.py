@@ -4,12 +4,16 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 import jwt
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ajour.core.events import queue_reconnect
+from ajour.core.pagination import fetch_page
 from ajour.core.services import Services
 from ajour.db.users import AuthSession, User
-from ajour.domain.errors import UnauthorizedError
+from ajour.domain.errors import NotFoundError, UnauthorizedError
+from ajour.schemas.base import Page, PageQuery
+from ajour.schemas.users import DeviceResponse
 
 SESSION_LIFETIME = timedelta(days=180)
 TOKEN_ALGORITHM = "HS256"
@@ -22,9 +26,35 @@ async def create_auth_session(session: AsyncSession, user: User, *, device_name:
     return auth_session
 
 
-async def revoke_auth_session(session: AsyncSession, auth_session: AuthSession) -> None:
-    await session.delete(auth_session)
-    queue_reconnect(session, auth_session.user_id)
+async def list_devices(
+    session: AsyncSession, query: PageQuery, current_session: AuthSession, *, now: datetime
+) -> Page[DeviceResponse]:
+    statement = select(AuthSession).where(AuthSession.user_id == current_session.user_id, AuthSession.expires_at > now)
+    sort_columns = (AuthSession.created_at, AuthSession.id)
+    page = await fetch_page(session, statement, query, sort_columns=sort_columns, is_descending=True)
+    devices = [
+        DeviceResponse(
+            id=row.id, device_name=row.device_name, created_at=row.created_at, is_current=row.id == current_session.id
+        )
+        for row in page.items
+    ]
+    return Page(items=devices, next_cursor=page.next_cursor)
+
+
+async def revoke_auth_session(session: AsyncSession, auth_session_id: UUID, user: User) -> None:
+    statement = delete(AuthSession).where(AuthSession.id == auth_session_id, AuthSession.user_id == user.id)
+    if await session.scalar(statement.returning(AuthSession.id)) is None:
+        raise NotFoundError("not_found", f"auth_session_id={auth_session_id} not found")
+    queue_reconnect(session, user.id)
+
+
+async def revoke_all_auth_sessions(session: AsyncSession, user: User) -> None:
+    await session.execute(delete(AuthSession).where(AuthSession.user_id == user.id))
+    queue_reconnect(session, user.id)
+
+
+async def delete_expired_auth_sessions(session: AsyncSession, now: datetime) -> None:
+    await session.execute(delete(AuthSession).where(AuthSession.expires_at <= now))
 
 
 def encode_token(auth_session_id: UUID, secret_key: str) -> str:

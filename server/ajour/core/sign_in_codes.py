@@ -4,6 +4,7 @@ import hmac
 import math
 from datetime import datetime, timedelta
 
+import structlog
 from sqlalchemy import ColumnElement, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -14,6 +15,8 @@ from ajour.db.users import SignInCode
 from ajour.domain import sign_in
 from ajour.domain.errors import AppError, RateLimitError, UnauthorizedError
 from ajour.domain.language import Language
+
+logger = structlog.get_logger()
 
 
 async def send_code(
@@ -32,7 +35,8 @@ async def send_code(
     try:
         text = sign_in.CODE_TEXTS[language].format(code=code)
         await deliver_text(services, identifier, subject=sign_in.CODE_SUBJECTS[language], text=text)
-    except AppError:
+    except AppError as error:
+        logger.warning("code_delivery_failed", cause=error.message)
         # An undelivered code does not count toward the limits, unless it has been guessed at.
         await session.execute(delete(SignInCode).where(SignInCode.id == stored_code.id, SignInCode.attempt_count == 0))
         await session.commit()

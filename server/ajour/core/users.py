@@ -4,6 +4,7 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from ajour.core.locks import lock_key
 from ajour.db.users import User
 from ajour.domain.identifiers import is_email
 from ajour.domain.language import Language
@@ -15,3 +16,11 @@ async def get_or_create_user(session: AsyncSession, identifier: str, *, language
     new_values = {column: identifier, User.language: language, User.created_at: now}
     await session.execute(insert(User).values(new_values).on_conflict_do_nothing())
     return (await session.scalars(select(User).where(column == identifier))).one()
+
+
+async def lock_roles(session: AsyncSession) -> None:
+    """Serialize the changes of memberships and staff roles. Take this lock before any company's.
+
+    Their rules span users and companies, and such changes are rare, so one lock covers them all.
+    """
+    await lock_key(session, "roles")

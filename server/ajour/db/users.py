@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from ajour.db.base import Base
@@ -11,6 +11,7 @@ from ajour.domain.roles import StaffRole
 
 class User(Base):
     __tablename__ = "users"
+    __table_args__ = (Index(None, "display_name", "id", postgresql_where=text("staff_role IS NOT NULL")),)
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     display_name: Mapped[str] = mapped_column(default="")

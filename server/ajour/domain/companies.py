@@ -1,11 +1,18 @@
 from enum import StrEnum
 
 DEFAULT_GUARANTEE_KOPECKS = 1_000_000_00
+MAX_EMPLOYEE_COUNT = 10_000
+MAX_MONTHLY_OPS = 1_000_000
+MAX_MEMBERSHIP_COUNT = 100
+MAX_PENDING_COMPANY_COUNT = 10
 
 
 class LegalForm(StrEnum):
     LLC = "llc"
     SOLE = "sole"
+
+
+INN_LENGTHS = {LegalForm.LLC: 10, LegalForm.SOLE: 12}
 
 
 class Industry(StrEnum):

@@ -23,3 +23,10 @@ def normalize_identifier(text: str) -> str:
         if phonenumbers.is_valid_number(number):
             return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
     raise InvalidInputError("identifier_invalid", "identifier is neither a phone number nor an e-mail address")
+
+
+def mask_identifier(identifier: str) -> str:
+    """Keep enough of a normalized `identifier` to recognize it: +7•••6789, a•••@example.com."""
+    if is_email(identifier):
+        return f"{identifier[0]}•••@{identifier.rpartition('@')[2]}"
+    return f"{identifier[:2]}•••{identifier[-4:]}"

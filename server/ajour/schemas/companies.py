@@ -12,6 +12,13 @@ class FeeLineResponse(ApiModel):
     amount_kopecks: int
 
 
+class FeeQuote(ApiModel):
+    employee_count: int
+    monthly_ops: int
+    monthly_fee_kopecks: int
+    fee_lines: list[FeeLineResponse]
+
+
 class CompanyReference(ApiModel):
     """Names the company of an item in a list across clients."""
 
@@ -45,6 +52,7 @@ class CompanyResponse(CompanyDetails):
     role: Role
     permissions: list[Permission]
     monthly_fee_kopecks: int | None
+    fee_override_kopecks: int | None
     fee_lines: list[FeeLineResponse]
 
 

@@ -11,6 +11,7 @@ from ajour.domain.companies import CompanyState, Industry, LegalForm, TaxRegime
 from ajour.domain.roles import TEAM_ROLES, Role, StaffRole
 from ajour.schemas.base import ApiModel
 from dev.seed.context import SeedContext
+from dev.seed.portraits import add_portraits
 
 
 class TestLogin(ApiModel):
@@ -80,6 +81,7 @@ async def seed_accounts(context: SeedContext) -> None:
             created_at=created_at,
         )
     context.session.add_all(context.users.values())
+    await add_portraits(context)
 
     await add_company(context, "coffee", Company(**COFFEE_SHOP, inn="7801234564", created_at=created_at), "owner")
     add_membership(context, "coffee", "employee", Role.EMPLOYEE)

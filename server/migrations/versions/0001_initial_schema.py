@@ -107,6 +107,13 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
         sa.UniqueConstraint("phone", name=op.f("uq_users_phone")),
     )
+    op.create_index(
+        op.f("ix_users_display_name_id"),
+        "users",
+        ["display_name", "id"],
+        unique=False,
+        postgresql_where=sa.text("staff_role IS NOT NULL"),
+    )
     op.create_table(
         "activity_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -876,6 +883,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_activity_entries_company_id_sequence_number"), table_name="activity_entries")
     op.drop_index(op.f("ix_activity_entries_company_id_action_created_at"), table_name="activity_entries")
     op.drop_table("activity_entries")
+    op.drop_index(
+        op.f("ix_users_display_name_id"), table_name="users", postgresql_where=sa.text("staff_role IS NOT NULL")
+    )
     op.drop_table("users")
     op.drop_index(op.f("ix_sign_in_codes_identifier_created_at"), table_name="sign_in_codes")
     op.drop_index(op.f("ix_sign_in_codes_client_address_created_at"), table_name="sign_in_codes")

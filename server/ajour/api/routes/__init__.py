@@ -9,6 +9,7 @@ from ajour.api.routes import (
     profile,
     tasks,
     team_notes,
+    staff,
 )
 
 ROUTERS = [
@@ -22,4 +23,5 @@ ROUTERS = [
     profile.router,
     tasks.router,
     team_notes.router,
+    staff.router,
 ]

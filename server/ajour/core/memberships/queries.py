@@ -25,6 +25,12 @@ async def load_memberships(session: AsyncSession, company_id: UUID) -> list[Memb
     return list(await session.scalars(statement.execution_options(populate_existing=True)))
 
 
+async def load_user_memberships(session: AsyncSession, user_id: UUID) -> list[Membership]:
+    """Read every membership of `user_id`, in the order in which their companies are locked."""
+    statement = select(Membership).where(Membership.user_id == user_id).order_by(Membership.company_id)
+    return list(await session.scalars(statement))
+
+
 def build_membership_response(membership: Membership) -> MembershipResponse:
     return MembershipResponse(
         id=membership.id,
