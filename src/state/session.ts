@@ -48,12 +48,12 @@ export async function startSession(adapters: Adapters, credentials: VerifyRespon
   await openSession(adapters, credentials);
 }
 
-/** Forgets the token but keeps the user's data, so that their unsent messages resume if they sign in again. */
+/** Forgets the token and the cache. Unsent messages stay, and resume if the same user signs in again. */
 export async function closeSession(adapters: Adapters): Promise<void> {
-  useSessionStore.getState().session?.storage.close();
+  const { session } = useSessionStore.getState();
   configureHttp(adapters.apiUrl, undefined);
   useSessionStore.setState({ isRestored: true, session: null });
-  await Promise.all([adapters.tokenStore.deleteToken(), deleteSignedInUser()]);
+  await Promise.all([session?.storage.close(), adapters.tokenStore.deleteToken(), deleteSignedInUser()]);
 }
 
 /** Deletes what this device holds for every user except `keptUserId`. */

@@ -77,9 +77,10 @@ export class UserStorage {
     return deleteKeys([this.cachePrefix + name]);
   }
 
-  /** Ignores later writes, so that work which ends after sign-out leaves nothing on the device. */
-  close(): void {
+  /** Drops the cache and ignores later writes, so that work which ends after sign-out leaves nothing behind. */
+  close(): Promise<void> {
     this.isClosed = true;
+    return this.shrinkCache(0);
   }
 
   private async writeUnlessClosed(key: string, json: string): Promise<void> {
