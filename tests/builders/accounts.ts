@@ -62,6 +62,7 @@ export function buildCompany(role: Role = 'owner', overrides: Partial<CompanyLis
     role,
     permissions: PERMISSIONS[role],
     monthlyFeeKopecks: null,
+    feeOverrideKopecks: null,
     feeLines: [],
     unreadCount: 0,
     openTaskCount: 0,

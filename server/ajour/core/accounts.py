@@ -1,20 +1,18 @@
 """Changes to an account that also change its memberships: a new identifier, and deletion."""
 
 from datetime import datetime
-from uuid import UUID
 
-from sqlalchemy import delete, or_, select
+from sqlalchemy import or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ajour.core.auth_sessions import revoke_all_auth_sessions
 from ajour.core.companies import queue_company_update
 from ajour.core.events import queue_reconnect
-from ajour.core.memberships.changes import lock_company_access
+from ajour.core.memberships.changes import lock_company_access, revoke_membership
 from ajour.core.memberships.clients import find_client_membership, is_last_owner, remove_client
 from ajour.core.memberships.queries import load_user_memberships
 from ajour.core.users import lock_roles
-from ajour.db.base import Base
-from ajour.db.companies import Company, Membership
+from ajour.db.companies import Membership
 from ajour.db.users import User
 from ajour.domain.companies import CompanyState
 from ajour.domain.errors import ConflictError
@@ -66,19 +64,11 @@ async def delete_account(session: AsyncSession, user: User, *, now: datetime) ->
     for membership in await load_user_memberships(session, user.id):
         access = await lock_company_access(session, membership.company_id, user, Permission.MEMBER)
         if access.company.state is CompanyState.PENDING and await is_last_owner(session, membership):
-            await delete_pending_company(session, membership.company_id)
+            # A pending company without an owner is a withdrawn application.
+            await revoke_membership(session, access, membership, now=now)
         else:
             await remove_client(session, access, membership, now=now)
     await erase_personal_details(session, user)
-
-
-async def delete_pending_company(session: AsyncSession, company_id: UUID) -> None:
-    """Withdraw an application. The company was never served, so it has no accounting records to keep."""
-    tables = [table for table in Base.metadata.tables.values() if "company_id" in table.columns]
-    dependent_deletes = [delete(table).where(table.columns.company_id == company_id).cte() for table in tables]
-    # One statement, so that foreign keys are checked after every row is gone.
-    await session.execute(delete(Company).where(Company.id == company_id).add_cte(*dependent_deletes))
-    queue_company_update(session, company_id)
 
 
 async def erase_personal_details(session: AsyncSession, user: User) -> None:

@@ -1,12 +1,14 @@
 from uuid import UUID
 
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ajour.core.access import CompanyAccess
 from ajour.core.events import get_company_audience, queue_event
-from ajour.db.companies import Company
+from ajour.db.companies import Company, Membership
+from ajour.domain.companies import CompanyState
 from ajour.domain.fee import calculate_fee_lines
-from ajour.domain.roles import Permission
+from ajour.domain.roles import Permission, Role
 from ajour.schemas.companies import CompanyDetails, CompanyEvent, CompanyResponse, FeeQuote
 from ajour.schemas.company_changes import FeeQuoteQuery
 
@@ -34,6 +36,12 @@ def build_company_response(access: CompanyAccess) -> CompanyResponse:
         fee_override_kopecks=company.fee_override_kopecks if fee else None,
         fee_lines=fee.fee_lines if fee else [],
     )
+
+
+def build_withdrawn_filter() -> ColumnElement[bool]:
+    """Match the pending companies whose only owner has deleted their account."""
+    owners = select(Membership.id).where(Membership.company_id == Company.id, Membership.role == Role.OWNER)
+    return (Company.state == CompanyState.PENDING) & ~owners.exists()
 
 
 def queue_company_update(session: AsyncSession, company_id: UUID) -> None:

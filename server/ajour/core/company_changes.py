@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from ajour.core.access import CompanyAccess, get_company_access
 from ajour.core.activity import record_activity
-from ajour.core.companies import queue_company_update
+from ajour.core.companies import build_withdrawn_filter, queue_company_update
 from ajour.core.locks import lock_company, lock_key
 from ajour.core.memberships.changes import grant_membership
 from ajour.core.memberships.clients import require_client_account
@@ -57,7 +57,7 @@ async def update_company(session: AsyncSession, access: CompanyAccess, update: C
         await require_unused_inn(session, update.inn or company.inn, company.id)
     if state is not company.state:
         await validate_state_change(session, company, state)
-        action = ActivityAction.COMPANY_ACTIVATED if state is CompanyState.ACTIVE else ActivityAction.COMPANY_SUSPENDED
+    for action in list_activity_actions(company, changes):
         record_activity(session, access, action, now=now)
     for name, value in changes.items():
         setattr(company, name, value)
@@ -65,6 +65,16 @@ async def update_company(session: AsyncSession, access: CompanyAccess, update: C
         company.kpp = None  # Only an organization has one.
     validate_details(company)
     queue_company_update(session, company.id)
+
+
+def list_activity_actions(company: Company, changes: dict[str, object]) -> list[ActivityAction]:
+    conditions = {
+        ActivityAction.COMPANY_ACTIVATED: changes.get("state") is CompanyState.ACTIVE,
+        ActivityAction.COMPANY_SUSPENDED: changes.get("state") is CompanyState.SUSPENDED,
+        ActivityAction.TAX_REGIME_CHANGED: "tax_regime" in changes,
+        ActivityAction.BECAME_EMPLOYER: "employee_count" in changes and company.employee_count == 0,
+    }
+    return [action for action, is_met in conditions.items() if is_met]
 
 
 def require_edit_permission(access: CompanyAccess, field_names: set[str]) -> None:
@@ -90,6 +100,8 @@ def validate_details(company: Company) -> None:
 
 async def validate_state_change(session: AsyncSession, company: Company, state: CompanyState) -> None:
     if state is CompanyState.ACTIVE:
+        if await session.scalar(select(build_withdrawn_filter()).select_from(Company).where(Company.id == company.id)):
+            raise ConflictError("application_withdrawn", f"company_id={company.id} has no owner")
         if vacant_roles := await list_vacant_roles(session, company.id):
             raise ConflictError("team_incomplete", f"roles {', '.join(vacant_roles)} are vacant")
     elif (company.state, state) != (CompanyState.ACTIVE, CompanyState.SUSPENDED):

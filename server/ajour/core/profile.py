@@ -10,8 +10,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from ajour.core.media import copy_to_temporary_file
 from ajour.core.services import Services
 from ajour.db.users import AuthSession, User
+from ajour.domain.documents import PDF_MIME
 from ajour.domain.errors import InvalidInputError, NotFoundError
-from ajour.file_formats.inspection import PDF_MIME, inspect_file
+from ajour.file_formats.inspection import inspect_file
 from ajour.gateways.worker_process import run_in_worker
 from ajour.schemas.users import ProfileResponse, ProfileUpdate, UserResponse
 

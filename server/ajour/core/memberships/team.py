@@ -50,7 +50,7 @@ async def remove_team_member(
 
 
 async def fill_vacant_roles(session: AsyncSession, access: CompanyAccess, *, now: datetime) -> None:
-    """Give each vacant accountant role to the specialist with the fewest clients, and the rest to the acting manager."""
+    """Give each vacant accountant role to the specialist with the fewest clients, the rest to the acting manager."""
     for role in await list_vacant_roles(session, access.company.id):
         specialist = None if role is Role.MANAGER else await find_least_loaded_specialist(session, StaffRole(role))
         await assign_role(session, access, specialist or access.user, role, now=now)
