@@ -22,7 +22,7 @@ class DemandUpdate(ApiModel):
 
 
 class DemandListQuery(PageQuery):
-    is_open: bool | None = None
+    is_open: bool = False
 
 
 class DemandResponse(ApiModel):
@@ -33,6 +33,7 @@ class DemandResponse(ApiModel):
     received_at: date
     response_due_date: date | None
     state: DemandState
+    needs_documents: bool
     media_id: UUID | None
     media: MediaResponse | None
     created_at: datetime

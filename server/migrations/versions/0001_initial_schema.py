@@ -787,6 +787,30 @@ def upgrade() -> None:
         op.f("ix_notifications_user_id_created_at"), "notifications", ["user_id", "created_at"], unique=False
     )
     op.create_table(
+        "reminders",
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "order_due_today",
+                "unread_order",
+                "unread_demand",
+                "unread_request",
+                name="reminderreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("attempted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_count", sa.BigInteger(), nullable=False),
+        sa.Column("is_sent", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["message_id"], ["messages.id"], name=op.f("fk_reminders_message_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_reminders_user_id")),
+        sa.PrimaryKeyConstraint("message_id", "user_id", "reason", name=op.f("pk_reminders")),
+    )
+    op.create_table(
         "request_answers",
         sa.Column("attachment_id", sa.Uuid(), nullable=False),
         sa.Column("request_id", sa.Uuid(), nullable=False),
@@ -802,6 +826,7 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_index(op.f("ix_request_answers_request_id"), table_name="request_answers")
     op.drop_table("request_answers")
+    op.drop_table("reminders")
     op.drop_index(op.f("ix_notifications_user_id_created_at"), table_name="notifications")
     op.drop_index(
         op.f("ix_notifications_created_at"), table_name="notifications", postgresql_where=sa.text("read_at IS NULL")

@@ -2,6 +2,7 @@ from ajour.api.routes import (
     auth,
     companies,
     company_list,
+    demands,
     health,
     media,
     memberships,
@@ -10,18 +11,24 @@ from ajour.api.routes import (
     tasks,
     team_notes,
     staff,
+    notifications,
+    profile,
+    reports,
 )
 
 ROUTERS = [
     auth.router,
     companies.router,
     company_list.router,
+    demands.router,
     health.router,
     media.router,
+    notifications.router,
     memberships.router,
     messages.router,
     profile.router,
     tasks.router,
     team_notes.router,
     staff.router,
+    reports.router,
 ]

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import ColumnElement, delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -29,9 +29,9 @@ async def notify_about_card(
     queue_inbox_event(session, user_ids)
 
 
-async def delete_card_notifications(session: AsyncSession, message_id: UUID) -> None:
-    statement = delete(Notification).where(Notification.message_id == message_id).returning(Notification.user_id)
-    queue_inbox_event(session, list(await session.scalars(statement)))
+async def delete_card_notifications(session: AsyncSession, message_filter: ColumnElement[bool]) -> None:
+    statement = delete(Notification).where(Notification.message_id.in_(select(Message.id).where(message_filter)))
+    queue_inbox_event(session, list(await session.scalars(statement.returning(Notification.user_id))))
 
 
 def queue_inbox_event(session: AsyncSession, user_ids: list[UUID]) -> None:
