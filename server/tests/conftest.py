@@ -4,7 +4,7 @@ from uuid import uuid4
 
 import httpx
 import pytest
-from sqlalchemy import delete, event, select
+from sqlalchemy import delete, event, select, text
 
 from ajour.core.auth_sessions import encode_token
 from ajour.db.base import Base
@@ -55,8 +55,10 @@ async def services(app, clock, gateway):
     gateway.texts.clear()
     services.publisher.events.clear()
     async with services.engine.begin() as connection:
+        await connection.execute(text("ALTER TABLE activity_entries DISABLE TRIGGER append_only"))
         # One statement, so that foreign keys are checked after every table is empty.
         await connection.execute(select(1).add_cte(*(delete(table).cte() for table in Base.metadata.tables.values())))
+        await connection.execute(text("ALTER TABLE activity_entries ENABLE TRIGGER append_only"))
     return services
 
 

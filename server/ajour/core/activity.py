@@ -3,12 +3,16 @@
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ajour.core.access import CompanyAccess
+from ajour.core.pagination import RowPage, fetch_page
 from ajour.db.activity import ActivityEntry
 from ajour.db.companies import Company, Membership
-from ajour.domain.activity import ActivityAction
+from ajour.db.search import build_search_filter
+from ajour.domain.activity import CATEGORY_ACTIONS, ActivityAction
+from ajour.schemas.activity import ActivityListQuery
 
 
 def record_activity(
@@ -41,5 +45,18 @@ def record_activity(
     else:
         entry.company_id = source.id
     if membership is not None:
-        entry.subject_user_id, entry.subject_role = membership.user_id, membership.role
+        entry.subject_role = membership.role
+        # Naming an invited user would reveal who owns any phone number or e-mail address.
+        entry.subject_user_id = None if membership.invited_identifier else membership.user_id
     session.add(entry)
+
+
+async def list_activity(session: AsyncSession, company: Company, query: ActivityListQuery) -> RowPage[ActivityEntry]:
+    statement = select(ActivityEntry).where(
+        ActivityEntry.company_id == company.id,
+        build_search_filter(query.query, ActivityEntry.subject, ActivityEntry.reason),
+    )
+    if query.category is not None:
+        statement = statement.where(ActivityEntry.action.in_(CATEGORY_ACTIONS[query.category]))
+    sort_columns = (ActivityEntry.created_at, ActivityEntry.sequence_number)
+    return await fetch_page(session, statement, query, sort_columns=sort_columns, is_descending=True)

@@ -14,7 +14,7 @@ class ActivityEntry(CompanyResource):
     """A row of the activity log. A database trigger refuses UPDATE, DELETE and TRUNCATE on this table."""
 
     __tablename__ = "activity_entries"
-    __table_args__ = (Index(None, "company_id", "sequence_number"), Index(None, "company_id", "action", "created_at"))
+    __table_args__ = (Index(None, "company_id", "created_at"), Index(None, "company_id", "action", "created_at"))
 
     sequence_number: Mapped[int] = mapped_column(Identity(always=True))
     action: Mapped[ActivityAction]

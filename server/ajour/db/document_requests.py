@@ -11,7 +11,7 @@ from ajour.domain.documents import DocType
 
 class DocumentRequest(CompanyResource):
     __tablename__ = "document_requests"
-    __table_args__ = (Index(None, "company_id", "created_at"), Index(None, "company_id", "month", "state"))
+    __table_args__ = (Index(None, "company_id", "month", "created_at"), Index(None, "company_id", "state"))
 
     author_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     title: Mapped[str]
@@ -22,7 +22,7 @@ class DocumentRequest(CompanyResource):
     counterparty: Mapped[str | None]
     amount_kopecks: Mapped[int | None]
     paid_on: Mapped[date | None]
-    demand_id: Mapped[UUID | None] = mapped_column(index=True)
+    demand_id: Mapped[UUID | None] = mapped_column(ForeignKey("demands.id"), index=True)
     is_confidential: Mapped[bool]
     state: Mapped[RequestState] = mapped_column(default=RequestState.OPEN)
     return_reason: Mapped[str | None]
@@ -30,7 +30,7 @@ class DocumentRequest(CompanyResource):
 
 
 class RequestAnswer(Base):
-    """Links a request to a file that answers it. A new answer replaces the links of the returned files."""
+    """Links a request to a file that answers it."""
 
     __tablename__ = "request_answers"
 

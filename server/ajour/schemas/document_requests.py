@@ -1,9 +1,13 @@
 from datetime import date, datetime
 from uuid import UUID
 
+from pydantic import Field
+
 from ajour.domain.document_requests import RequestState
 from ajour.domain.documents import DocType
-from ajour.schemas.base import AmountKopecks, ApiModel, CalendarDate, LongText, ShortText
+from ajour.schemas.base import AmountKopecks, ApiModel, CalendarDate, LongText, PageQuery, ShortText
+
+MAX_BATCH_SIZE = 100
 
 
 class DocumentRequestFields(ApiModel):
@@ -20,6 +24,15 @@ class DocumentRequestFields(ApiModel):
 
 
 class NewDocumentRequest(DocumentRequestFields):
+    demand_id: UUID | None = None
+
+
+class NewRequestBatch(DocumentRequestFields):
+    company_ids: list[UUID] = Field(min_length=1, max_length=MAX_BATCH_SIZE)
+
+
+class DocumentRequestListQuery(PageQuery):
+    state: RequestState | None = None
     demand_id: UUID | None = None
 
 

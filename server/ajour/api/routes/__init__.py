@@ -1,8 +1,12 @@
 from ajour.api.routes import (
+    activity,
+    agenda,
     auth,
     companies,
     company_list,
     demands,
+    document_requests,
+    export,
     health,
     media,
     memberships,
@@ -17,10 +21,14 @@ from ajour.api.routes import (
 )
 
 ROUTERS = [
+    activity.router,
+    agenda.router,
     auth.router,
     companies.router,
     company_list.router,
     demands.router,
+    document_requests.router,
+    export.router,
     health.router,
     media.router,
     notifications.router,
