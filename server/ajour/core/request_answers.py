@@ -20,15 +20,24 @@ from ajour.domain.roles import CLIENT_ROLES
 
 
 async def find_answered_request(
-    session: AsyncSession, access: CompanyAccess, *, request_id: UUID | None, reply_to_id: UUID | None
+    session: AsyncSession,
+    access: CompanyAccess,
+    *,
+    request_id: UUID | None,
+    reply_to_id: UUID | None,
+    replaces_attachment_id: UUID | None = None,
 ) -> DocumentRequest | None:
-    """Return the request that a message names, or whose card or earlier answer a client replies to."""
+    """Return the request that a message names, or whose card or earlier answer a client replies to or replaces."""
     visible_requests = select_visible_requests(access)
     request = None
     if request_id is not None:
         request = await session.scalar(visible_requests.where(DocumentRequest.id == request_id))
         if request is None:
             raise build_not_found_error(DocumentRequest, request_id)
+    elif replaces_attachment_id is not None:
+        request = await session.scalar(
+            visible_requests.join(RequestAnswer).where(RequestAnswer.attachment_id == replaces_attachment_id)
+        )
     elif reply_to_id is not None and access.role in CLIENT_ROLES:
         card_request_id = select(Message.document_request_id).where(Message.id == reply_to_id)
         answer_request_ids = select(RequestAnswer.request_id).join(Attachment).filter_by(message_id=reply_to_id)
@@ -38,16 +47,24 @@ async def find_answered_request(
 
 
 async def answer_document_request(
-    session: AsyncSession, request: DocumentRequest, message: Message, *, now: datetime
+    session: AsyncSession,
+    request: DocumentRequest,
+    message: Message,
+    *,
+    now: datetime,
+    replaces_attachment_id: UUID | None = None,
 ) -> None:
     """Link the files of the appended `message` to `request`, and fill their empty fields from it.
 
-    A request can finish while its answer waits in the outbox. The files then stay ordinary sent documents.
+    The files replace every returned file of the request, or only `replaces_attachment_id`. If the request finished
+    while the message waited in the outbox, they stay ordinary sent documents.
     """
     if not message.attachments or request.state in FINISHED_REQUEST_STATES:
         return
     replaced_files = [
-        file for file in await list_answers(session, request) if file.review_state is ReviewState.RETURNED
+        attachment
+        for attachment in await list_answers(session, request)
+        if attachment.review_state is ReviewState.RETURNED and replaces_attachment_id in (None, attachment.id)
     ]
     for attachment in replaced_files:
         attachment.is_replaced = True

@@ -144,6 +144,8 @@ def upgrade() -> None:
                 "access_revoked",
                 "company_activated",
                 "company_suspended",
+                "tax_regime_changed",
+                "became_employer",
                 "archive_exported",
                 name="activityaction",
                 native_enum=False,
@@ -184,9 +186,9 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_activity_entries_company_id_sequence_number"),
+        op.f("ix_activity_entries_company_id_created_at"),
         "activity_entries",
-        ["company_id", "sequence_number"],
+        ["company_id", "created_at"],
         unique=False,
     )
     op.create_table(
@@ -202,53 +204,6 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_auth_sessions_push_token"), "auth_sessions", ["push_token"], unique=False)
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
-    op.create_table(
-        "document_requests",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("company_id", sa.Uuid(), nullable=False),
-        sa.Column("author_id", sa.Uuid(), nullable=False),
-        sa.Column("title", sa.Text(), nullable=False),
-        sa.Column("comment", sa.Text(), nullable=True),
-        sa.Column(
-            "doc_type",
-            sa.Enum(
-                "invoice", "act", "waybill", "contract", "bank", "other", name="doctype", native_enum=False, length=32
-            ),
-            nullable=True,
-        ),
-        sa.Column("month", sa.Date(), nullable=False),
-        sa.Column("due_date", sa.Date(), nullable=False),
-        sa.Column("counterparty", sa.Text(), nullable=True),
-        sa.Column("amount_kopecks", sa.BigInteger(), nullable=True),
-        sa.Column("paid_on", sa.Date(), nullable=True),
-        sa.Column("demand_id", sa.Uuid(), nullable=True),
-        sa.Column("is_confidential", sa.Boolean(), nullable=False),
-        sa.Column(
-            "state",
-            sa.Enum(
-                "open", "answered", "returned", "closed", "cancelled", name="requeststate", native_enum=False, length=32
-            ),
-            nullable=False,
-        ),
-        sa.Column("return_reason", sa.Text(), nullable=True),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_document_requests_author_id")),
-        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_document_requests_company_id")),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_document_requests")),
-    )
-    op.create_index(
-        op.f("ix_document_requests_company_id_created_at"),
-        "document_requests",
-        ["company_id", "created_at"],
-        unique=False,
-    )
-    op.create_index(
-        op.f("ix_document_requests_company_id_month_state"),
-        "document_requests",
-        ["company_id", "month", "state"],
-        unique=False,
-    )
-    op.create_index(op.f("ix_document_requests_demand_id"), "document_requests", ["demand_id"], unique=False)
     op.create_table(
         "employees",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -566,6 +521,51 @@ def upgrade() -> None:
         op.f("ix_bot_jobs_company_id_type_number"), "bot_jobs", ["company_id", "type", "number"], unique=False
     )
     op.create_table(
+        "document_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("comment", sa.Text(), nullable=True),
+        sa.Column(
+            "doc_type",
+            sa.Enum(
+                "invoice", "act", "waybill", "contract", "bank", "other", name="doctype", native_enum=False, length=32
+            ),
+            nullable=True,
+        ),
+        sa.Column("month", sa.Date(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column("counterparty", sa.Text(), nullable=True),
+        sa.Column("amount_kopecks", sa.BigInteger(), nullable=True),
+        sa.Column("paid_on", sa.Date(), nullable=True),
+        sa.Column("demand_id", sa.Uuid(), nullable=True),
+        sa.Column("is_confidential", sa.Boolean(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "open", "answered", "returned", "closed", "cancelled", name="requeststate", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("return_reason", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_document_requests_author_id")),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_document_requests_company_id")),
+        sa.ForeignKeyConstraint(["demand_id"], ["demands.id"], name=op.f("fk_document_requests_demand_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_document_requests")),
+    )
+    op.create_index(
+        op.f("ix_document_requests_company_id_month_created_at"),
+        "document_requests",
+        ["company_id", "month", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_document_requests_company_id_state"), "document_requests", ["company_id", "state"], unique=False
+    )
+    op.create_index(op.f("ix_document_requests_demand_id"), "document_requests", ["demand_id"], unique=False)
+    op.create_table(
         "payroll_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -862,6 +862,10 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_payroll_entries_employee_id_accrual_month_paid_on_id"), table_name="payroll_entries")
     op.drop_table("payroll_entries")
+    op.drop_index(op.f("ix_document_requests_demand_id"), table_name="document_requests")
+    op.drop_index(op.f("ix_document_requests_company_id_state"), table_name="document_requests")
+    op.drop_index(op.f("ix_document_requests_company_id_month_created_at"), table_name="document_requests")
+    op.drop_table("document_requests")
     op.drop_index(op.f("ix_bot_jobs_company_id_type_number"), table_name="bot_jobs")
     op.drop_index(op.f("ix_bot_jobs_company_id_created_at_id"), table_name="bot_jobs")
     op.drop_index(op.f("ix_bot_jobs_absence_id"), table_name="bot_jobs")
@@ -898,14 +902,10 @@ def downgrade() -> None:
     op.drop_table("media")
     op.drop_index(op.f("ix_employees_company_id_sort_name_id"), table_name="employees")
     op.drop_table("employees")
-    op.drop_index(op.f("ix_document_requests_demand_id"), table_name="document_requests")
-    op.drop_index(op.f("ix_document_requests_company_id_month_state"), table_name="document_requests")
-    op.drop_index(op.f("ix_document_requests_company_id_created_at"), table_name="document_requests")
-    op.drop_table("document_requests")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_index(op.f("ix_auth_sessions_push_token"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
-    op.drop_index(op.f("ix_activity_entries_company_id_sequence_number"), table_name="activity_entries")
+    op.drop_index(op.f("ix_activity_entries_company_id_created_at"), table_name="activity_entries")
     op.drop_index(op.f("ix_activity_entries_company_id_action_created_at"), table_name="activity_entries")
     op.drop_table("activity_entries")
     op.drop_index(

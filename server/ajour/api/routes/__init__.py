@@ -12,6 +12,7 @@ from ajour.api.routes import (
     memberships,
     messages,
     profile,
+    staff,
     tasks,
     team_notes,
     staff,

@@ -1,0 +1,90 @@
+from datetime import date
+
+import pytest
+
+from ajour.domain.report_forms import ReportForm
+from ajour.domain.tax_calendar.deadlines import list_deadlines, shift_due_date
+from ajour.domain.tax_calendar.rules import RULES, TaxStatus
+
+
+def list_year(statuses, year=2027):
+    profile = dict.fromkeys(map(TaxStatus, statuses.split()), date.min)
+    return list_deadlines(profile, date(year, 1, 1), date(year, 12, 31))
+
+
+def list_due_dates(statuses, obligation, year=2027):
+    return [f"{item.due_date:%m-%d}" for item in list_year(statuses, year) if item.obligation == obligation]
+
+
+# From the Federal Tax Service (2024) and the tax calendar of evilbruce666/1c-odata-mcp.
+@pytest.mark.parametrize("is_payment", [False, True])
+@pytest.mark.parametrize(
+    ("nominal_date", "expected"),
+    [
+        ("2024-01-28", "2024-01-29"),
+        ("2024-02-03", "2024-02-05"),
+        ("2026-03-28", "2026-03-30"),
+        ("2026-04-25", "2026-04-27"),
+        ("2026-10-25", "2026-10-26"),
+        ("2027-01-25", "2027-01-25"),
+        ("2027-03-28", "2027-03-29"),
+        ("2027-07-25", "2027-07-26"),
+        ("2027-09-25", "2027-09-27"),
+        ("2027-12-28", "2027-12-28"),
+    ],
+)
+def test_published_due_dates(nominal_date, expected, is_payment):
+    assert str(shift_due_date(date.fromisoformat(nominal_date), is_payment=is_payment)) == expected
+
+
+@pytest.mark.parametrize(
+    ("statuses", "obligation", "expected"),
+    [
+        ("llc simplified", "simplified_tax_return", ["03-25"]),
+        ("sole simplified", "simplified_tax_return", ["04-26"]),
+        ("llc simplified", "simplified_tax", ["03-29", "04-28", "07-28", "10-28"]),
+        ("llc general", "vat_return", ["01-25", "04-26", "07-26", "10-25"]),
+        ("llc general", "profit_tax_return", ["03-25", "04-26", "07-26", "10-25"]),
+        ("sole general", "profit_tax_return", []),
+        ("sole general", "personal_tax_return", ["04-30"]),
+        ("llc", "financial_statements", ["03-31"]),
+        ("llc employer", "withheld_tax_report", ["02-25", "04-26", "07-26", "10-25"]),
+        ("llc simplified", "withheld_tax_report", []),
+    ],
+)
+def test_due_dates_follow_the_statuses(statuses, obligation, expected):
+    assert list_due_dates(statuses, obligation) == expected
+
+
+def test_patent_holder_without_employees_owes_only_contributions():
+    assert [item.obligation for item in list_year("sole patent")] == ["additional_contributions", "fixed_contributions"]
+
+
+def test_due_date_skips_a_transferred_day_off():
+    assert "05-04" in list_due_dates("employer", "month_end_tax_notice")
+
+
+def test_tax_of_late_december_is_due_on_the_last_working_day():
+    assert list_due_dates("employer", "month_end_tax")[-1] == "12-30"
+
+
+def test_year_without_a_production_calendar_has_provisional_nominal_dates():
+    [deadline] = list_year("llc", year=2040)
+    assert (deadline.due_date, deadline.is_provisional) == (date(2040, 3, 31), True)
+
+
+def test_deadline_before_the_start_of_a_status_is_omitted():
+    assert list_deadlines({TaxStatus.LLC: date(2027, 4, 1)}, date(2027, 1, 1), date(2027, 12, 31)) == []
+
+
+@pytest.mark.parametrize(
+    ("obligation", "expected"),
+    [("contributions_report", "overdue"), ("month_end_tax_notice", None), ("withheld_tax", None)],
+)
+def test_only_an_unconditional_report_becomes_overdue(obligation, expected):
+    deadline = next(item for item in list_year("employer") if item.obligation == obligation)
+    assert deadline.get_state(date(2027, 12, 31), is_filed=False) == expected
+
+
+def test_every_form_has_a_rule():
+    assert set(ReportForm) <= {rule.obligation for rule in RULES}
