@@ -1,0 +1,129 @@
+"""Matches the debits of bank statements with approved payment orders."""
+
+from collections import defaultdict
+from collections.abc import Callable, Sequence
+from dataclasses import dataclass
+from datetime import date, timedelta
+from functools import cached_property
+from uuid import UUID
+
+from ajour.domain.bank_payments import PaymentStatus, extract_words
+
+MAX_PAYMENT_DELAY = timedelta(days=60)
+REPEATED_PAYMENT_WINDOW = timedelta(days=5)
+
+
+@dataclass(frozen=True)
+class Transfer:
+    id: UUID
+    number: str
+    payee_inn: str
+    payee_account: str | None
+    amount_kopecks: int
+    purpose: str
+
+    @cached_property
+    def purpose_words(self) -> list[str]:
+        return extract_words(self.purpose)
+
+
+@dataclass(frozen=True)
+class ApprovedOrder(Transfer):
+    created_on: date
+    due_date: date
+
+
+@dataclass(frozen=True)
+class Debit(Transfer):
+    paid_on: date
+
+
+@dataclass(frozen=True)
+class Match:
+    debit: Debit
+    order: ApprovedOrder
+    status: PaymentStatus
+
+
+Rule = Callable[[Debit, ApprovedOrder], bool]
+
+
+def has_same_details(debit: Debit, order: ApprovedOrder) -> bool:
+    if debit.amount_kopecks != order.amount_kopecks:
+        return False
+    if not order.payee_account or not debit.payee_account:
+        return debit.payee_inn == order.payee_inn
+    return debit.payee_account == order.payee_account and debit.payee_inn in ("", order.payee_inn)
+
+
+def has_same_number(debit: Debit, order: ApprovedOrder) -> bool:
+    return debit.number.lstrip("0") == order.number
+
+
+def has_same_purpose(debit: Debit, order: ApprovedOrder) -> bool:
+    return debit.purpose_words == order.purpose_words
+
+
+def has_same_reference(debit: Debit, order: ApprovedOrder) -> bool:
+    return has_same_number(debit, order) or has_same_purpose(debit, order)
+
+
+def has_similar_details(debit: Debit, order: ApprovedOrder) -> bool:
+    """Whether at least two of the payee, the amount and the reference agree."""
+    has_same_payee = debit.payee_inn == order.payee_inn or debit.payee_account == order.payee_account
+    return sum([has_same_payee, debit.amount_kopecks == order.amount_kopecks, has_same_reference(debit, order)]) >= 2
+
+
+# Of several orders with the same details, a debit pays the one that the earliest rule selects.
+TIE_BREAKING_RULES: tuple[Rule, ...] = (
+    lambda debit, order: has_same_purpose(debit, order) and has_same_number(debit, order),
+    has_same_purpose,
+    has_same_number,
+    lambda _debit, _order: True,
+)
+
+
+def match_debits(debits: Sequence[Debit], orders: Sequence[ApprovedOrder]) -> list[Match]:
+    """Return at most one match for each debit. The result does not depend on the order of either argument."""
+    pairs = _list_candidate_pairs(debits, orders)
+    exact_pairs = [pair for pair in pairs if has_same_details(*pair)]
+    matches_by_debit: dict[UUID, Match] = {}
+    matches_by_order: dict[UUID, Match] = {}
+
+    def assign_pairs(candidates: list[tuple[Debit, ApprovedOrder]], rule: Rule, status: PaymentStatus) -> None:
+        for debit, order in candidates:
+            if debit.id not in matches_by_debit and order.id not in matches_by_order and rule(debit, order):
+                matches_by_debit[debit.id] = matches_by_order[order.id] = Match(debit, order, status)
+
+    for rule in TIE_BREAKING_RULES:
+        assign_pairs(exact_pairs, rule, PaymentStatus.MATCHED)
+    for debit, order in exact_pairs:
+        if debit.id not in matches_by_debit and _is_repeated_payment(debit, matches_by_order[order.id]):
+            matches_by_debit[debit.id] = Match(debit, order, PaymentStatus.PAID_TWICE)
+    assign_pairs(pairs, has_similar_details, PaymentStatus.OTHER_DETAILS)
+    return list(matches_by_debit.values())
+
+
+def _is_repeated_payment(debit: Debit, first_match: Match) -> bool:
+    is_recent = abs(debit.paid_on - first_match.debit.paid_on) <= REPEATED_PAYMENT_WINDOW
+    return is_recent or has_same_reference(debit, first_match.order)
+
+
+def _list_candidate_pairs(
+    debits: Sequence[Debit], orders: Sequence[ApprovedOrder]
+) -> list[tuple[Debit, ApprovedOrder]]:
+    """Pair each debit, oldest first, with the orders that it could pay, newest first."""
+    orders_by_key: defaultdict[str | int | None, list[ApprovedOrder]] = defaultdict(list)
+    for order in orders:
+        for key in filter(None, (order.payee_inn, order.payee_account, order.amount_kopecks)):
+            orders_by_key[key].append(order)
+    pairs = []
+    for debit in sorted(debits, key=lambda debit: (debit.paid_on, len(debit.number), debit.number, debit.id)):
+        candidates = {
+            int(order.number): order
+            for key in (debit.payee_inn, debit.payee_account, debit.amount_kopecks)
+            for order in orders_by_key.get(key, ())
+            if order.created_on <= debit.paid_on <= order.due_date + MAX_PAYMENT_DELAY
+        }
+        pairs += [(debit, candidates[number]) for number in sorted(candidates, reverse=True)]
+    return pairs
