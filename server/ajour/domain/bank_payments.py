@@ -3,11 +3,13 @@
 import re
 from enum import StrEnum
 
+from ajour.domain.companies import LegalForm
+
 # Prefixes from the Bank of Russia's chart of accounts.
 BUSINESS_ACCOUNT_PREFIXES = ("405", "406", "407", "40802", "40807")
 BANK_FEE_ACCOUNT_PREFIXES = ("706", "47423")
 
-LEGAL_FORM_WORDS = frozenset({"ооо", "ао", "пао", "зао", "оао", "ип", "llc"})
+LEGAL_FORM_WORDS = frozenset({"ооо", "ао", "пао", "зао", "оао", "ип", "llc", "общество", "предприниматель"})
 
 
 class PaymentStatus(StrEnum):
@@ -15,10 +17,10 @@ class PaymentStatus(StrEnum):
     OTHER_DETAILS = "other_details"
     PAID_TWICE = "paid_twice"
     UNAPPROVED = "unapproved"
-    BANK_FEE = "bank_fee"  # Needs no order, so it is not reconciled.
+    BANK_FEE = "bank_fee"  # Needs no order, so it is not a finding.
 
 
-def get_initial_status(payee_account: str) -> PaymentStatus:
+def get_unmatched_status(payee_account: str) -> PaymentStatus:
     return PaymentStatus.BANK_FEE if payee_account.startswith(BANK_FEE_ACCOUNT_PREFIXES) else PaymentStatus.UNAPPROVED
 
 
@@ -41,3 +43,10 @@ def is_same_counterparty(first: str, second: str) -> bool:
         {word for word in extract_words(name) if len(word) > 1} - LEGAL_FORM_WORDS for name in (first, second)
     )
     return bool(first_words & second_words) and (first_words <= second_words or second_words <= first_words)
+
+
+def format_payer_name(name: str, legal_form: LegalForm, director_name: str | None) -> str:
+    """Add the legal form, which a bank requires, to a trade name. A sole proprietor pays under their own name."""
+    if LEGAL_FORM_WORDS.intersection(extract_words(name)):
+        return name
+    return f"ООО {name}" if legal_form is LegalForm.LLC else f"ИП {director_name or name}"

@@ -1,4 +1,4 @@
-"""Signs of fraud or of a mistake that the owner sees before approving an order."""
+"""Signs of fraud or of a mistake in a payment order."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -16,6 +16,9 @@ class OrderWarningKind(StrEnum):
     FIRST_PAYMENT = "first_payment"
     ACCOUNT_CHANGED = "account_changed"
     DUPLICATE = "duplicate"
+    # After approval, from a bank statement.
+    OTHER_DETAILS = "other_details"
+    PAID_TWICE = "paid_twice"
 
 
 @dataclass(frozen=True)
