@@ -2,6 +2,7 @@
 
 import ajour.db.activity
 import ajour.db.attachments
+import ajour.db.bank_statements
 import ajour.db.bot_jobs
 import ajour.db.companies
 import ajour.db.demands

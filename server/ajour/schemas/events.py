@@ -6,6 +6,7 @@ from ajour.schemas.companies import CompanyEvent
 from ajour.schemas.demands import DemandResponse
 from ajour.schemas.messages import MessageResponse
 from ajour.schemas.notifications import InboxEvent
+from ajour.schemas.orders import OrderResponse
 from ajour.schemas.payroll.bot_jobs import BotJobResponse
 from ajour.schemas.reports import ReportResponse
 
@@ -16,6 +17,9 @@ SERVER_EVENTS: dict[str, type[ApiModel]] = {
     "company:update": CompanyEvent,
     "message:new": MessageResponse,
     "message:update": MessageResponse,
+    "order:new": OrderResponse,
+    "order:update": OrderResponse,
+    "reconciliation:update": CompanyEvent,
     "notification:update": InboxEvent,
     "demand:new": DemandResponse,
     "demand:update": DemandResponse,

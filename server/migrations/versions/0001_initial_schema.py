@@ -205,6 +205,30 @@ def upgrade() -> None:
     op.create_index(op.f("ix_auth_sessions_push_token"), "auth_sessions", ["push_token"], unique=False)
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
     op.create_table(
+        "bank_statements",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("date_from", sa.Date(), nullable=False),
+        sa.Column("date_to", sa.Date(), nullable=False),
+        sa.Column("document_count", sa.BigInteger(), nullable=False),
+        sa.Column("debit_total_kopecks", sa.BigInteger(), nullable=False),
+        sa.Column("credit_total_kopecks", sa.BigInteger(), nullable=False),
+        sa.Column("new_payment_count", sa.BigInteger(), nullable=False),
+        sa.Column("paid_order_count", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_bank_statements_company_id")),
+        sa.ForeignKeyConstraint(["uploader_id"], ["users.id"], name=op.f("fk_bank_statements_uploader_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bank_statements")),
+    )
+    op.create_index(
+        op.f("ix_bank_statements_company_id_created_at_id"),
+        "bank_statements",
+        ["company_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "employees",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -617,6 +641,53 @@ def upgrade() -> None:
         postgresql_where=sa.text("payment_type IN ('advance', 'salary')"),
     )
     op.create_table(
+        "bank_payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("statement_id", sa.Uuid(), nullable=False),
+        sa.Column("fingerprint", sa.Text(), nullable=False),
+        sa.Column("number", sa.Text(), nullable=False),
+        sa.Column("paid_on", sa.Date(), nullable=False),
+        sa.Column("amount_kopecks", sa.BigInteger(), nullable=False),
+        sa.Column("payee", sa.Text(), nullable=False),
+        sa.Column("payee_inn", sa.Text(), nullable=False),
+        sa.Column("payee_account", sa.Text(), nullable=False),
+        sa.Column("purpose", sa.Text(), nullable=False),
+        sa.Column("is_supplier_payment", sa.Boolean(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "matched",
+                "other_details",
+                "paid_twice",
+                "unapproved",
+                "bank_fee",
+                name="paymentstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("order_id", sa.Uuid(), nullable=True),
+        sa.Column("dismissed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("document_request_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_bank_payments_company_id")),
+        sa.ForeignKeyConstraint(
+            ["document_request_id"], ["document_requests.id"], name=op.f("fk_bank_payments_document_request_id")
+        ),
+        sa.ForeignKeyConstraint(["order_id"], ["payment_orders.id"], name=op.f("fk_bank_payments_order_id")),
+        sa.ForeignKeyConstraint(["statement_id"], ["bank_statements.id"], name=op.f("fk_bank_payments_statement_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bank_payments")),
+        sa.UniqueConstraint("company_id", "fingerprint", name=op.f("uq_bank_payments_company_id_fingerprint")),
+    )
+    op.create_index(
+        op.f("ix_bank_payments_company_id_paid_on_id"), "bank_payments", ["company_id", "paid_on", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_bank_payments_company_id_payee_inn"), "bank_payments", ["company_id", "payee_inn"], unique=False
+    )
+    op.create_index(op.f("ix_bank_payments_order_id"), "bank_payments", ["order_id"], unique=False)
+    op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -855,6 +926,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_messages_company_id_created_at"), table_name="messages")
     op.drop_index(op.f("ix_messages_bot_job_id"), table_name="messages")
     op.drop_table("messages")
+    op.drop_index(op.f("ix_bank_payments_order_id"), table_name="bank_payments")
+    op.drop_index(op.f("ix_bank_payments_company_id_payee_inn"), table_name="bank_payments")
+    op.drop_index(op.f("ix_bank_payments_company_id_paid_on_id"), table_name="bank_payments")
+    op.drop_table("bank_payments")
     op.drop_index(
         op.f("ix_payroll_entries_employee_id_accrual_month_payment_type"),
         table_name="payroll_entries",
@@ -902,6 +977,8 @@ def downgrade() -> None:
     op.drop_table("media")
     op.drop_index(op.f("ix_employees_company_id_sort_name_id"), table_name="employees")
     op.drop_table("employees")
+    op.drop_index(op.f("ix_bank_statements_company_id_created_at_id"), table_name="bank_statements")
+    op.drop_table("bank_statements")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_index(op.f("ix_auth_sessions_push_token"), table_name="auth_sessions")
     op.drop_table("auth_sessions")

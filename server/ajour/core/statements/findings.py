@@ -46,7 +46,9 @@ async def list_payments(session: AsyncSession, access: CompanyAccess, query: Ban
     return await fetch_page(session, statement, query, sort_columns=sort_columns, is_descending=True)
 
 
-async def dismiss_findings(session: AsyncSession, access: CompanyAccess, payment_ids: list[UUID], now: datetime) -> None:
+async def dismiss_findings(
+    session: AsyncSession, access: CompanyAccess, payment_ids: list[UUID], now: datetime
+) -> None:
     await lock_company(session, access.company)
     await session.execute(
         update(BankPayment)
