@@ -1,13 +1,19 @@
 import '@expo/metro-runtime';
 
+import { filePicker } from '@/adapters/native/filePicker';
 import { registerApp } from '@/registerApp';
 
 import { datePicker } from './datePicker';
+import { fileStore } from './fileStore';
+import { PdfView } from './PdfView';
 import { API_URL_KEY } from './storageKeys';
 import { tokenStore } from './tokenStore';
 
 registerApp({
   apiUrl: localStorage.getItem(API_URL_KEY) ?? 'http://127.0.0.1:8000',
   datePicker,
+  filePicker,
+  fileStore,
+  PdfView,
   tokenStore,
 });

@@ -1,12 +1,18 @@
-import { createContext, use } from 'react';
+import { type ComponentType, createContext, use } from 'react';
 
 import type { DatePicker } from './DatePicker';
+import type { FilePicker } from './FilePicker';
+import type { FileStore } from './FileStore';
+import type { PdfViewProps } from './PdfView';
 import type { TokenStore } from './TokenStore';
 
 /** What the app needs from its surroundings. The entry point supplies the implementations. */
 export interface Adapters {
   apiUrl: string;
   datePicker: DatePicker;
+  filePicker: FilePicker;
+  fileStore: FileStore;
+  PdfView: ComponentType<PdfViewProps>;
   tokenStore: TokenStore;
 }
 

@@ -7,6 +7,7 @@ import type { UserResponse, VerifyResponse } from '@/generated';
 import { configureHttp } from '@/net/http';
 import { ServerSocket } from '@/net/ServerSocket';
 import { deleteSignedInUser, readSignedInUser, writeSignedInUser } from '@/storage/signedInUser';
+import { deleteUserFiles } from '@/storage/UserFiles';
 import { deleteUserData, UserStorage } from '@/storage/UserStorage';
 
 import { createQueryClient, restoreQueries } from './queryClient';
@@ -57,8 +58,9 @@ export async function closeSession(adapters: Adapters): Promise<void> {
 }
 
 /** Deletes what this device holds for every user except `keptUserId`. */
-export async function deleteDeviceData(_adapters: Adapters, keptUserId: string | null): Promise<void> {
+export async function deleteDeviceData(adapters: Adapters, keptUserId: string | null): Promise<void> {
   await deleteUserData(keptUserId);
+  await deleteUserFiles(adapters.fileStore, keptUserId);
 }
 
 async function openSession(adapters: Adapters, { token, user }: VerifyResponse): Promise<void> {

@@ -29,6 +29,8 @@ const GLYPHS = {
   error: 'alert-circle',
   expand: 'chevron-down',
   forward: 'chevron-forward',
+  fullScreen: 'expand',
+  gallery: 'image',
   info: 'information-circle',
   knowledge: 'book',
   more: 'ellipsis-horizontal',

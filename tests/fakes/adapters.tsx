@@ -4,6 +4,9 @@ import type { Adapters } from '@/adapters';
 import type { DatePickerProps } from '@/adapters/DatePicker';
 import type { TokenStore } from '@/adapters/TokenStore';
 
+import { FakePdfView } from './FakePdfView';
+import { createFakeFilePicker, createFakeFileStore } from './files';
+
 function FakeDatePicker({ onChange }: DatePickerProps) {
   return <TextInput testID="date-picker" onChangeText={onChange} />;
 }
@@ -22,6 +25,9 @@ export function createFakeAdapters(): Adapters {
     // Requests reach httpMock as bare paths.
     apiUrl: '',
     datePicker: { presentation: 'dialog', View: FakeDatePicker },
+    filePicker: createFakeFilePicker(),
+    fileStore: createFakeFileStore(),
+    PdfView: FakePdfView,
     tokenStore: createFakeTokenStore(),
   };
 }

@@ -47,6 +47,11 @@ async def download_media(
     return response
 
 
+@router.get("/media/{media_id}/details")
+async def get_media_details(media_id: UUID, user: CurrentUser, session: DatabaseSession) -> MediaResponse:
+    return MediaResponse.model_validate(await get_media(session, media_id, user))
+
+
 @router.get("/media/{media_id}/thumbnail", **DOWNLOAD_ROUTE)
 async def download_thumbnail(
     media_id: UUID, user: CurrentUser, session: DatabaseSession, services: AppServices

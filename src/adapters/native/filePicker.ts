@@ -1,0 +1,64 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+
+import { type AcceptedFiles, HEIC_MIME, JPEG_MIME, PDF_MIME, PNG_MIME } from '@/domain/files';
+
+import type { FilePicker, PickedFile, PickOptions } from '../FilePicker';
+
+const JPEG_QUALITY = 0.85;
+const IMAGE_MIMES = [JPEG_MIME, PNG_MIME, HEIC_MIME, 'image/heif'];
+const ACCEPTED_MIMES: Record<AcceptedFiles, string[]> = {
+  documents: [...IMAGE_MIMES, PDF_MIME],
+  images: IMAGE_MIMES,
+  any: ['*/*'],
+};
+
+async function takePhoto(): Promise<PickedFile[] | 'denied'> {
+  const { granted } = await ImagePicker.requestCameraPermissionsAsync();
+  if (!granted) return 'denied';
+  const { assets } = await ImagePicker.launchCameraAsync({ mediaTypes: 'images' });
+  return (assets ?? []).map(({ uri }) => ({ uri, name: null }));
+}
+
+async function pickPhotos({ maxCount }: PickOptions): Promise<PickedFile[] | 'denied'> {
+  try {
+    // The system's photo picker needs no permission request, but a device policy can still forbid it.
+    const { assets } = await ImagePicker.launchImageLibraryAsync({
+      mediaTypes: 'images',
+      allowsMultipleSelection: maxCount > 1,
+      selectionLimit: maxCount,
+      orderedSelection: true,
+    });
+    return (assets ?? []).map(({ uri, fileName }) => ({ uri, name: fileName ?? null }));
+  } catch (error) {
+    if ((error as { code?: string }).code?.includes('PERMISSION')) return 'denied';
+    throw error;
+  }
+}
+
+async function pickDocuments({ accept, maxCount }: PickOptions): Promise<PickedFile[]> {
+  const { assets } = await getDocumentAsync({ type: ACCEPTED_MIMES[accept], multiple: maxCount > 1 });
+  return (assets ?? []).map(({ uri, name }) => ({ uri, name }));
+}
+
+async function convertToJpeg(uri: string, maxSide: number): Promise<string> {
+  const context = ImageManipulator.manipulate(uri);
+  // A decoded photo takes about 50 MB of native memory, which the garbage collector would free too late.
+  const nativeObjects: { release: () => void }[] = [context];
+  try {
+    let image = await context.renderAsync();
+    nativeObjects.push(image);
+    if (Math.max(image.width, image.height) > maxSide) {
+      image = await context.resize(image.width > image.height ? { width: maxSide } : { height: maxSide }).renderAsync();
+      nativeObjects.push(image);
+    }
+    return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
+  } finally {
+    nativeObjects.forEach((nativeObject) => nativeObject.release());
+  }
+}
+
+const PICKERS = { camera: takePhoto, gallery: pickPhotos, files: pickDocuments };
+
+export const filePicker: FilePicker = { pickFiles: (source, options) => PICKERS[source](options), convertToJpeg };

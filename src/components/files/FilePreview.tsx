@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+
+import { getMediaPath, isImage } from '@/domain/files';
+import type { MediaResponse } from '@/generated';
+import { formatFileSize } from '@/i18n/format';
+import { useCachedDownload } from '@/state/files';
+import { ScreenNotice } from '@/ui/ScreenNotice';
+import { Text } from '@/ui/Text';
+import { spacing } from '@/ui/theme';
+
+import { ErrorNotice } from '../common/QueryView';
+import { PdfDocument } from './PdfDocument';
+import { ZoomableImage } from './ZoomableImage';
+
+/** Downloads `media` and fills its container with it. */
+export function FilePreview({ media }: { media: MediaResponse }) {
+  const { t } = useTranslation();
+  const [receivedBytes, setReceivedBytes] = useState(0);
+  const [isUnreadable, setIsUnreadable] = useState(false);
+  const {
+    data: uri,
+    error,
+    refetch,
+    isFetchedAfterMount,
+  } = useCachedDownload(getMediaPath(media.mediaId), setReceivedBytes);
+  const markUnreadable = () => setIsUnreadable(true);
+
+  if (error) return <ErrorNotice error={error} onRetry={() => void refetch()} />;
+  if (!uri || !isFetchedAfterMount) {
+    return (
+      <View style={styles.loading}>
+        <ActivityIndicator aria-label={t('common.loading')} size="large" />
+        <Text variant="caption" color="textSecondary">
+          {t('files.downloading', { received: formatFileSize(receivedBytes), total: formatFileSize(media.sizeBytes) })}
+        </Text>
+      </View>
+    );
+  }
+  if (isUnreadable) {
+    return (
+      <ScreenNotice icon="document" tone="neutral" title={t('files.unreadable')} hint={t('files.unreadableHint')} />
+    );
+  }
+  if (isImage(media.mime)) return <ZoomableImage uri={uri} label={media.fileName} onError={markUnreadable} />;
+  return <PdfDocument uri={uri} onError={markUnreadable} />;
+}
+
+const styles = StyleSheet.create({
+  loading: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md },
+});

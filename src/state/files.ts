@@ -1,0 +1,158 @@
+import { skipToken, useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useRef, useState } from 'react';
+
+import { useAdapters } from '@/adapters';
+import { getMediaPath, type LocalFile, type OutboxFile } from '@/domain/files';
+import { getMediaDetails, type MediaResponse } from '@/generated';
+import {
+  buildMediaUploadCall,
+  downloadFile,
+  type TransferOptions,
+  type UploadCall,
+  uploadFile,
+} from '@/net/fileTransfer';
+import { getData } from '@/net/http';
+import { UserFiles } from '@/storage/UserFiles';
+
+import { type Session, useSession } from './session';
+
+// A URI is looked up again on every mount, because the file may have been evicted.
+const URI_QUERY_OPTIONS = { staleTime: 0, gcTime: 60_000, meta: { isTransient: true } };
+
+const userFilesBySession = new WeakMap<Session, UserFiles>();
+
+export const buildMediaKey = (mediaId: string) => ['media', mediaId] as const;
+
+export function useUserFiles(): UserFiles {
+  const { fileStore } = useAdapters();
+  const session = useSession();
+  const userFiles = userFilesBySession.get(session) ?? new UserFiles(fileStore, session.user.id);
+  userFilesBySession.set(session, userFiles);
+  return userFiles;
+}
+
+export function useMedia(mediaId: string): UseQueryResult<MediaResponse> {
+  return useQuery({
+    queryKey: buildMediaKey(mediaId),
+    queryFn: ({ signal }) => getData(getMediaDetails({ path: { media_id: mediaId }, signal })),
+  });
+}
+
+function useCachedDownloader(): (path: string, options?: TransferOptions) => Promise<string> {
+  const { fileStore } = useAdapters();
+  const { token } = useSession();
+  const userFiles = useUserFiles();
+  return (path, options) =>
+    userFiles.getCachedFile(path, (destination) => downloadFile(fileStore, { path, token }, destination, options));
+}
+
+/** Downloads the API's `path` once and returns its local URI. The content at `path` must never change. */
+export function useCachedDownload(
+  path: string | null,
+  onProgress?: (receivedBytes: number) => void,
+): UseQueryResult<string> {
+  const getCachedDownload = useCachedDownloader();
+  return useQuery({
+    ...URI_QUERY_OPTIONS,
+    queryKey: ['downloads', path],
+    queryFn: path ? ({ signal }) => getCachedDownload(path, { signal, onProgress }) : skipToken,
+  });
+}
+
+export function useAuthenticatedUri(path: string | null): string | undefined {
+  return useCachedDownload(path).data;
+}
+
+export function useOutboxFileUri(file: OutboxFile): string | undefined {
+  const userFiles = useUserFiles();
+  const query = useQuery({
+    ...URI_QUERY_OPTIONS,
+    queryKey: ['outboxFiles', file.storedName],
+    queryFn: () => userFiles.openOutboxFile(file),
+  });
+  return query.data?.uri;
+}
+
+export interface FileUpload<Data> {
+  uploadFile: (file: LocalFile) => Promise<Data>;
+  /** From 0 to 1 while an upload runs. */
+  progress: number | null;
+}
+
+export function useFileUpload<Data>(call: UploadCall<Data>): FileUpload<Data> {
+  const { fileStore } = useAdapters();
+  const [progress, setProgress] = useState<number | null>(null);
+  return {
+    progress,
+    uploadFile: (file) => {
+      setProgress(0);
+      return uploadFile(fileStore, call, file, { onProgress: setProgress }).finally(() => setProgress(null));
+    },
+  };
+}
+
+/** Uploads each file once, so that a form which is submitted again repeats the same request. */
+export function useMediaUpload(companyId: string): FileUpload<MediaResponse> {
+  const upload = useFileUpload(buildMediaUploadCall(companyId));
+  const [uploadsByUri] = useState(() => new Map<string, MediaResponse>());
+  return {
+    progress: upload.progress,
+    uploadFile: async (file) => {
+      const media = uploadsByUri.get(file.uri) ?? (await upload.uploadFile(file));
+      uploadsByUri.set(file.uri, media);
+      return media;
+    },
+  };
+}
+
+export interface SharedDownload {
+  /** An API path with its query string. */
+  path: string;
+  fileName: string;
+  mime: string;
+}
+
+export type ShareDownload = UseMutationResult<void, Error, SharedDownload> & {
+  receivedBytes: number;
+  cancel: () => void;
+};
+
+/** Downloads a fresh copy and opens the share sheet. Leaving the screen cancels the download, which is no error. */
+export function useShareDownload(): ShareDownload {
+  const { fileStore } = useAdapters();
+  const { token } = useSession();
+  const userFiles = useUserFiles();
+  const [receivedBytes, setReceivedBytes] = useState(0);
+  const controller = useRef<AbortController>(null);
+  useEffect(() => () => controller.current?.abort(), []);
+
+  const mutation = useMutation({
+    mutationFn: async ({ path, fileName, mime }: SharedDownload) => {
+      controller.current?.abort();
+      controller.current = new AbortController();
+      const { signal } = controller.current;
+      setReceivedBytes(0);
+      try {
+        await userFiles.shareFile(fileName, mime, (destination) =>
+          downloadFile(fileStore, { path, token }, destination, { signal, onProgress: setReceivedBytes }),
+        );
+      } catch (error) {
+        if (!signal.aborted) throw error;
+      }
+    },
+  });
+  return { ...mutation, receivedBytes, cancel: () => controller.current?.abort() };
+}
+
+/** Shares a stored file under its own name. A file that was opened before needs no connection. */
+export function useShareMedia(): UseMutationResult<void, Error, MediaResponse> {
+  const { fileStore } = useAdapters();
+  const userFiles = useUserFiles();
+  const getCachedDownload = useCachedDownloader();
+  return useMutation({
+    mutationFn: async ({ mediaId, fileName, mime }) => {
+      const uri = await getCachedDownload(getMediaPath(mediaId));
+      await userFiles.shareFile(fileName, mime, (path) => fileStore.copyFile(uri, path));
+    },
+  });
+}
