@@ -1,7 +1,7 @@
 """Matches the debits of bank statements with approved payment orders."""
 
 from collections import defaultdict
-from collections.abc import Callable, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, timedelta
 from functools import cached_property
@@ -45,7 +45,7 @@ class Match:
     status: PaymentStatus
 
 
-Rule = Callable[[Debit, ApprovedOrder], bool]
+Pair = tuple[Debit, ApprovedOrder]
 
 
 def has_same_details(debit: Debit, order: ApprovedOrder) -> bool:
@@ -74,44 +74,45 @@ def has_similar_details(debit: Debit, order: ApprovedOrder) -> bool:
     return sum([has_same_payee, debit.amount_kopecks == order.amount_kopecks, has_same_reference(debit, order)]) >= 2
 
 
-# Of several orders with the same details, a debit pays the one that the earliest rule selects.
-TIE_BREAKING_RULES: tuple[Rule, ...] = (
-    lambda debit, order: has_same_purpose(debit, order) and has_same_number(debit, order),
-    has_same_purpose,
-    has_same_number,
-    lambda _debit, _order: True,
-)
-
-
 def match_debits(debits: Sequence[Debit], orders: Sequence[ApprovedOrder]) -> list[Match]:
     """Return at most one match for each debit. The result does not depend on the order of either argument."""
     pairs = _list_candidate_pairs(debits, orders)
     exact_pairs = [pair for pair in pairs if has_same_details(*pair)]
-    matches_by_debit: dict[UUID, Match] = {}
-    matches_by_order: dict[UUID, Match] = {}
-
-    def assign_pairs(candidates: list[tuple[Debit, ApprovedOrder]], rule: Rule, status: PaymentStatus) -> None:
-        for debit, order in candidates:
-            if debit.id not in matches_by_debit and order.id not in matches_by_order and rule(debit, order):
-                matches_by_debit[debit.id] = matches_by_order[order.id] = Match(debit, order, status)
-
-    for rule in TIE_BREAKING_RULES:
-        assign_pairs(exact_pairs, rule, PaymentStatus.MATCHED)
-    for debit, order in exact_pairs:
-        if debit.id not in matches_by_debit and _is_repeated_payment(debit, matches_by_order[order.id]):
-            matches_by_debit[debit.id] = Match(debit, order, PaymentStatus.PAID_TWICE)
-    assign_pairs(pairs, has_similar_details, PaymentStatus.OTHER_DETAILS)
-    return list(matches_by_debit.values())
+    same_purpose_pairs = [pair for pair in exact_pairs if has_same_purpose(*pair)]
+    matching = _Matching()
+    # The strongest evidence comes first, because several orders can have the same payee and amount.
+    matching.assign_orders([pair for pair in same_purpose_pairs if has_same_number(*pair)], PaymentStatus.MATCHED)
+    matching.assign_orders(same_purpose_pairs, PaymentStatus.MATCHED)
+    matching.assign_repeated_debits(same_purpose_pairs)
+    matching.assign_orders([pair for pair in exact_pairs if has_same_number(*pair)], PaymentStatus.MATCHED)
+    matching.assign_orders(exact_pairs, PaymentStatus.MATCHED)
+    matching.assign_repeated_debits(exact_pairs)
+    matching.assign_orders([pair for pair in pairs if has_similar_details(*pair)], PaymentStatus.OTHER_DETAILS)
+    return list(matching.matches_by_debit.values())
 
 
-def _is_repeated_payment(debit: Debit, first_match: Match) -> bool:
-    is_recent = abs(debit.paid_on - first_match.debit.paid_on) <= REPEATED_PAYMENT_WINDOW
-    return is_recent or has_same_reference(debit, first_match.order)
+class _Matching:
+    def __init__(self) -> None:
+        self.matches_by_debit: dict[UUID, Match] = {}
+        self.first_debits_by_order: dict[UUID, Debit] = {}
+
+    def assign_orders(self, pairs: list[Pair], status: PaymentStatus) -> None:
+        for debit, order in pairs:
+            if debit.id not in self.matches_by_debit and order.id not in self.first_debits_by_order:
+                self.matches_by_debit[debit.id] = Match(debit, order, status)
+                self.first_debits_by_order[order.id] = debit
+
+    def assign_repeated_debits(self, pairs: list[Pair]) -> None:
+        """Call after `assign_orders` with the same `pairs`, so that each remaining debit's orders are paid."""
+        for debit, order in pairs:
+            if debit.id in self.matches_by_debit:
+                continue
+            interval = abs(debit.paid_on - self.first_debits_by_order[order.id].paid_on)
+            if interval <= REPEATED_PAYMENT_WINDOW or has_same_reference(debit, order):
+                self.matches_by_debit[debit.id] = Match(debit, order, PaymentStatus.PAID_TWICE)
 
 
-def _list_candidate_pairs(
-    debits: Sequence[Debit], orders: Sequence[ApprovedOrder]
-) -> list[tuple[Debit, ApprovedOrder]]:
+def _list_candidate_pairs(debits: Sequence[Debit], orders: Sequence[ApprovedOrder]) -> list[Pair]:
     """Pair each debit, oldest first, with the orders that it could pay, newest first."""
     orders_by_key: defaultdict[str | int | None, list[ApprovedOrder]] = defaultdict(list)
     for order in orders:

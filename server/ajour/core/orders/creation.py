@@ -5,11 +5,10 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ajour.core.access import CompanyAccess
+from ajour.core.cards import post_card
 from ajour.core.locks import lock_company
 from ajour.core.media import claim_upload
-from ajour.core.notifications.cards import notify_about_card
 from ajour.core.orders.events import queue_order_event, record_order_activity
-from ajour.core.thread import append_message
 from ajour.db.media import Media
 from ajour.db.messages import Message
 from ajour.db.orders import PaymentOrder
@@ -17,7 +16,6 @@ from ajour.domain.activity import ActivityAction
 from ajour.domain.dates import get_local_date
 from ajour.domain.documents import MediaVisibility
 from ajour.domain.errors import InvalidInputError
-from ajour.domain.messages import MessageKind
 from ajour.domain.notifications import NotificationKind
 from ajour.schemas.orders import NewOrder
 
@@ -50,17 +48,8 @@ async def create_order(
         created_at=now,
         state_changed_at=now,
     )
-    card = Message(
-        company_id=company.id,
-        kind=MessageKind.SYSTEM,
-        author_id=access.user.id,
-        author_role=access.role,
-        body=order.payee,
-        is_confidential=order.is_confidential,
-        order=order,
-    )
-    await append_message(session, card, now=now)
-    await notify_about_card(session, NotificationKind.ORDER, card)
+    card = Message(body=order.payee, is_confidential=order.is_confidential, order=order)
+    await post_card(session, access, NotificationKind.ORDER, card, now=now)
     queue_order_event(session, "order:new", order)
     record_order_activity(session, access, ActivityAction.ORDER_CREATED, order, now)
     return order
