@@ -28,6 +28,7 @@ const GLYPHS = {
   edit: 'create',
   error: 'alert-circle',
   expand: 'chevron-down',
+  flag: 'flag',
   forward: 'chevron-forward',
   fullScreen: 'expand',
   gallery: 'image',
@@ -46,6 +47,7 @@ const GLYPHS = {
   share: 'share',
   task: 'checkbox',
   tax: 'library',
+  unchecked: 'square',
   warning: 'warning',
 } as const;
 

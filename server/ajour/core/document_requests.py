@@ -8,10 +8,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from ajour.core.access import CompanyAccess, build_not_found_error, get_company_access, get_company_resource
 from ajour.core.activity import record_activity
+from ajour.core.cards import post_card
+from ajour.core.demands import publish_demand_update
 from ajour.core.locks import lock_company
-from ajour.core.notifications.cards import notify_about_card
 from ajour.core.pagination import RowPage, fetch_page
-from ajour.core.thread import append_message, mark_messages_updated
+from ajour.core.thread import mark_messages_updated
 from ajour.db.demands import Demand
 from ajour.db.document_requests import DocumentRequest
 from ajour.db.messages import Message
@@ -20,7 +21,6 @@ from ajour.domain.activity import ActivityAction
 from ajour.domain.dates import get_local_date
 from ajour.domain.document_requests import RequestState
 from ajour.domain.errors import ConflictError, InvalidInputError
-from ajour.domain.messages import MessageKind
 from ajour.domain.notifications import NotificationKind
 from ajour.domain.roles import Permission
 from ajour.schemas.document_requests import DocumentRequestListQuery, NewDocumentRequest, NewRequestBatch
@@ -79,17 +79,8 @@ async def create_document_request(
         is_confidential=fields.is_confidential or fields.demand_id is not None or fields.paid_on is not None,
         created_at=now,
     )
-    card = Message(
-        company_id=request.company_id,
-        kind=MessageKind.SYSTEM,
-        author_id=access.user.id,
-        author_role=access.role,
-        body=request.title,
-        is_confidential=request.is_confidential,
-        document_request=request,
-    )
-    await append_message(session, card, now=now)
-    await notify_about_card(session, NotificationKind.DOCUMENT_REQUEST, card)
+    card = Message(body=request.title, is_confidential=request.is_confidential, document_request=request)
+    await post_card(session, access, NotificationKind.DOCUMENT_REQUEST, card, now=now)
     await publish_demand_card(session, request, now)
     record_request_activity(session, access, ActivityAction.REQUEST_CREATED, request, now)
     return request
@@ -131,7 +122,7 @@ async def publish_request_change(session: AsyncSession, request: DocumentRequest
 async def publish_demand_card(session: AsyncSession, request: DocumentRequest, now: datetime) -> None:
     """A demand's card says whether documents are needed for it."""
     if request.demand_id is not None:
-        await mark_messages_updated(session, Message.demand_id == request.demand_id, now=now)
+        await publish_demand_update(session, request.demand_id, now=now)
 
 
 def record_request_activity(

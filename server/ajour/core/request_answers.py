@@ -1,4 +1,4 @@
-"""Keeps a document request in step with the files that answer it. Every caller holds the company's lock."""
+"""Keeps a document request in step with the files that answer it. A writer holds the company's lock."""
 
 from datetime import datetime
 from uuid import UUID
@@ -16,7 +16,8 @@ from ajour.db.messages import Message
 from ajour.domain.document_requests import FINISHED_REQUEST_STATES, RequestState, derive_request_state
 from ajour.domain.documents import MediaVisibility, ReviewState
 from ajour.domain.periods import get_month_end
-from ajour.domain.roles import CLIENT_ROLES
+from ajour.domain.roles import CLIENT_ROLES, Permission
+from ajour.schemas.document_requests import DocumentRequestDetails, DocumentRequestResponse
 
 
 async def find_answered_request(
@@ -70,9 +71,10 @@ async def answer_document_request(
         attachment.is_replaced = True
     for attachment in message.attachments:
         attachment.doc_type = attachment.doc_type or request.doc_type
-        attachment.document_date = request.paid_on or min(attachment.document_date, get_month_end(request.month))
         attachment.counterparty = attachment.counterparty or request.counterparty
         attachment.amount_kopecks = attachment.amount_kopecks or request.amount_kopecks
+        if replaces_attachment_id is None:  # A replacement has the date of the file that it replaces.
+            attachment.document_date = request.paid_on or min(attachment.document_date, get_month_end(request.month))
         session.add(RequestAnswer(attachment_id=attachment.id, request_id=request.id))
     message_ids = [message.id, *(attachment.message_id for attachment in replaced_files)]
     await mark_messages_updated(session, Message.id.in_(message_ids), now=now)
@@ -89,9 +91,15 @@ async def update_answered_request(session: AsyncSession, attachment: Attachment,
 
 
 async def update_request_state(session: AsyncSession, request: DocumentRequest, now: datetime) -> None:
-    reasons_by_state = {file.review_state: file.return_reason for file in await list_answers(session, request)}
-    request.state = derive_request_state(reasons_by_state)
-    request.return_reason = reasons_by_state.get(ReviewState.RETURNED)
+    answers = await list_answers(session, request)
+    request.state = derive_request_state({attachment.review_state for attachment in answers})
+    visible_reasons = (
+        attachment.return_reason
+        for attachment in answers
+        if attachment.review_state is ReviewState.RETURNED
+        and (request.is_confidential or not attachment.is_confidential)
+    )
+    request.return_reason = next(visible_reasons, None)
     await publish_request_change(session, request, now)
 
 
@@ -109,3 +117,12 @@ async def list_answers(session: AsyncSession, request: DocumentRequest) -> list[
         .order_by(Attachment.created_at, Attachment.position)
     )
     return list(await session.scalars(statement))
+
+
+async def build_request_details(
+    session: AsyncSession, request: DocumentRequest, access: CompanyAccess
+) -> DocumentRequestDetails:
+    answers = await list_answers(session, request)
+    if not access.has_permission(Permission.CONFIDENTIAL):
+        answers = [attachment for attachment in answers if not attachment.is_confidential]
+    return DocumentRequestDetails(**dict(DocumentRequestResponse.model_validate(request)), attachments=answers)

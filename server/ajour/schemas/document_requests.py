@@ -5,6 +5,7 @@ from pydantic import Field
 
 from ajour.domain.document_requests import RequestState
 from ajour.domain.documents import DocType
+from ajour.schemas.attachments import AttachmentResponse
 from ajour.schemas.base import AmountKopecks, ApiModel, CalendarDate, LongText, PageQuery, ShortText
 
 MAX_BATCH_SIZE = 100
@@ -52,3 +53,7 @@ class DocumentRequestResponse(ApiModel):
     state: RequestState
     return_reason: str | None
     created_at: datetime
+
+
+class DocumentRequestDetails(DocumentRequestResponse):
+    attachments: list[AttachmentResponse]

@@ -14,9 +14,11 @@ from ajour.api.dependencies import (
 )
 from ajour.core import document_requests
 from ajour.core.events import commit_and_publish_events
+from ajour.core.request_answers import build_request_details
 from ajour.domain.roles import Permission
 from ajour.schemas.base import Page
 from ajour.schemas.document_requests import (
+    DocumentRequestDetails,
     DocumentRequestListQuery,
     DocumentRequestResponse,
     NewDocumentRequest,
@@ -53,11 +55,9 @@ async def create_request_batch(
 
 
 @router.get("/document-requests/{request_id}")
-async def get_document_request(
-    request_id: UUID, user: CurrentUser, session: DatabaseSession
-) -> DocumentRequestResponse:
-    request, _ = await document_requests.get_document_request(session, request_id, user, Permission.MEMBER)
-    return DocumentRequestResponse.model_validate(request)
+async def get_document_request(request_id: UUID, user: CurrentUser, session: DatabaseSession) -> DocumentRequestDetails:
+    request, access = await document_requests.get_document_request(session, request_id, user, Permission.MEMBER)
+    return await build_request_details(session, request, access)
 
 
 @router.post("/document-requests/{request_id}/cancellation")

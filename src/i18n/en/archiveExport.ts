@@ -1,0 +1,16 @@
+export const archiveExport = {
+  title: 'Export',
+  offline: 'No connection. An export needs the internet',
+  presets: { lastMonth: 'Last month', lastQuarter: 'Last quarter', lastYear: 'Last year', thisYear: 'This year' },
+  contents: 'In the ZIP file',
+  documents: 'Documents',
+  documentsHint: 'In a folder for each month',
+  reports: 'Reports',
+  reportsHint: 'Filed in this period or for it',
+  index: 'Excel index',
+  indexHint: 'Each file with its date, amount and status',
+  empty: 'This period has no documents or reports. Choose another one.',
+  download: 'Download',
+  progress: 'Downloaded {{received}} of {{total}}',
+  errors: { export_too_large: 'This period has more than {{maxFileCount}} files. Export it in shorter parts.' },
+};

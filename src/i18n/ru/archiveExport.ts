@@ -1,0 +1,21 @@
+export const archiveExport = {
+  title: 'Выгрузка архива',
+  offline: 'Нет связи. Для выгрузки нужен интернет',
+  presets: {
+    lastMonth: 'Прошлый месяц',
+    lastQuarter: 'Прошлый квартал',
+    lastYear: 'Прошлый год',
+    thisYear: 'Этот год',
+  },
+  contents: 'В ZIP-архиве',
+  documents: 'Документы',
+  documentsHint: 'В папках по месяцам',
+  reports: 'Отчёты',
+  reportsHint: 'Сданные в этот период или за него',
+  index: 'Реестр в Excel',
+  indexHint: 'Дата, сумма и статус каждого файла',
+  empty: 'За этот период нет документов и отчётов. Выберите другой.',
+  download: 'Скачать',
+  progress: 'Скачано {{received}} из {{total}}',
+  errors: { export_too_large: 'За этот период больше {{maxFileCount}} файлов. Выгрузите его по частям.' },
+};
