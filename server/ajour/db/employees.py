@@ -7,6 +7,7 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from ajour.db.base import CompanyResource
+from ajour.domain.payroll.history import AbsencePeriod
 from ajour.domain.payroll.kinds import AbsenceKind, EntrySource
 from ajour.domain.payroll.payment_type import PaymentType
 
@@ -47,7 +48,17 @@ class Absence(CompanyResource):
     start_date: Mapped[date]
     end_date: Mapped[date]
     certificate_number: Mapped[str | None]
+    # Whether a bot job created the absence.
+    has_documents: Mapped[bool] = mapped_column(default=False)
     cancelled_at: Mapped[datetime | None]
+
+    @property
+    def period(self) -> AbsencePeriod:
+        return AbsencePeriod(self.id, self.kind, self.start_date, self.end_date)
+
+    @property
+    def day_count(self) -> int:
+        return self.period.count_days()
 
 
 class PayrollEntry(CompanyResource):

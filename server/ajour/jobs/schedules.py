@@ -6,6 +6,7 @@ from datetime import UTC, datetime, timedelta
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from ajour.core.services import Services
+from ajour.jobs.bot_worker import run_queued_bot_jobs
 from ajour.jobs.cleanup import delete_expired_rows
 from ajour.jobs.order_expiry import expire_orders
 from ajour.jobs.reminders import send_reminders
@@ -14,6 +15,7 @@ JOB_INTERVALS: dict[Callable[[Services], Awaitable[None]], timedelta] = {
     delete_expired_rows: timedelta(hours=1),
     expire_orders: timedelta(minutes=1),
     send_reminders: timedelta(minutes=1),
+    run_queued_bot_jobs: timedelta(seconds=5),
 }
 
 

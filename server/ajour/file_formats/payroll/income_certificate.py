@@ -7,7 +7,7 @@ from reportlab.platypus import Flowable, KeepTogether, PageBreak
 
 from ajour.domain.dates import format_date
 from ajour.domain.money import format_amount
-from ajour.file_formats.payroll.documents import EmployeeDetails, Employer, IncomeCertificate, TaxRateBlock
+from ajour.domain.payroll.documents import EmployeeDetails, Employer, IncomeCertificate, TaxRateBlock
 from ajour.file_formats.payroll.labels import NOT_APPLICABLE, format_number_and_date
 from ajour.file_formats.pdf_layout import (
     FORM_REFERENCE_STYLE,

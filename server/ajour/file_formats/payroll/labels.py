@@ -4,9 +4,9 @@ from datetime import date
 
 from ajour.domain.dates import format_date
 from ajour.domain.money import select_plural_form
+from ajour.domain.payroll.documents import PayrollDocument
 from ajour.domain.payroll.payment_type import PaymentType
 from ajour.domain.typed_values import RUSSIAN_MONTH_NAMES
-from ajour.file_formats.payroll.documents import PayrollDocument
 
 NOT_APPLICABLE = "—"
 

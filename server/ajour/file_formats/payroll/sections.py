@@ -6,7 +6,7 @@ from reportlab.platypus import Flowable
 
 from ajour.domain.dates import format_date
 from ajour.domain.money import format_amount, format_amount_in_words
-from ajour.file_formats.payroll.documents import EmployeeDetails, Employer
+from ajour.domain.payroll.documents import EmployeeDetails, Employer
 from ajour.file_formats.pdf_layout import Field, build_field_line, build_signature_line, build_value_table
 
 

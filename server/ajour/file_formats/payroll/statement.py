@@ -7,8 +7,8 @@ from reportlab.platypus import Flowable, HRFlowable, KeepTogether, PageBreak, Sp
 
 from ajour.domain.dates import format_date
 from ajour.domain.money import format_amount, format_amount_in_words
+from ajour.domain.payroll.documents import Accrual, EarlierPayment, PayrollStatement, Payslip
 from ajour.domain.payroll.payment_type import PaymentType
-from ajour.file_formats.payroll.documents import Accrual, EarlierPayment, PayrollStatement, Payslip
 from ajour.file_formats.payroll.labels import (
     NOT_APPLICABLE,
     PAYMENT_TYPE_LABELS,
@@ -83,11 +83,12 @@ def _build_statement_table(payslips: Sequence[Payslip]) -> Flowable:
 
 def _build_statement_summary(statement: PayrollStatement) -> Flowable:
     net_kopecks = sum(payslip.net_kopecks for payslip in statement.payslips)
+    pay_days = sorted({payslip.paid_on for payslip in statement.payslips})
     return KeepTogether(
         [
             build_paragraph(f"Итого к выплате: {format_amount(net_kopecks)} руб.", HEADING_STYLE),
             build_field_line(Field("Сумма прописью", format_amount_in_words(net_kopecks))),
-            build_field_line(Field("Дата выплаты", format_date(statement.paid_on), 60)),
+            build_field_line(Field("Дата выплаты", ", ".join(map(format_date, pay_days)))),
             build_employer_signature(statement.employer),
             build_accountant_signature(),
         ]
@@ -110,7 +111,7 @@ def _build_payslip(statement: PayrollStatement, payslip: Payslip) -> Flowable:
             _build_payslip_table(payslip),
             Spacer(0, 8),
             build_field_line(
-                Field(f"К выплате {format_date(statement.paid_on)}", f"{format_amount(payslip.net_kopecks)} руб.", 70),
+                Field(f"К выплате {format_date(payslip.paid_on)}", f"{format_amount(payslip.net_kopecks)} руб.", 70),
                 Field("Листок получил(а): подпись, дата", None, 110),
             ),
             HRFlowable(width="100%", thickness=0.5, color=colors.grey, dash=(3, 3), spaceBefore=12, spaceAfter=6),

@@ -5,7 +5,8 @@ from reportlab.lib.units import mm
 from reportlab.platypus import Flowable, PageBreak, Spacer
 
 from ajour.domain.dates import format_date
-from ajour.file_formats.payroll.documents import VacationKind, VacationOrder
+from ajour.domain.payroll.documents import VacationOrder
+from ajour.domain.payroll.kinds import AbsenceKind
 from ajour.file_formats.payroll.labels import (
     NOT_APPLICABLE,
     format_calendar_days,
@@ -31,10 +32,10 @@ from ajour.file_formats.pdf_layout import (
 FORM_REFERENCE = (
     "Унифицированная форма № Т-6\nУтверждена постановлением Госкомстата России от 05.01.2004 № 1\nФорма по ОКУД 0301005"
 )
-VACATION_LABELS: dict[VacationKind, str] = {
-    "annual": "ежегодный основной оплачиваемый отпуск",
-    "unpaid": "отпуск без сохранения заработной платы",
-    "study": "учебный отпуск",
+VACATION_LABELS = {
+    AbsenceKind.ANNUAL: "ежегодный основной оплачиваемый отпуск",
+    AbsenceKind.UNPAID: "отпуск без сохранения заработной платы",
+    AbsenceKind.STUDY: "учебный отпуск",
 }
 ADDRESSEE_STYLE = ParagraphStyle("addressee", BODY_STYLE, leftIndent=100 * mm)
 
@@ -55,7 +56,7 @@ def _build_application_page(order: VacationOrder) -> list[Flowable]:
     ]
     if order.holidays:
         sentences.append(_format_holidays(order))
-    if order.kind == "study":
+    if order.kind is AbsenceKind.STUDY:
         sentences.append("Приложение: справка-вызов образовательной организации.")
     return [
         build_paragraph(f"{addressee}\n{order.employer.name}", ADDRESSEE_STYLE),
@@ -64,7 +65,7 @@ def _build_application_page(order: VacationOrder) -> list[Flowable]:
         build_paragraph("ЗАЯВЛЕНИЕ", TITLE_STYLE),
         build_paragraph("о предоставлении отпуска", SUBTITLE_STYLE),
         *(build_paragraph(sentence) for sentence in sentences),
-        *([build_field_line(Field("Причина (ст. 128 ТК РФ)", None))] if order.kind == "unpaid" else []),
+        *([build_field_line(Field("Причина (ст. 128 ТК РФ)", None))] if order.kind is AbsenceKind.UNPAID else []),
         Spacer(0, 8 * mm),
         build_signature_line("Работник", order.employee.full_name),
         build_paragraph("Согласовано", HEADING_STYLE),
@@ -73,7 +74,7 @@ def _build_application_page(order: VacationOrder) -> list[Flowable]:
 
 
 def _build_order_page(order: VacationOrder) -> list[Flowable]:
-    is_annual = order.kind == "annual"
+    is_annual = order.kind is AbsenceKind.ANNUAL
     work_period = format_date_range(*order.work_period) if order.work_period else None
     duration = (str(order.day_count), format_date(order.start_date), format_date(order.end_date))
     empty_duration = (NOT_APPLICABLE, NOT_APPLICABLE, NOT_APPLICABLE)

@@ -1,9 +1,11 @@
 """The page of a vacation order that shows the average earnings and the vacation pay."""
 
+from fractions import Fraction
+
 from reportlab.platypus import Flowable
 
 from ajour.domain.money import format_amount
-from ajour.file_formats.payroll.documents import VacationOrder, VacationPayCalculation
+from ajour.domain.payroll.documents import VacationOrder, VacationPayCalculation
 from ajour.file_formats.payroll.labels import (
     format_calendar_days,
     format_date_range,
@@ -99,5 +101,5 @@ def _build_average_table(calculation: VacationPayCalculation) -> Flowable:
     )
 
 
-def _format_counted_days(counted_days: float) -> str:
-    return f"{counted_days:.4f}".rstrip("0").removesuffix(".").replace(".", ",")
+def _format_counted_days(counted_days: Fraction) -> str:
+    return f"{float(counted_days):.4f}".rstrip("0").removesuffix(".").replace(".", ",")

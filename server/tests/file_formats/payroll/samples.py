@@ -2,8 +2,10 @@
 
 from datetime import date
 
+from ajour.domain.payroll import documents
+from ajour.domain.payroll.kinds import AbsenceKind
 from ajour.domain.payroll.payment_type import PaymentType
-from ajour.file_formats.payroll import documents
+from ajour.domain.payroll.vacation_pay import AVERAGE_MONTH_DAYS
 
 LLC = documents.Employer(
     name="ООО «Ромашка»",
@@ -40,6 +42,7 @@ CERTIFICATE = documents.IncomeCertificate(**HEADER, employee=EMPLOYEE, year=2026
 
 PAYSLIP = documents.Payslip(
     employee=EMPLOYEE,
+    paid_on=date(2027, 4, 5),
     accruals=(
         documents.Accrual(payment_type=PaymentType.SALARY, gross_kopecks=30_000_00),
         documents.Accrual(payment_type=PaymentType.BONUS, gross_kopecks=5_000_50),
@@ -58,7 +61,6 @@ STATEMENT = documents.PayrollStatement(
     **HEADER,
     payment_type=PaymentType.SALARY,
     accrual_month=date(2027, 3, 1),
-    paid_on=date(2027, 4, 5),
     payslips=(PAYSLIP,),
     month_working_day_count=22,
 )
@@ -66,14 +68,17 @@ STATEMENT = documents.PayrollStatement(
 VACATION_PAY = documents.VacationPayCalculation(
     months=(
         documents.EarningsMonth(
-            month=date(2027, 3, 1), earnings_kopecks=32_500_00, excluded_day_count=14, counted_days=29.3 * 17 / 31
+            month=date(2027, 3, 1),
+            earnings_kopecks=32_500_00,
+            excluded_day_count=14,
+            counted_days=AVERAGE_MONTH_DAYS * 17 / 31,
         ),
         documents.EarningsMonth(
-            month=date(2027, 4, 1), earnings_kopecks=55_000_00, excluded_day_count=0, counted_days=29.3
+            month=date(2027, 4, 1), earnings_kopecks=55_000_00, excluded_day_count=0, counted_days=AVERAGE_MONTH_DAYS
         ),
     ),
     earnings_kopecks=87_500_00,
-    counted_days=29.3 * 48 / 31,
+    counted_days=AVERAGE_MONTH_DAYS * 48 / 31,
     average_daily_kopecks=1_928_68,
     gross_kopecks=23_144_16,
     tax_kopecks=3_009_00,
@@ -82,7 +87,7 @@ VACATION_PAY = documents.VacationPayCalculation(
 VACATION_ORDER = documents.VacationOrder(
     **HEADER,
     employee=EMPLOYEE,
-    kind="annual",
+    kind=AbsenceKind.ANNUAL,
     start_date=date(2027, 5, 1),
     end_date=date(2027, 5, 14),
     day_count=12,

@@ -2,6 +2,7 @@ from dataclasses import replace
 
 import pytest
 
+from ajour.domain.payroll.kinds import AbsenceKind
 from ajour.file_formats.payroll.vacation import render_vacation_order
 from tests.file_formats.payroll.samples import MINIMAL_EMPLOYEE, VACATION_ORDER, VACATION_PAY
 from tests.file_formats.pdf_text import extract_page_texts
@@ -27,7 +28,7 @@ def test_annual_vacation_fills_part_a():
     ("kind", "expected_label"), [("unpaid", "отпуск без сохранения заработной платы"), ("study", "учебный отпуск")]
 )
 def test_other_vacation_fills_part_b(kind, expected_label):
-    order = render_pages(kind=kind, day_count=14, holidays=())[1]
+    order = render_pages(kind=AbsenceKind(kind), day_count=14, holidays=())[1]
     assert "А. Ежегодный основной оплачиваемый отпуск Календарных дней —" in order
     assert f"Вид отпуска {expected_label} Календарных дней 14" in order
 

@@ -2,11 +2,10 @@
 
 from dataclasses import dataclass
 from datetime import date
-from typing import Literal
+from fractions import Fraction
 
+from ajour.domain.payroll.kinds import AbsenceKind
 from ajour.domain.payroll.payment_type import PaymentType
-
-VacationKind = Literal["annual", "unpaid", "study"]
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -92,6 +91,7 @@ class Payslip:
     """One row of a statement. `paid_day_count` is working days, or calendar days for vacation pay."""
 
     employee: EmployeeDetails
+    paid_on: date
     accruals: tuple[Accrual, ...]
     tax_kopecks: int
     deduction_kopecks: int = 0
@@ -112,19 +112,18 @@ class Payslip:
 class PayrollStatement(PayrollDocument):
     payment_type: PaymentType
     accrual_month: date
-    paid_on: date
     payslips: tuple[Payslip, ...]
     month_working_day_count: int | None = None
 
 
 @dataclass(frozen=True, kw_only=True)
 class EarningsMonth:
-    """`counted_days` is 29.3 for a full month; it is only printed, with at most four decimals."""
+    """`counted_days` is 29.3 for a full month."""
 
     month: date
     earnings_kopecks: int
     excluded_day_count: int
-    counted_days: float
+    counted_days: Fraction
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -133,7 +132,7 @@ class VacationPayCalculation:
 
     months: tuple[EarningsMonth, ...]
     earnings_kopecks: int
-    counted_days: float
+    counted_days: Fraction
     average_daily_kopecks: int
     is_minimum_wage_applied: bool = False
     gross_kopecks: int
@@ -146,7 +145,7 @@ class VacationOrder(PayrollDocument):
     """`day_count` excludes `holidays`. `work_period` is the first and last day of the year that earned the leave."""
 
     employee: EmployeeDetails
-    kind: VacationKind
+    kind: AbsenceKind
     start_date: date
     end_date: date
     day_count: int

@@ -1,0 +1,117 @@
+"""Average earnings and vacation pay (Labour Code, article 139; government decree 540 of 24.04.2025)."""
+
+from collections.abc import Sequence
+from datetime import date
+from fractions import Fraction
+
+from ajour.domain.payroll.absences import build_absence_entry
+from ajour.domain.payroll.documents import EarningsMonth, VacationPayCalculation
+from ajour.domain.payroll.gaps import DataGap, GapKind, find_income_gaps, get_monthly_salary, require_complete_data
+from ajour.domain.payroll.history import ABSENCE_PAYMENT_TYPES, AbsencePeriod, EmployeeHistory, Entry
+from ajour.domain.payroll.months import add_months, count_full_months, get_month, get_month_end, list_months
+from ajour.domain.payroll.pay_days import get_vacation_pay_deadline
+from ajour.domain.payroll.payment_type import PaymentType
+from ajour.domain.payroll.rounding import round_to_kopeck
+from ajour.domain.payroll.salary import count_working_days, prorate_salary
+from ajour.domain.payroll.stored_entries import find_absence_entry
+from ajour.domain.payroll.yearly_figures import get_minimum_wage
+from ajour.domain.production_calendar import ONE_DAY, list_days
+
+AVERAGE_MONTH_DAYS = Fraction("29.3")
+PERIOD_MONTH_COUNT = 12
+EARNINGS_TYPES = (PaymentType.ADVANCE, PaymentType.SALARY, PaymentType.BONUS)
+
+
+def calculate_counted_days(calendar_day_count: int, excluded_day_count: int) -> Fraction:
+    return AVERAGE_MONTH_DAYS * (calendar_day_count - excluded_day_count) / calendar_day_count
+
+
+def get_work_year(hire_date: date, day: date) -> tuple[date, date]:
+    """Return the first and the last day of the year of employment that contains `day`."""
+    month_count = count_full_months(hire_date, day) // 12 * 12
+    return add_months(hire_date, month_count), add_months(hire_date, month_count + 12) - ONE_DAY
+
+
+def calculate_vacation_pay(
+    history: EmployeeHistory, vacation: AbsencePeriod, *, paid_on: date | None, today: date
+) -> tuple[Entry, VacationPayCalculation]:
+    months = _list_earnings_months(history, vacation.start_date, today)
+    if months:
+        earnings_kopecks = sum(month.earnings_kopecks for month in months)
+        counted_days = sum((month.counted_days for month in months), Fraction())
+    else:
+        earnings_kopecks, counted_days = get_monthly_salary(history), AVERAGE_MONTH_DAYS
+    actual_daily_kopecks = round_to_kopeck(earnings_kopecks / counted_days)
+    minimum_daily_kopecks = round_to_kopeck(get_minimum_wage(vacation.start_date) / AVERAGE_MONTH_DAYS)
+    daily_kopecks = max(actual_daily_kopecks, minimum_daily_kopecks)
+
+    pay_by = max(get_vacation_pay_deadline(vacation.start_date), history.hire_date)
+    stored_entry = find_absence_entry(history, vacation)
+    entry = build_absence_entry(
+        history,
+        vacation,
+        gross_kopecks=daily_kopecks * vacation.count_days(),
+        paid_day_count=vacation.count_days(),
+        paid_on=paid_on or (stored_entry.paid_on if stored_entry else pay_by),
+    )
+    return entry, VacationPayCalculation(
+        months=tuple(months),
+        earnings_kopecks=earnings_kopecks,
+        counted_days=counted_days,
+        average_daily_kopecks=daily_kopecks,
+        is_minimum_wage_applied=minimum_daily_kopecks > actual_daily_kopecks,
+        gross_kopecks=entry.gross_kopecks,
+        tax_kopecks=entry.tax_kopecks,
+        pay_by=pay_by,
+    )
+
+
+def _list_earnings_months(history: EmployeeHistory, start_date: date, today: date) -> list[EarningsMonth]:
+    """Take the first of these with a worked day: the last 12 months, the 12 before them, the vacation's own month."""
+    start_month = get_month(start_date)
+    for end_month in (start_month, add_months(start_month, -PERIOD_MONTH_COUNT)):
+        months = list_months(max(add_months(end_month, -PERIOD_MONTH_COUNT), get_month(history.hire_date)), end_month)
+        if any(map(history.has_worked_in, months)):
+            require_complete_data([*find_income_gaps(history, months, today), *_find_absence_gaps(history, months)])
+            return [_build_month(history, get_month_end(month), _sum_earnings(history, month)) for month in months]
+    require_complete_data(find_income_gaps(history, [], today))
+    worked_day_count = history.count_worked_days(start_month, start_date - ONE_DAY)
+    if worked_day_count == 0:
+        return []
+    earnings_kopecks = prorate_salary(get_monthly_salary(history), worked_day_count, count_working_days(start_month))
+    return [_build_month(history, start_date - ONE_DAY, earnings_kopecks)]
+
+
+def _sum_earnings(history: EmployeeHistory, month: date) -> int:
+    return sum(entry.gross_kopecks for entry in history.list_entries(month, *EARNINGS_TYPES))
+
+
+def _build_month(history: EmployeeHistory, last_day: date, earnings_kopecks: int) -> EarningsMonth:
+    month, calendar_day_count = get_month(last_day), get_month_end(last_day).day
+    excluded_day_count = calendar_day_count - sum(map(history.is_present, list_days(month, last_day)))
+    return EarningsMonth(
+        month=month,
+        earnings_kopecks=earnings_kopecks,
+        excluded_day_count=excluded_day_count,
+        counted_days=calculate_counted_days(calendar_day_count, excluded_day_count),
+    )
+
+
+def _find_absence_gaps(history: EmployeeHistory, months: Sequence[date]) -> list[DataGap]:
+    """Without the dates of a paid absence its days would count as worked, which lowers the average."""
+    gap_months = {
+        entry.accrual_month
+        for month in months
+        for entry in history.list_entries(month, PaymentType.VACATION_PAY, PaymentType.SICK_PAY)
+        if not _has_absence_for(history, entry)
+    }
+    return [DataGap(GapKind.ABSENCE_DATES, tuple(sorted(gap_months)))] if gap_months else []
+
+
+def _has_absence_for(history: EmployeeHistory, entry: Entry) -> bool:
+    # Accountants may accrue vacation pay in the month before the absence, and sick pay in the month after it.
+    first_day, last_day = add_months(entry.accrual_month, -1), get_month_end(add_months(entry.accrual_month, 1))
+    return any(
+        ABSENCE_PAYMENT_TYPES.get(absence.kind) is entry.payment_type and absence.overlaps_range(first_day, last_day)
+        for absence in history.absences
+    )
