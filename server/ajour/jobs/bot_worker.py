@@ -1,7 +1,7 @@
 """Runs queued bot jobs: after each submission, and on a schedule for those that a stopped process left behind.
 
-A process holds a row lock on a job's queue entry until the result commits. PostgreSQL releases the lock when the process
-dies, so the job can be claimed again at once.
+A process holds a row lock on a job's queue entry until the result commits. PostgreSQL releases the lock when the
+process dies, so the job can be claimed again at once.
 """
 
 from uuid import UUID

@@ -8,10 +8,12 @@ from ajour.core.services import Services
 from ajour.db.users import User
 from dev.seed.accounts import seed_accounts
 from dev.seed.context import SeedContext
+from dev.seed.payroll import seed_payroll
 from dev.seed.team_notes import seed_team_notes
 
 SEED_MODULES: list[Callable[[SeedContext], Awaitable[None]]] = [
     seed_accounts,
+    seed_payroll,
     seed_team_notes,
 ]
 

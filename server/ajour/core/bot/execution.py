@@ -18,6 +18,7 @@ from ajour.db.bot_jobs import BotJob, QueuedBotJob
 from ajour.db.companies import Company
 from ajour.db.employees import Absence
 from ajour.db.messages import Message
+from ajour.domain.bank_payments import format_payer_name
 from ajour.domain.companies import LegalForm
 from ajour.domain.dates import get_local_date
 from ajour.domain.documents import MediaVisibility
@@ -83,7 +84,7 @@ async def select_number(session: AsyncSession, job: BotJob) -> int:
 
 def describe_employer(company: Company) -> Employer:
     return Employer(
-        name=company.name,
+        name=format_payer_name(company.name, company.legal_form, company.director_name),
         inn=company.inn,
         is_sole_proprietor=company.legal_form is LegalForm.SOLE,
         kpp=company.kpp,

@@ -1,0 +1,90 @@
+import pytest
+
+from tests.api.payroll.client import ENTRY, build_certificate, build_vacation, get_error, read_json
+
+ABSENCE = {"kind": "unpaid", "startDate": "2026-03-01", "endDate": "2026-04-30"}
+
+
+async def list_names(payroll, **params):
+    return [item["fullName"] for item in await payroll.list_items(f"{payroll.company_path}/employees", **params)]
+
+
+async def test_list_is_alphabetical_with_yo_as_ye(payroll):
+    for name in ("Яшин", "Ёлкина", "агеев", "Жуков"):
+        await payroll.create_employee(fullName=name)
+    assert await list_names(payroll) == ["агеев", "Ёлкина", "Жуков", "Яшин"]
+
+
+async def test_inn_pasted_with_spaces_keeps_its_leading_zero(payroll):
+    assert read_json(await payroll.post_employee(inn="0123 4567 8901"))["inn"] == "012345678901"
+
+
+@pytest.mark.parametrize(
+    ("values", "expected_code"),
+    [
+        ({"inn": "1234567890"}, "invalid_input"),
+        ({"fullName": "  "}, "invalid_input"),
+        ({"hireDate": "2027-02-31"}, "invalid_input"),
+        ({"priorEarnings": [{"year": 2025, "amountKopecks": 1}] * 2}, "invalid_input"),
+        ({"dismissalDate": "2025-12-31"}, "date_before_hire"),
+        ({"birthDate": "2026-05-01"}, "birth_after_hire"),
+    ],
+)
+async def test_invalid_employee_is_refused(payroll, values, expected_code):
+    assert get_error(await payroll.post_employee(**values)) == (422, expected_code)
+
+
+async def test_update_keeps_the_omitted_fields(payroll, salaried_id):
+    employee = read_json(await payroll.http.patch(f"/employees/{salaried_id}", json={"position": "Повар"}))
+    assert (employee["position"], employee["monthlySalaryKopecks"]) == ("Повар", 100_000_00)
+
+
+async def test_hire_date_cannot_move_past_recorded_income(payroll, salaried_id):
+    response = await payroll.http.patch(f"/employees/{salaried_id}", json={"hireDate": "2026-06-01"})
+    assert get_error(response) == (409, "records_before_hire")
+
+
+async def test_delete_moves_the_employee_to_the_archive(payroll, employee_id):
+    await payroll.http.delete(f"/employees/{employee_id}")
+    assert (len(await list_names(payroll)), len(await list_names(payroll, archived=True))) == (0, 1)
+
+
+async def test_archived_employee_gets_only_a_certificate(payroll, salaried_id):
+    await payroll.http.delete(f"/employees/{salaried_id}")
+    assert (await payroll.run_job(build_certificate(salaried_id)))["state"] == "done"
+    assert get_error(await payroll.post_job(build_vacation(salaried_id))) == (409, "employee_archived")
+
+
+async def test_months_of_a_recorded_absence_are_not_missing(payroll):
+    employee_id = await payroll.create_employee(dismissalDate="2026-05-15")
+    await payroll.post_entry(employee_id)
+    read_json(await payroll.http.post(f"/employees/{employee_id}/absences", json=ABSENCE))
+    response = await payroll.http.get(f"/employees/{employee_id}/missing-months", params={"year": 2026})
+    assert read_json(response)["months"] == ["2026-02", "2026-05"]
+
+
+async def test_payroll_is_closed_to_client_employees_and_other_companies(
+    api, payroll, salaried_id, client_employee, non_member
+):
+    job = await payroll.run_job(build_vacation(salaried_id))
+    entry_id = (await payroll.list_entries(salaried_id))[0]["id"]
+    requests = [
+        ("GET", f"{payroll.company_path}/employees", None),
+        ("POST", f"{payroll.company_path}/bot-jobs", build_certificate(salaried_id)),
+        ("POST", f"{payroll.company_path}/bot-job-previews", build_certificate(salaried_id)),
+        ("GET", f"/employees/{salaried_id}/payroll-entries", None),
+        ("POST", f"/employees/{salaried_id}/payroll-imports", None),
+        ("PUT", f"/payroll-entries/{entry_id}", ENTRY),
+        ("DELETE", f"/absences/{job['absenceId']}", None),
+        ("GET", f"/bot-jobs/{job['id']}", None),
+        ("GET", f"/media/{job['resultMediaId']}", None),
+    ]
+    for user, expected_status in ((client_employee, 403), (non_member, 404)):
+        for method, path, body in requests:
+            assert (await api(user).request(method, path, json=body)).status_code == expected_status, path
+
+
+async def test_job_cannot_name_an_employee_of_another_company(api, factory, manager, employee_id):
+    other_company = await factory.create_company()
+    response = await api(manager).post(f"/companies/{other_company.id}/bot-jobs", json=build_vacation(employee_id))
+    assert response.status_code == 404
