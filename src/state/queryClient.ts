@@ -10,6 +10,8 @@ declare module '@tanstack/react-query' {
     queryMeta: {
       /** Keeps the result off the device's storage, as for a search or a preview. */
       isTransient?: boolean;
+      /** Selects the part of the data that is stored. By default that is the first pages of a list. */
+      selectStoredData?: (data: unknown) => unknown;
     };
     mutationMeta: {
       /** The caller shows the error, as a form does. Otherwise a toast shows it. */
@@ -58,7 +60,8 @@ export function persistQueries(queryClient: QueryClient, storage: UserStorage): 
     const query = queryCache.get(queryHash);
     if (!query || isAccessError(query.state.error)) return storage.deleteCacheEntry(queryHash);
     if (query.state.data === undefined) return;
-    const storedQuery: StoredQuery = { queryKey: query.queryKey, data: keepFirstPages(query.state.data) };
+    const selectStoredData = query.meta?.selectStoredData ?? keepFirstPages;
+    const storedQuery: StoredQuery = { queryKey: query.queryKey, data: selectStoredData(query.state.data) };
     return storage.writeCacheEntry(queryHash, storedQuery);
   };
   const writeChanges = debounce(

@@ -39,6 +39,9 @@ const fixedColors = {
   onPrimary: '#FFFFFF',
   onHeaderSecondary: '#D5DDFD',
   headerOverlay: 'rgba(255, 255, 255, 0.2)',
+  /** A filled area inside a primary fill: a quote in the user's own bubble. */
+  primaryInset: 'rgba(0, 0, 0, 0.2)',
+  highlight: 'rgba(31, 102, 242, 0.25)',
   alertFill: '#D92329',
   backdrop: 'rgba(0, 0, 0, 0.5)',
   paper: '#FFFFFF',

@@ -41,6 +41,9 @@ export function buildMessage(index: number, role: Role = 'primary', overrides: P
 }
 
 export function buildMessagePage(items: MessageResponse[], overrides: Partial<MessagePage> = {}): MessagePage {
-  const syncCursor = items.reduce((latest, { updatedAt }) => (updatedAt > latest ? updatedAt : latest), buildTimestamp(0));
+  const syncCursor = items.reduce(
+    (latest, { updatedAt }) => (updatedAt > latest ? updatedAt : latest),
+    buildTimestamp(0),
+  );
   return { items, nextCursor: null, syncCursor, serverTime: syncCursor, ...overrides };
 }

@@ -51,3 +51,22 @@ export function buildOutgoingMessage(companyId: string, draft: Draft): OutgoingM
     taskTopic: draft.isTask ? draft.taskTopic : null,
   };
 }
+
+/** Returns what the user added to the composer while `sentDraft` was being stored. */
+export function removeSentContent(draft: Draft, sentDraft: Draft): Draft {
+  return {
+    ...EMPTY_DRAFT,
+    body: draft.body.startsWith(sentDraft.body) ? draft.body.slice(sentDraft.body.length) : '',
+    files: draft.files.filter((file) => !sentDraft.files.includes(file)),
+    // The next message of a confidential exchange must not become public by accident.
+    isConfidential: draft.isConfidential,
+  };
+}
+
+/** Adds a text from another screen below what the user has already typed. With a topic, the message becomes a task. */
+export function prefillDraft(draft: Draft, text: string, topic: string | undefined): Draft {
+  const body = draft.body.includes(text) ? draft.body : [draft.body, text].filter(Boolean).join('\n');
+  const taskTopic = TASK_TOPICS.find((candidate) => candidate === topic);
+  if (!taskTopic) return { ...draft, body };
+  return { ...draft, body, isTask: true, taskTopic, isConfidential: draft.isConfidential || taskTopic === 'payroll' };
+}

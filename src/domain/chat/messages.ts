@@ -34,7 +34,12 @@ export function getReplyQuote(reply: MessageResponse): Quote | null {
 }
 
 /** The deletion period runs on server time, so a wrong device clock neither shortens nor extends it. */
-export function canDeleteMessage(message: MessageResponse, thread: Thread, userId: string, deviceTimeMs: number): boolean {
+export function canDeleteMessage(
+  message: MessageResponse,
+  thread: Thread,
+  userId: string,
+  deviceTimeMs: number,
+): boolean {
   const ageMs = deviceTimeMs + thread.clockOffsetMs - Date.parse(message.createdAt);
   const hasReply = thread.latest.messages.some(
     ({ authorId, createdAt, deletedAt }) =>

@@ -51,7 +51,12 @@ function listRowSources(messages: MessageResponse[], entries: OutboxEntry[], use
     }));
   const unsentSources = entries
     .filter((entry) => !storedKeys.has(entry.request.clientTempId))
-    .map((entry) => ({ entry, key: entry.request.clientTempId, time: new Date(entry.queuedAt), groupAuthorId: userId }));
+    .map((entry) => ({
+      entry,
+      key: entry.request.clientTempId,
+      time: new Date(entry.queuedAt),
+      groupAuthorId: userId,
+    }));
   return [...storedSources, ...unsentSources];
 }
 

@@ -62,7 +62,11 @@ export function trimThread(thread: Thread): Thread {
   while (JSON.stringify(keptMessages).length > MAX_STORED_JSON_LENGTH) {
     keptMessages = keptMessages.slice(Math.ceil(keptMessages.length / 4));
   }
-  const latest = { ...thread.latest, messages: keptMessages, hasOlder: hasOlder || keptMessages.length < messages.length };
+  const latest = {
+    ...thread.latest,
+    messages: keptMessages,
+    hasOlder: hasOlder || keptMessages.length < messages.length,
+  };
   return { ...thread, latest, excerpt: null };
 }
 

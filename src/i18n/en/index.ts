@@ -1,3 +1,4 @@
+export { chat } from './chat';
 export { common } from './common';
 export { documents } from './documents';
 export { files } from './files';

@@ -128,7 +128,9 @@ export class Outbox {
 
   /** Removes the entries that `messages` show to be stored, even if their acknowledgements never arrive. */
   confirmMessages(messages: MessageResponse[]): void {
-    const sentIds = messages.flatMap(({ clientTempId }) => (clientTempId && this.findEntry(clientTempId) ? clientTempId : []));
+    const sentIds = messages.flatMap(({ clientTempId }) =>
+      clientTempId && this.findEntry(clientTempId) ? clientTempId : [],
+    );
     // An entry that cannot be deleted now is sent again, and the server drops the duplicate.
     void Promise.allSettled(sentIds.map((clientTempId) => this.deleteEntry(clientTempId)));
   }

@@ -57,7 +57,9 @@ export class ThreadSync {
     return this.runRequest(companyId, async (thread) => {
       const window = thread && getVisibleWindow(thread);
       if (!window?.hasOlder) return;
-      const page = await this.dependencies.http.listMessages(companyId, { createdBefore: window.messages[0]?.createdAt });
+      const page = await this.dependencies.http.listMessages(companyId, {
+        createdBefore: window.messages[0]?.createdAt,
+      });
       this.extendWindow(companyId, window.anchorId, page, 'hasOlder');
     });
   }
@@ -111,7 +113,12 @@ export class ThreadSync {
     return { syncCursor, clockOffsetMs: Date.parse(serverTime) - this.dependencies.getTime() };
   }
 
-  private extendWindow(companyId: string, anchorId: string | null, page: MessagePage, bound: 'hasOlder' | 'hasNewer'): void {
+  private extendWindow(
+    companyId: string,
+    anchorId: string | null,
+    page: MessagePage,
+    bound: 'hasOlder' | 'hasNewer',
+  ): void {
     this.updateThread(companyId, (thread) => {
       const window = getVisibleWindow(thread);
       // The user has left the window that `page` adjoins.

@@ -1,8 +1,15 @@
-import { useMutation, type UseMutationResult, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
+import { listUnreadMessages } from '@/domain/chat/messages';
 import { isTransientError, type OutboxEntry, type OutgoingMessage } from '@/domain/chat/outbox';
 import { type Thread, trimThread } from '@/domain/chat/thread';
 import type { OutboxFile } from '@/domain/files';
@@ -10,20 +17,17 @@ import { deleteMessage, listMessages, type MessageResponse } from '@/generated';
 import { getData } from '@/net/http';
 
 import { buildCompanyKey } from '../companies';
+import { useSession } from '../session';
 import { type PagedQuery, usePagedQuery } from '../usePagedQuery';
 import { useServerEvent } from '../useServerEvent';
-import { useReadStateLiveUpdates } from './readState';
-import { buildThreadKey, useChatServices } from './services';
+import { useReadState, useReadStateLiveUpdates } from './readState';
+import { buildThreadKey, listOpenThreadIds, useChatServices } from './services';
 
 /** Returns the cached thread at once, and catches up on mount, on connect and on returning to the foreground. */
 export function useThread(companyId: string): UseQueryResult<Thread | undefined> {
   const { threadSync } = useChatServices();
   const queryClient = useQueryClient();
   const queryKey = buildThreadKey(companyId);
-  // A refetch would join a request that began before the socket entered its rooms, and so could leave a gap.
-  useServerEvent('connect', () =>
-    threadSync.synchronizeThread(companyId).catch(() => queryClient.invalidateQueries({ queryKey })),
-  );
   return useQuery({
     queryKey,
     queryFn: async () => {
@@ -36,6 +40,13 @@ export function useThread(companyId: string): UseQueryResult<Thread | undefined>
     structuralSharing: false,
     meta: { selectStoredData: (thread) => trimThread(thread as Thread) },
   });
+}
+
+export function useUnreadMessages(companyId: string): MessageResponse[] {
+  const { user } = useSession();
+  const { data: thread } = useThread(companyId);
+  const readState = useReadState(companyId);
+  return thread && readState ? listUnreadMessages(thread, readState, user.id) : [];
 }
 
 export function useMessageSearch(companyId: string, query: string): PagedQuery<MessageResponse> {
@@ -72,7 +83,10 @@ export function useOutboxEntries(companyId: string): OutboxEntry[] {
 export function useUnsentCounts(): { messageCount: number; fileCount: number } {
   return useStore(
     useChatServices().outbox.store,
-    useShallow(({ entries }) => ({ messageCount: entries.length, fileCount: entries.flatMap(({ files }) => files).length })),
+    useShallow(({ entries }) => ({
+      messageCount: entries.length,
+      fileCount: entries.flatMap(({ files }) => files).length,
+    })),
   );
 }
 
@@ -83,7 +97,15 @@ export function useUploadProgress(file: OutboxFile): number | undefined {
 
 export function useChatLiveUpdates(): void {
   const { outbox, threadSync } = useChatServices();
+  const queryClient = useQueryClient();
   useEffect(() => threadSync.subscribeToEvents(), [threadSync]);
   useEffect(() => outbox.startSending(), [outbox]);
+  // A refetch would join a request that began before the socket entered its rooms, and so could leave a gap.
+  useServerEvent('connect', () => {
+    for (const companyId of listOpenThreadIds(queryClient)) {
+      const queryKey = buildThreadKey(companyId);
+      threadSync.synchronizeThread(companyId).catch(() => queryClient.invalidateQueries({ queryKey }));
+    }
+  });
   useReadStateLiveUpdates();
 }

@@ -18,7 +18,9 @@ export function useTrackOpenChat(companyId: string): void {
         if (useOpenChatStore.getState().companyId === companyId) useOpenChatStore.setState({ companyId: null });
       };
       if (AppState.currentState !== 'background') openChat();
-      const subscription = AppState.addEventListener('change', (state) => (state === 'active' ? openChat() : closeChat()));
+      const subscription = AppState.addEventListener('change', (state) =>
+        state === 'active' ? openChat() : closeChat(),
+      );
       return () => {
         subscription.remove();
         closeChat();

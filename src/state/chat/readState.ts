@@ -28,7 +28,8 @@ export function useMarkRead(companyId: string, seenUntil: string | null): void {
   const readState = useReadState(companyId);
   const { mutate } = useMutation({
     mutationFn: (readUntil: string) => advanceReadMarker({ path: { company_id: companyId }, body: { readUntil } }),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: buildReadStateKey(companyId) }, { cancelRefetch: false }),
+    onSuccess: () =>
+      queryClient.invalidateQueries({ queryKey: buildReadStateKey(companyId) }, { cancelRefetch: false }),
     // The next message on screen or the next connection moves the marker, so a failure is not reported.
     meta: { isErrorHandled: true },
   });

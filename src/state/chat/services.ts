@@ -22,6 +22,12 @@ const servicesBySession = new WeakMap<Session, ChatServices>();
 
 export const buildThreadKey = (companyId: string) => [...buildCompanyKey(companyId), 'thread'] as const;
 
+/** Lists the ids of the companies whose thread a mounted screen shows. */
+export function listOpenThreadIds(queryClient: QueryClient): string[] {
+  const activeQueries = queryClient.getQueryCache().findAll({ type: 'active' });
+  return activeQueries.flatMap(({ queryKey: [, companyId, name] }) => (name === 'thread' ? String(companyId) : []));
+}
+
 export function useChatServices(): ChatServices {
   return getChatServices(useSession(), useAdapters());
 }

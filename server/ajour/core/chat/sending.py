@@ -42,7 +42,11 @@ async def send_message(
     if request.reply_to_id is not None:
         await add_quote(session, message, request.reply_to_id, access)
     document_request = await find_answered_request(
-        session, access, request_id=request.document_request_id, reply_to_id=request.reply_to_id
+        session,
+        access,
+        request_id=request.document_request_id,
+        reply_to_id=request.reply_to_id,
+        replaces_attachment_id=request.replaces_attachment_id,
     )
     if document_request is not None and document_request.is_confidential:
         message.is_confidential = True
@@ -51,7 +55,9 @@ async def send_message(
     )
     await append_message(session, message, now=now)
     if document_request is not None:
-        await answer_document_request(session, document_request, message, now=now)
+        await answer_document_request(
+            session, document_request, message, replaces_attachment_id=request.replaces_attachment_id, now=now
+        )
     return message
 
 

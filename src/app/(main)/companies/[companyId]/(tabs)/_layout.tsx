@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppTabs } from '@/components/common/Navigators';
 import { hasPermission } from '@/domain/permissions';
+import { useUnreadMessages } from '@/state/chat/hooks';
 import { useCurrentCompany } from '@/state/companies';
 import type { Tab } from '@/ui/TabBar';
 
@@ -10,7 +11,7 @@ export default function CompanyTabsLayout() {
   const { t } = useTranslation();
   const company = useCurrentCompany();
   const tabs: Tab[] = [
-    { name: 'chat', icon: 'chat', label: t('common.tabs.chat') },
+    { name: 'chat', icon: 'chat', label: t('common.tabs.chat'), badgeCount: useUnreadMessages(company.id).length },
     { name: 'approvals', icon: 'approvals', label: t('common.tabs.approvals') },
     { name: 'archive', icon: 'archive', label: t('common.tabs.archive') },
     { name: 'knowledge', icon: 'knowledge', label: t('common.tabs.knowledge') },

@@ -1,0 +1,175 @@
+import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type NativeScrollEvent, type NativeSyntheticEvent, StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import Animated, { FadeIn, FadeOut, useReducedMotion } from 'react-native-reanimated';
+
+import { isOwnMessage, isReadByRecipient } from '@/domain/chat/messages';
+import type { OutboxEntry } from '@/domain/chat/outbox';
+import { buildRows, type ChatRow } from '@/domain/chat/rows';
+import type { MessageWindow } from '@/domain/chat/thread';
+import { useOpenChatStore } from '@/state/chat/openChat';
+import { useMarkRead, useReadState } from '@/state/chat/readState';
+import { useChatServices } from '@/state/chat/services';
+import { useCurrentCompany } from '@/state/companies';
+import { useSession } from '@/state/session';
+import { Button } from '@/ui/Button';
+import { IconButton } from '@/ui/IconButton';
+import { radius, spacing, useColors } from '@/ui/theme';
+
+import type { MessageActions } from './message/MessageActions';
+import { MessageRow } from './message/MessageRow';
+import { UnsentRow } from './message/UnsentRow';
+import type { ThreadNavigation } from './useThreadNavigation';
+
+/** Within this fraction of the list's height from the end, the list follows new messages. */
+const FOLLOW_THRESHOLD = 0.2;
+const PAGE_LOAD_THRESHOLD = 1;
+
+interface MessageListProps {
+  window: MessageWindow;
+  entries: OutboxEntry[];
+  navigation: ThreadNavigation;
+  actions: MessageActions;
+}
+
+export function MessageList({ window, entries, navigation, actions }: MessageListProps) {
+  const { firstUnreadId, highlightedId, scrollTarget } = navigation;
+  const { id: companyId } = useCurrentCompany();
+  const { id: userId } = useSession().user;
+  const { threadSync } = useChatServices();
+  const readState = useReadState(companyId);
+  const isAnimated = !useReducedMotion();
+  const listRef = useRef<FlashListRef<ChatRow>>(null);
+  const rows = useMemo(
+    () => buildRows(window.messages, window.hasNewer ? [] : entries, { userId, firstUnreadId }),
+    [window, entries, userId, firstUnreadId],
+  );
+  const olderPage = usePageRequest(() => threadSync.loadOlderMessages(companyId));
+  const newerPage = usePageRequest(() => threadSync.loadNewerMessages(companyId));
+
+  const [isLaidOut, setIsLaidOut] = useState(false);
+  const targetIndex = rows.findIndex(({ message }) => message && message.id === scrollTarget.messageId);
+  const [initialIndex] = useState(targetIndex === -1 ? undefined : targetIndex);
+  const scrollToTarget = useEffectEvent(() => {
+    const list = listRef.current;
+    if (targetIndex === -1) list?.scrollToEnd({ animated: false });
+    else void list?.scrollToIndex({ index: targetIndex, viewPosition: scrollTarget.viewPosition, animated: false });
+  });
+  useEffect(() => {
+    if (isLaidOut) scrollToTarget();
+  }, [isLaidOut, scrollTarget]);
+
+  const [isNearEnd, setIsNearEnd] = useState(true);
+  const handleScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
+    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
+    setIsNearEnd(contentSize.height - contentOffset.y <= layoutMeasurement.height * (1 + FOLLOW_THRESHOLD));
+  };
+
+  const [seenUntil, setSeenUntil] = useState<string | null>(null);
+  const isOpen = useOpenChatStore((openChat) => openChat.companyId === companyId);
+  useMarkRead(companyId, isOpen ? seenUntil : null);
+  const handleViewableRows = ({ viewableItems }: { viewableItems: ViewToken<ChatRow | undefined>[] }) =>
+    setSeenUntil(viewableItems.flatMap(({ item }) => item?.message?.createdAt ?? []).at(-1) ?? null);
+
+  const renderRow = ({ item: { message, entry, position } }: { item: ChatRow }) => {
+    if (entry) return <UnsentRow {...position} entry={entry} actions={actions} />;
+    const status = readState && isReadByRecipient(message, readState) ? 'read' : 'sent';
+    return (
+      <MessageRow
+        {...position}
+        message={message}
+        status={isOwnMessage(message, userId) ? status : null}
+        isHighlighted={message.id === highlightedId}
+        actions={actions}
+      />
+    );
+  };
+
+  return (
+    <View style={styles.container}>
+      <FlashList
+        ref={listRef}
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={(row) => row.key}
+        getItemType={({ message }) => message?.kind ?? 'unsent'}
+        initialScrollIndex={initialIndex}
+        maintainVisibleContentPosition={{
+          startRenderingFromBottom: true,
+          autoscrollToBottomThreshold: window.hasNewer ? undefined : FOLLOW_THRESHOLD,
+          animateAutoScrollToBottom: isAnimated,
+        }}
+        ListHeaderComponent={window.hasOlder ? <PageStatus request={olderPage} /> : <View style={styles.pageStatus} />}
+        ListFooterComponent={window.hasNewer ? <PageStatus request={newerPage} /> : <View style={styles.end} />}
+        onStartReached={() => window.hasOlder && !olderPage.isPending && olderPage.mutate()}
+        onStartReachedThreshold={PAGE_LOAD_THRESHOLD}
+        onEndReached={() => window.hasNewer && !newerPage.isPending && newerPage.mutate()}
+        onEndReachedThreshold={PAGE_LOAD_THRESHOLD}
+        onLoad={() => setIsLaidOut(true)}
+        onScroll={handleScroll}
+        onViewableItemsChanged={handleViewableRows}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+      />
+      {(window.hasNewer || !isNearEnd) && (
+        <JumpButton unreadCount={navigation.unreadCount} onPress={navigation.jumpToLatest} />
+      )}
+    </View>
+  );
+}
+
+type PageRequest = UseMutationResult<void, Error, void>;
+
+function usePageRequest(loadPage: () => Promise<void>): PageRequest {
+  return useMutation({ mutationFn: loadPage, meta: { isErrorHandled: true } });
+}
+
+function PageStatus({ request }: { request: PageRequest }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.pageStatus}>
+      {request.isPending ? (
+        <ActivityIndicator aria-label={t('common.loading')} />
+      ) : (
+        <Button
+          variant="plain"
+          label={t(request.isError ? 'chat.retryLoading' : 'chat.loadMore')}
+          onPress={request.mutate}
+        />
+      )}
+    </View>
+  );
+}
+
+function JumpButton({ unreadCount, onPress }: { unreadCount: number; onPress: () => void }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  return (
+    <Animated.View entering={FadeIn} exiting={FadeOut} style={[styles.jumpButton, { borderColor: colors.outline }]}>
+      <IconButton
+        icon="expand"
+        label={t('chat.jumpToLatest')}
+        background="surface"
+        badgeCount={unreadCount}
+        onPress={onPress}
+      />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  // The header keeps its height at the start of the thread, or the rows would shift when the last page arrives.
+  pageStatus: { minHeight: 50, justifyContent: 'center' },
+  end: { height: spacing.md },
+  jumpButton: {
+    position: 'absolute',
+    right: spacing.md,
+    bottom: spacing.md,
+    borderWidth: 1,
+    borderRadius: radius.pill,
+  },
+});

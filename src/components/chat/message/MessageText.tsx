@@ -1,0 +1,31 @@
+import { Linking, StyleSheet } from 'react-native';
+
+import { splitLinks } from '@/domain/chat/links';
+import { showError } from '@/ui/feedback';
+import { Text } from '@/ui/Text';
+
+export function MessageText({ text, isOwn }: { text: string; isOwn: boolean }) {
+  if (text === '') return null;
+  return (
+    <Text variant="message" color={isOwn ? 'onPrimary' : 'text'}>
+      {splitLinks(text).map(({ text: partText, url }, index) =>
+        url ? (
+          <Text
+            key={index}
+            role="link"
+            variant="message"
+            color={isOwn ? 'onPrimary' : 'info'}
+            style={styles.link}
+            onPress={() => void Linking.openURL(url).catch(showError)}
+          >
+            {partText}
+          </Text>
+        ) : (
+          partText
+        ),
+      )}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({ link: { textDecorationLine: 'underline' } });
