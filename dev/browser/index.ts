@@ -5,15 +5,18 @@ import { registerApp } from '@/registerApp';
 
 import { datePicker } from './datePicker';
 import { fileStore } from './fileStore';
+import { backgroundScheduler, pushGateway } from './notifications';
 import { PdfView } from './PdfView';
 import { API_URL_KEY } from './storageKeys';
 import { tokenStore } from './tokenStore';
 
 registerApp({
   apiUrl: localStorage.getItem(API_URL_KEY) ?? 'http://127.0.0.1:8000',
+  backgroundScheduler,
   datePicker,
   filePicker,
   fileStore,
   PdfView,
+  pushGateway,
   tokenStore,
 });

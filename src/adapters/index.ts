@@ -1,18 +1,22 @@
 import { type ComponentType, createContext, use } from 'react';
 
+import type { BackgroundScheduler } from './BackgroundScheduler';
 import type { DatePicker } from './DatePicker';
 import type { FilePicker } from './FilePicker';
 import type { FileStore } from './FileStore';
 import type { PdfViewProps } from './PdfView';
+import type { PushGateway } from './PushGateway';
 import type { TokenStore } from './TokenStore';
 
 /** What the app needs from its surroundings. The entry point supplies the implementations. */
 export interface Adapters {
   apiUrl: string;
+  backgroundScheduler: BackgroundScheduler;
   datePicker: DatePicker;
   filePicker: FilePicker;
   fileStore: FileStore;
   PdfView: ComponentType<PdfViewProps>;
+  pushGateway: PushGateway;
   tokenStore: TokenStore;
 }
 

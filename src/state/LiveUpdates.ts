@@ -1,11 +1,17 @@
 import { useChatLiveUpdates } from './chat/hooks';
 import { useCompanyLiveUpdates } from './companies';
+import { useDemandLiveUpdates } from './demands';
+import { useNotificationLiveUpdates } from './notifications/liveUpdates';
+import { useReportLiveUpdates } from './reports';
 import { useTaskLiveUpdates } from './tasks';
 
 /** Runs each area's subscriptions for as long as the user is signed in. */
 export function LiveUpdates(): null {
   useChatLiveUpdates();
   useCompanyLiveUpdates();
+  useDemandLiveUpdates();
+  useNotificationLiveUpdates();
+  useReportLiveUpdates();
   useTaskLiveUpdates();
   return null;
 }

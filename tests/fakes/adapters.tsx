@@ -5,6 +5,7 @@ import type { DatePickerProps } from '@/adapters/DatePicker';
 import type { TokenStore } from '@/adapters/TokenStore';
 
 import { FakePdfView } from './FakePdfView';
+import { FakePushGateway } from '../../dev/FakePushGateway';
 import { createFakeFilePicker, createFakeFileStore } from './files';
 
 function FakeDatePicker({ onChange }: DatePickerProps) {
@@ -24,10 +25,12 @@ export function createFakeAdapters(): Adapters {
   return {
     // Requests reach httpMock as bare paths.
     apiUrl: '',
+    backgroundScheduler: { defineTask: jest.fn(), startTask: jest.fn(), stopTask: jest.fn() },
     datePicker: { presentation: 'dialog', View: FakeDatePicker },
     filePicker: createFakeFilePicker(),
     fileStore: createFakeFileStore(),
     PdfView: FakePdfView,
+    pushGateway: new FakePushGateway(),
     tokenStore: createFakeTokenStore(),
   };
 }

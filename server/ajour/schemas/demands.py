@@ -37,3 +37,12 @@ class DemandResponse(ApiModel):
     media_id: UUID | None
     media: MediaResponse | None
     created_at: datetime
+
+
+class DemandTermQuery(ApiModel):
+    received_at: CalendarDate
+
+
+class DemandTerm(ApiModel):
+    working_day_count: int
+    due_date: date

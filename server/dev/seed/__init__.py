@@ -9,11 +9,15 @@ from ajour.db.users import User
 from dev.seed.accounts import seed_accounts
 from dev.seed.context import SeedContext
 from dev.seed.payroll import seed_payroll
+from dev.seed.demands import seed_demands
+from dev.seed.reports import seed_reports
 from dev.seed.team_notes import seed_team_notes
 
 SEED_MODULES: list[Callable[[SeedContext], Awaitable[None]]] = [
     seed_accounts,
     seed_payroll,
+    seed_demands,
+    seed_reports,
     seed_team_notes,
 ]
 

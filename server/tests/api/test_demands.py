@@ -100,3 +100,12 @@ async def test_document_request_marks_the_card_as_needing_documents(api, publish
     await post_request(api(accountant), company, demandId=demand["id"])
     [event] = publisher.list_events("message:update")
     assert event.payload["demand"] == demand | {"needsDocuments": True}
+
+
+@pytest.mark.parametrize(
+    ("received_at", "expected_due_dates"),
+    [("2026-12-28", ["2027-01-13", "2027-01-20"]), ("2027-12-20", ["2027-12-27"]), ("2099-01-10", [])],
+)
+async def test_terms_count_working_days_in_known_years(api, accountant, received_at, expected_due_dates):
+    response = await api(accountant).get("/demand-terms", params={"receivedAt": received_at})
+    assert [term["dueDate"] for term in response.json()["items"]] == expected_due_dates

@@ -1,14 +1,18 @@
 import type { Adapters } from '..';
+import { backgroundScheduler } from './backgroundScheduler';
 import { datePicker } from './datePicker';
 import { filePicker } from './filePicker';
 import { fileStore } from './fileStore';
 import { PdfView } from './PdfView';
+import { pushGateway } from './pushGateway';
 import { tokenStore } from './tokenStore';
 
 export const nativeAdapters: Omit<Adapters, 'apiUrl'> = {
+  backgroundScheduler,
   datePicker,
   filePicker,
   fileStore,
   PdfView,
+  pushGateway,
   tokenStore,
 };

@@ -8,3 +8,6 @@ export { activity } from './activity';
 export { agenda, reportForms } from './agenda';
 export { archiveExport } from './archiveExport';
 export { requests } from './requests';
+export { demands } from './demands';
+export { notifications } from './notifications';
+export { reports } from './reports';

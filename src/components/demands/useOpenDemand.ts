@@ -1,0 +1,12 @@
+import { router } from 'expo-router';
+
+import type { DemandResponse } from '@/generated';
+import { usePrimeDemand } from '@/state/demands';
+
+export function useOpenDemand(demand: DemandResponse): () => void {
+  const primeDemand = usePrimeDemand();
+  return () => {
+    primeDemand(demand);
+    router.push(`/companies/${demand.companyId}/demands/${demand.id}`);
+  };
+}

@@ -1,0 +1,12 @@
+import { router } from 'expo-router';
+
+import type { ReportResponse } from '@/generated';
+import { usePrimeReport } from '@/state/reports';
+
+export function useOpenReport(report: ReportResponse): () => void {
+  const primeReport = usePrimeReport();
+  return () => {
+    primeReport(report);
+    router.push(`/companies/${report.companyId}/reports/${report.id}`);
+  };
+}
