@@ -1,8 +1,8 @@
 from pathlib import Path
-from typing import Literal, Self
+from typing import Annotated, Literal, Self
 
-from pydantic import Field, SecretStr, model_validator
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic import Field, HttpUrl, SecretStr, field_validator, model_validator
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 
 class DatabaseSettings(BaseSettings):
@@ -26,6 +26,14 @@ class Settings(DatabaseSettings):
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
     smtp_sender: str | None = None
+
+    warehouse_a_url: HttpUrl | None = None
+    erp_b_url_prefixes: Annotated[tuple[HttpUrl, ...], NoDecode] = ()
+
+    @field_validator("erp_b_url_prefixes", mode="before")
+    @classmethod
+    def split_url_prefixes(cls, value: object) -> object:
+        return value.replace(",", " ").split() if isinstance(value, str) else value
 
     @model_validator(mode="after")
     def validate_smtp_sender(self) -> Self:

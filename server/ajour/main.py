@@ -10,9 +10,12 @@ from pydantic import SecretStr
 
 from ajour.api.application import build_api
 from ajour.config import Settings
+from ajour.core.bundled_articles import install_articles, read_bundled_articles
 from ajour.core.services import Services
 from ajour.db.engine import create_engine
 from ajour.domain.sign_in import generate_sign_in_code
+from ajour.gateways.integrations.addresses import IntegrationAddresses
+from ajour.gateways.integrations.gateway import IntegrationGateway
 from ajour.gateways.mail import MailGateway, SmtpMailGateway
 from ajour.gateways.media_store import DirectoryMediaStore
 from ajour.gateways.publisher import EventPublisher
@@ -30,6 +33,7 @@ def create_app() -> FastAPI:
 def build_app(services: Services) -> FastAPI:
     @asynccontextmanager
     async def lifespan(_app: FastAPI) -> AsyncIterator[None]:
+        await install_articles(services, read_bundled_articles())
         scheduler = build_scheduler(services)
         scheduler.start()
         yield
@@ -47,6 +51,7 @@ def build_services(settings: Settings) -> Services:
         media_store=DirectoryMediaStore(settings.media_directory),
         sms_gateway=build_sms_gateway(settings),
         mail_gateway=build_mail_gateway(settings),
+        integration_gateway=build_integration_gateway(settings),
         get_time=lambda: datetime.now(UTC),
         generate_code=generate_sign_in_code,
     )
@@ -74,6 +79,11 @@ def build_mail_gateway(settings: Settings) -> MailGateway | None:
         username=settings.smtp_username,
         password=read_secret(settings.smtp_password),
     )
+
+
+def build_integration_gateway(settings: Settings) -> IntegrationGateway:
+    warehouse_url = str(settings.warehouse_a_url) if settings.warehouse_a_url else None
+    return IntegrationGateway(IntegrationAddresses(warehouse_url, tuple(map(str, settings.erp_b_url_prefixes))))
 
 
 def read_secret(secret: SecretStr | None) -> str | None:

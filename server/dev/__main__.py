@@ -12,7 +12,7 @@ from sqlalchemy import make_url
 from sqlalchemy.exc import DBAPIError
 
 from ajour.api.openapi import build_openapi_document
-from dev.app import build_dev_services, create_dev_app, get_media_directory
+from dev.app import SERVER_URL_VARIABLE, build_dev_services, create_dev_app, get_media_directory
 from dev.databases import SERVER_DIRECTORY, create_database, drop_database, get_database_url
 from dev.gateways import ConsoleGateway
 from dev.seed import seed_database
@@ -48,6 +48,8 @@ def delete_data() -> None:
 @cli.command("serve")
 def serve_api(host: str = "127.0.0.1", port: int = 8000, reload: bool = False) -> None:
     """Serve the API with stand-in gateways and test logins."""
+    own_host = "127.0.0.1" if host == "0.0.0.0" else host
+    os.environ[SERVER_URL_VARIABLE] = f"http://{own_host}:{port}"
     uvicorn.run(
         "dev.app:create_dev_app",
         factory=True,

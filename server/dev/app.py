@@ -1,5 +1,6 @@
 """The development entry: the production application with stand-in gateways and the routes under /dev."""
 
+import os
 from dataclasses import replace
 from pathlib import Path
 from typing import Any
@@ -11,10 +12,15 @@ from sqlalchemy import make_url
 
 from ajour.config import Settings
 from ajour.core.services import Services
+from ajour.gateways.integrations.gateway import IntegrationGateway
 from ajour.main import build_app, build_services
 from dev.databases import SERVER_DIRECTORY, get_database_url
 from dev.gateways import ConsoleGateway
+from dev.integrations import StandIns, build_stand_in_addresses
 from dev.routes import build_dev_router
+
+# `python -m dev serve` passes its own address in this variable, because a reloading server runs in a child process.
+SERVER_URL_VARIABLE = "DEV_SERVER_URL"
 
 
 class DevSettings(Settings):
@@ -41,7 +47,11 @@ def build_dev_services(database_url: str, media_directory: Path, gateway: Consol
 def create_dev_app() -> FastAPI:
     database_url = get_database_url()
     gateway = ConsoleGateway()
-    app = build_app(build_dev_services(database_url, get_media_directory(database_url), gateway))
+    services = build_dev_services(database_url, get_media_directory(database_url), gateway)
+    if server_url := os.environ.get(SERVER_URL_VARIABLE):
+        services = replace(services, integration_gateway=IntegrationGateway(build_stand_in_addresses(server_url)))
+    app = build_app(services)
+    app.include_router(StandIns(services.get_time).router)
     app.include_router(build_dev_router(gateway), include_in_schema=False)
     # The browser preview is served from another port.
     app.add_middleware(

@@ -4,6 +4,7 @@ from datetime import datetime
 
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
+from ajour.gateways.integrations.gateway import IntegrationGateway
 from ajour.gateways.mail import MailGateway
 from ajour.gateways.media_store import MediaStore
 from ajour.gateways.publisher import EventPublisher
@@ -20,6 +21,7 @@ class Services:
     media_store: MediaStore
     sms_gateway: SmsGateway | None
     mail_gateway: MailGateway | None
+    integration_gateway: IntegrationGateway
     get_time: Callable[[], datetime]
     generate_code: Callable[[], str]
 

@@ -8,10 +8,12 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from ajour.core.services import Services
 from ajour.jobs.bot_worker import run_queued_bot_jobs
 from ajour.jobs.cleanup import delete_expired_rows
+from ajour.jobs.integration_sync import sync_due_integrations
 from ajour.jobs.order_expiry import expire_orders
 from ajour.jobs.reminders import send_reminders
 
 JOB_INTERVALS: dict[Callable[[Services], Awaitable[None]], timedelta] = {
+    sync_due_integrations: timedelta(minutes=1),
     delete_expired_rows: timedelta(hours=1),
     expire_orders: timedelta(minutes=1),
     send_reminders: timedelta(minutes=1),

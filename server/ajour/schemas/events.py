@@ -15,6 +15,7 @@ SERVER_EVENTS: dict[str, type[ApiModel]] = {
     "botjob:update": BotJobResponse,
     "payroll:update": CompanyEvent,
     "company:update": CompanyEvent,
+    "integration:update": CompanyEvent,
     "message:new": MessageResponse,
     "message:update": MessageResponse,
     "order:new": OrderResponse,

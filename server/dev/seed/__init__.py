@@ -11,6 +11,7 @@ from dev.seed.context import SeedContext
 from dev.seed.payroll import seed_payroll
 from dev.seed.demands import seed_demands
 from dev.seed.reports import seed_reports
+from dev.seed.integrations import seed_integrations
 from dev.seed.team_notes import seed_team_notes
 
 SEED_MODULES: list[Callable[[SeedContext], Awaitable[None]]] = [
@@ -18,6 +19,7 @@ SEED_MODULES: list[Callable[[SeedContext], Awaitable[None]]] = [
     seed_payroll,
     seed_demands,
     seed_reports,
+    seed_integrations,
     seed_team_notes,
 ]
 

@@ -1,6 +1,7 @@
 from ajour.api.routes import (
     activity,
     agenda,
+    articles,
     auth,
     bank_statements,
     bot_jobs,
@@ -11,6 +12,7 @@ from ajour.api.routes import (
     employees,
     export,
     health,
+    integrations,
     media,
     memberships,
     messages,
@@ -27,6 +29,10 @@ from ajour.api.routes import (
 ROUTERS = [
     activity.router,
     agenda.router,
+)
+
+ROUTERS = [
+    articles.router,
     auth.router,
     bank_statements.router,
     companies.router,
@@ -39,6 +45,7 @@ ROUTERS = [
     company_list.router,
     employees.router,
     health.router,
+    integrations.router,
     media.router,
     notifications.router,
     memberships.router,
