@@ -26,12 +26,14 @@ const GLYPHS = {
   documents: 'documents',
   download: 'download',
   edit: 'create',
+  erp: 'server',
   error: 'alert-circle',
   expand: 'chevron-down',
   flag: 'flag',
   forward: 'chevron-forward',
   fullScreen: 'expand',
   gallery: 'image',
+  guarantee: 'shield-checkmark',
   info: 'information-circle',
   knowledge: 'book',
   markRead: 'checkmark-done',
@@ -53,6 +55,7 @@ const GLYPHS = {
   task: 'checkbox',
   tax: 'library',
   unchecked: 'square',
+  warehouse: 'cube',
   warning: 'warning',
 } as const;
 
