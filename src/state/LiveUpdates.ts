@@ -3,6 +3,7 @@ import { useCompanyLiveUpdates } from './companies';
 import { useDemandLiveUpdates } from './demands';
 import { useNotificationLiveUpdates } from './notifications/liveUpdates';
 import { useReportLiveUpdates } from './reports';
+import { useIntegrationLiveUpdates } from './integrations';
 import { useTaskLiveUpdates } from './tasks';
 
 /** Runs each area's subscriptions for as long as the user is signed in. */
@@ -13,5 +14,6 @@ export function LiveUpdates(): null {
   useNotificationLiveUpdates();
   useReportLiveUpdates();
   useTaskLiveUpdates();
+  useIntegrationLiveUpdates();
   return null;
 }

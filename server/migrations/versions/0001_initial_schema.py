@@ -10,6 +10,23 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "articles",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum("taxes", "employees", "documents", "service", name="articlecategory", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body_markdown", sa.Text(), nullable=False),
+        sa.Column("english_title", sa.Text(), nullable=True),
+        sa.Column("english_body_markdown", sa.Text(), nullable=True),
+        sa.Column("is_bundled", sa.Boolean(), nullable=False),
+        sa.Column("is_deleted", sa.Boolean(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_articles")),
+    )
+    op.create_table(
         "companies",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("legal_form", sa.Enum("llc", "sole", name="legalform", native_enum=False, length=32), nullable=False),
@@ -254,6 +271,51 @@ def upgrade() -> None:
         op.f("ix_employees_company_id_sort_name_id"), "employees", ["company_id", "sort_name", "id"], unique=False
     )
     op.create_table(
+        "integrations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "system",
+            sa.Enum("warehouse_a", "erp_b", name="integrationsystem", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum("off", "connecting", "on", "error", name="integrationstate", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "error_code",
+            sa.Enum(
+                "credentials_rejected",
+                "credentials_unreadable",
+                "access_denied",
+                "organization_not_found",
+                "not_published",
+                "address_not_allowed",
+                "unreachable",
+                "rate_limited",
+                "invalid_response",
+                "too_many_documents",
+                "internal",
+                name="syncerrorcode",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("encrypted_credentials", sa.LargeBinary(), nullable=True),
+        sa.Column("last_sync_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_sync_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sync_id", sa.Uuid(), nullable=True),
+        sa.Column("manual_sync_count", sa.BigInteger(), nullable=False),
+        sa.Column("manual_sync_window_ends_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_integrations_company_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_integrations")),
+        sa.UniqueConstraint("company_id", "system", name=op.f("uq_integrations_company_id_system")),
+    )
+    op.create_index(op.f("ix_integrations_next_sync_at"), "integrations", ["next_sync_at"], unique=False)
+    op.create_table(
         "media",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -325,6 +387,51 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("sid", name=op.f("pk_socket_connections")),
     )
     op.create_index(op.f("ix_socket_connections_user_id"), "socket_connections", ["user_id"], unique=False)
+    op.create_table(
+        "synced_documents",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "system",
+            sa.Enum("warehouse_a", "erp_b", name="integrationsystem", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("external_id", sa.Text(), nullable=False),
+        sa.Column("version", sa.Text(), nullable=False),
+        sa.Column("sync_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "invoice_issued",
+                "invoice_received",
+                "shipment",
+                "supply",
+                "act_issued",
+                "act_received",
+                name="synceddocumenttype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("number", sa.Text(), nullable=False),
+        sa.Column("document_date", sa.Date(), nullable=False),
+        sa.Column("counterparty", sa.Text(), nullable=True),
+        sa.Column("amount_kopecks", sa.BigInteger(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("is_posted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_synced_documents_company_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_synced_documents")),
+        sa.UniqueConstraint(
+            "external_id", "company_id", "system", name=op.f("uq_synced_documents_external_id_company_id_system")
+        ),
+    )
+    op.create_index(
+        op.f("ix_synced_documents_company_id_system_document_date_id"),
+        "synced_documents",
+        ["company_id", "system", "document_date", "id"],
+        unique=False,
+    )
     op.create_table(
         "team_notes",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -968,6 +1075,8 @@ def downgrade() -> None:
     op.drop_table("absences")
     op.drop_index(op.f("ix_team_notes_company_id_updated_at"), table_name="team_notes")
     op.drop_table("team_notes")
+    op.drop_index(op.f("ix_synced_documents_company_id_system_document_date_id"), table_name="synced_documents")
+    op.drop_table("synced_documents")
     op.drop_index(op.f("ix_socket_connections_user_id"), table_name="socket_connections")
     op.drop_table("socket_connections")
     op.drop_table("read_markers")
@@ -976,6 +1085,8 @@ def downgrade() -> None:
     op.drop_table("memberships")
     op.drop_index(op.f("ix_media_company_id_sha256"), table_name="media")
     op.drop_table("media")
+    op.drop_index(op.f("ix_integrations_next_sync_at"), table_name="integrations")
+    op.drop_table("integrations")
     op.drop_index(op.f("ix_employees_company_id_sort_name_id"), table_name="employees")
     op.drop_table("employees")
     op.drop_index(op.f("ix_bank_statements_company_id_created_at_id"), table_name="bank_statements")
@@ -995,3 +1106,4 @@ def downgrade() -> None:
     op.drop_table("sign_in_codes")
     op.drop_index(op.f("ix_companies_inn"), table_name="companies", postgresql_where=sa.text("state <> 'pending'"))
     op.drop_table("companies")
+    op.drop_table("articles")

@@ -11,3 +11,5 @@ export { requests } from './requests';
 export { demands } from './demands';
 export { notifications } from './notifications';
 export { reports } from './reports';
+export { integrations } from './integrations';
+export { knowledge } from './knowledge';

@@ -1,7 +1,9 @@
 import asyncio
+import ssl
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
+from functools import cache
 
 import httpx
 
@@ -23,14 +25,20 @@ class IntegrationGateway:
         if isinstance(credentials, WarehouseCredentials):
             base_url = require_address(self.addresses.warehouse_url)
             headers = httpx.Headers({**warehouse.REQUIRED_HEADERS, "Authorization": f"Bearer {credentials.token}"})
-            async with httpx.AsyncClient(base_url=base_url, headers=headers) as client:
+            async with httpx.AsyncClient(base_url=base_url, headers=headers, verify=get_ssl_context()) as client:
                 connection = Connection(client, self.sleep, warehouse.REQUEST_INTERVAL_SECONDS)
                 yield warehouse.WarehouseClient(connection, time_zone)
         else:
-            base_url = require_address(self.addresses.resolve_infobase_url(credentials.infobase_url))
+            base_url = require_address(self.addresses.resolve_infobase_url(credentials.infobase_url)) + erp.ODATA_PATH
             auth = httpx.BasicAuth(credentials.login, credentials.password)
-            async with httpx.AsyncClient(base_url=base_url + erp.ODATA_PATH, auth=auth) as client:
+            async with httpx.AsyncClient(base_url=base_url, auth=auth, verify=get_ssl_context()) as client:
                 yield erp.ErpClient(Connection(client, self.sleep))
+
+
+@cache
+def get_ssl_context() -> ssl.SSLContext:
+    """Load the certificate authorities once, because loading blocks the event loop."""
+    return httpx.create_ssl_context()
 
 
 def require_address(url: str | None) -> str:

@@ -1,0 +1,82 @@
+export const integrations = {
+  title: 'Integrations',
+  ownerHint:
+    'Invoices, shipments, supplies and acts reach your accountants every night. We change nothing in your program.',
+  teamHint: 'Documents are updated every night. Only the owner can connect or disconnect a program.',
+  systems: { warehouse_a: 'MoySklad', erp_b: '1C' },
+  states: { on: 'On', connecting: 'Connecting', error: 'Error' },
+  status: {
+    unavailable: 'Unavailable. Ask your manager about it',
+    off: 'Not connected',
+    connecting: 'Checking access…',
+    syncing: 'Loading documents…',
+    neverSynced: 'Not synced yet',
+    synced: 'Synced: {{time}}',
+  },
+  connectSystem: 'Connect {{name}}',
+  reconnect: 'Reconnect',
+  syncNow: 'Sync now',
+  disconnect: {
+    action: 'Disconnect',
+    title: 'Disconnect {{name}}?',
+    message:
+      'We will delete the saved access details and our copy of the document list. Nothing changes in the program.',
+    confirm: 'Disconnect and delete',
+  },
+  form: {
+    instructions: {
+      warehouse_a:
+        'In MoySklad, create an access token for a separate user who can view documents. The account must have an organization with INN {{inn}}.',
+      erp_b:
+        'Works with 1C:Accounting and 1C:UNF. Ask your 1C administrator to turn on OData access. The infobase must have an organization with INN {{inn}}.',
+    },
+    token: 'Access token',
+    tokenInvalid: 'A token has no spaces or Russian letters. Copy it again',
+    infobaseUrl: 'Infobase address',
+    infobaseUrlHint: 'The address at which 1C opens in a browser',
+    login: 'Login',
+    loginInvalid: 'A login cannot contain a colon',
+    password: 'Password',
+    security: 'These details are stored encrypted. Your accountants cannot see them.',
+    submit: 'Connect',
+  },
+  documents: {
+    title: 'Documents',
+    search: 'Counterparty, number or amount',
+    type: 'Document type',
+    allTypes: 'All types',
+    name: '{{type}} {{number}}',
+    noCounterparty: 'No counterparty',
+    notPosted: 'Not posted',
+    emptyTitle: 'No documents yet',
+    emptyHint: 'Documents for this year and last will appear after the next sync.',
+  },
+  documentTypes: {
+    invoice_issued: 'Customer invoice',
+    invoice_received: 'Supplier invoice',
+    shipment: 'Shipment',
+    supply: 'Supply',
+    act_issued: 'Customer act',
+    act_received: 'Supplier act',
+  },
+  syncErrors: {
+    credentials_rejected: 'The program did not accept the access details. They may be mistyped or changed.',
+    credentials_unreadable: 'The saved access details can no longer be used. They need to be entered again.',
+    access_denied: 'This user is not allowed to view documents in the program.',
+    organization_not_found: 'This account has no organization with INN {{inn}}.',
+    not_published:
+      'The infobase was not found, or its documents are not published through OData. Check with your 1C administrator.',
+    address_not_allowed: 'The program’s address has changed or is no longer allowed. Contact your manager.',
+    unreachable: 'The program is not responding. We will try again within an hour.',
+    rate_limited: 'The program is busy with other requests. We will try again within an hour.',
+    invalid_response: 'The program answered with an error. Check that it works and that the user can view documents.',
+    too_many_documents: 'There are too many documents to load. Contact your manager.',
+    internal: 'The sync failed on our side. We will try again within an hour.',
+  },
+  errors: {
+    integration_unavailable: 'This program cannot be connected yet. Contact your manager.',
+    integration_not_connected: 'Connect the program again first.',
+    infobase_url_not_allowed: 'We cannot connect to this infobase address. Check it, or ask your manager to allow it.',
+    sync_limit_reached: 'Too many attempts. Try again in an hour.',
+  },
+};
