@@ -29,9 +29,6 @@ from ajour.api.routes import (
 ROUTERS = [
     activity.router,
     agenda.router,
-)
-
-ROUTERS = [
     articles.router,
     auth.router,
     bank_statements.router,
