@@ -67,6 +67,7 @@ export function buildCompany(role: Role = 'owner', overrides: Partial<CompanyLis
     unreadCount: 0,
     openTaskCount: 0,
     waitingSince: null,
+    hasOpenDemand: false,
     lastMessage: null,
     ...overrides,
   };

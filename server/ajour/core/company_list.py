@@ -3,18 +3,20 @@
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ScalarSelect, func, select
+from sqlalchemy import ColumnElement, ScalarSelect, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from ajour.core.access import CompanyAccess, build_access_filter, build_role_column
-from ajour.core.companies import build_company_response
+from ajour.core.companies import build_company_response, build_withdrawn_filter
 from ajour.core.pagination import fetch_page
 from ajour.db.companies import Company
+from ajour.db.demands import Demand
 from ajour.db.messages import Message, ReadMarker
 from ajour.db.search import build_search_filter
 from ajour.db.users import User
 from ajour.domain.companies import CompanyState
+from ajour.domain.demands import DemandState
 from ajour.domain.messages import MessageKind, TaskState
 from ajour.domain.roles import CLIENT_ROLES, TEAM_ROLES
 from ajour.schemas.base import Page
@@ -26,7 +28,7 @@ EPOCH = datetime.fromtimestamp(0, UTC)
 async def list_companies(session: AsyncSession, query: CompanyListQuery, user: User) -> Page[CompanyListItem]:
     """List the companies with the latest chat activity first."""
     statement = select(Company).where(
-        build_access_filter(user, Company.id), build_search_filter(query.query, Company.name, Company.inn)
+        build_company_filter(user), build_search_filter(query.query, Company.name, Company.inn)
     )
     if query.state is not None:
         statement = statement.where(Company.state == query.state)
@@ -45,7 +47,7 @@ async def count_companies(session: AsyncSession, user: User) -> CompanyCounts:
             func.count().filter(Company.state == CompanyState.SUSPENDED).label("suspended_count"),
         )
         .select_from(Company)
-        .where(build_access_filter(user, Company.id))
+        .where(build_company_filter(user))
     )
     return CompanyCounts.model_validate(result.one())
 
@@ -58,6 +60,7 @@ async def build_list_items(session: AsyncSession, companies: list[Company], user
             select_unread_count(user).label("unread_count"),
             select_open_task_count(user).label("open_task_count"),
             select_waiting_since().label("waiting_since"),
+            exists().where(Demand.company_id == Company.id, Demand.state != DemandState.CLOSED).label("has_demand"),
             select_last_message_id(user).label("last_message_id"),
         ).where(Company.id.in_([company.id for company in companies]))
     )
@@ -74,10 +77,15 @@ async def build_list_items(session: AsyncSession, companies: list[Company], user
                 unread_count=summary.unread_count,
                 open_task_count=summary.open_task_count,
                 waiting_since=summary.waiting_since if user.staff else None,
+                has_open_demand=user.staff and summary.has_demand,
                 last_message=last_messages.get(company.id),
             )
         )
     return items
+
+
+def build_company_filter(user: User) -> ColumnElement[bool]:
+    return build_access_filter(user, Company.id) & ~build_withdrawn_filter()
 
 
 def build_message_filter(user: User) -> ColumnElement[bool]:

@@ -16,6 +16,7 @@ class CompanyListItem(CompanyResponse):
     unread_count: int
     open_task_count: int
     waiting_since: datetime | None
+    has_open_demand: bool
     last_message: MessageResponse | None
 
 

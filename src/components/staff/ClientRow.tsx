@@ -39,6 +39,7 @@ export function ClientRow({ company }: { company: CompanyListItem }) {
           {needsTeam && <Badge tone="violet" label={t('staff.clients.needsTeam')} />}
           {company.state === 'suspended' && <Badge label={t('staff.clients.suspended')} />}
           {company.waitingSince && <WaitingBadge since={company.waitingSince} />}
+          {company.hasOpenDemand && <Badge label={t('staff.clients.demand')} />}
           {company.openTaskCount > 0 && (
             <Badge tone="info" label={t('staff.clients.tasks', { count: company.openTaskCount })} />
           )}

@@ -8,6 +8,7 @@ export const staff = {
     emptyManagerHint: 'A company appears here as soon as its owner registers it in the app.',
     needsTeam: 'New · assign a team',
     suspended: 'Suspended',
+    demand: 'Demand',
     waiting: 'Waiting {{duration}}',
     minutes: '{{minutes}} min',
     hours: '{{hours}} h {{minutes}} min',

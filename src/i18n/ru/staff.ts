@@ -8,6 +8,7 @@ export const staff = {
     emptyManagerHint: 'Компания появится здесь, как только владелец зарегистрирует её в приложении.',
     needsTeam: 'Новый · нужна команда',
     suspended: 'Приостановлен',
+    demand: 'Требование',
     waiting: 'Ждёт {{duration}}',
     minutes: '{{minutes}} мин',
     hours: '{{hours}} ч {{minutes}} мин',

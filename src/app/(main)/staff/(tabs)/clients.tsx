@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
+import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { ClientRow } from '@/components/staff/ClientRow';
 import { joinParts } from '@/i18n/format';
 import { type CompanyFilter, useCompanies, useCompanyCounts } from '@/state/companies';
@@ -36,6 +37,7 @@ export default function ClientsScreen() {
   return (
     <Screen
       isLarge
+      actions={<NotificationBell />}
       hasBack={false}
       title={t('staff.tabs.clients')}
       subtitle={joinParts(displayName, staffRole && t(`common.roles.${staffRole}`))}
