@@ -1,3 +1,4 @@
+import { useAgendaLiveUpdates } from './agenda';
 import { useChatLiveUpdates } from './chat/hooks';
 import { useCompanyLiveUpdates } from './companies';
 import { useDemandLiveUpdates } from './demands';
@@ -8,6 +9,7 @@ import { useTaskLiveUpdates } from './tasks';
 
 /** Runs each area's subscriptions for as long as the user is signed in. */
 export function LiveUpdates(): null {
+  useAgendaLiveUpdates();
   useChatLiveUpdates();
   useCompanyLiveUpdates();
   useDemandLiveUpdates();

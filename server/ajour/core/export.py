@@ -28,6 +28,7 @@ from ajour.gateways.worker_process import run_in_worker
 from ajour.schemas.export import ExportPeriod, ExportSummary
 
 MAX_FILE_COUNT = 10_000
+ROW_BATCH_SIZE = 250
 INDEX_PATH = "Реестр.xlsx"
 FILE_MODE = S_IFREG | 0o644
 OUTPUT_CHUNK_SIZE_BYTES = 1024 * 1024
@@ -96,12 +97,13 @@ async def create_export(
 async def add_documents(
     session: AsyncSession, manifest: Manifest, company: Company, period: ExportPeriod
 ) -> list[IndexedDocument]:
-    rows = await session.execute(
+    rows = await session.stream(
         select(Attachment, User.display_name)
         .join(Message, Message.id == Attachment.message_id)
         .outerjoin(Message.author)
         .where(build_document_filter(company, period))
         .order_by(Attachment.document_date, Message.created_at, Attachment.position)
+        .execution_options(yield_per=ROW_BATCH_SIZE)
     )
     return [
         IndexedDocument(
@@ -117,7 +119,7 @@ async def add_documents(
             sender_name=sender_name,
             sent_on=get_local_date(document.created_at, company.time_zone),
         )
-        for document, sender_name in rows
+        async for document, sender_name in rows
     ]
 
 

@@ -26,7 +26,7 @@ async def find_answered_request(
     *,
     request_id: UUID | None,
     reply_to_id: UUID | None,
-    replaces_attachment_id: UUID | None = None,
+    replaces_attachment_id: UUID | None,
 ) -> DocumentRequest | None:
     """Return the request that a message names, or whose card or earlier answer a client replies to or replaces."""
     visible_requests = select_visible_requests(access)
@@ -53,7 +53,7 @@ async def answer_document_request(
     message: Message,
     *,
     now: datetime,
-    replaces_attachment_id: UUID | None = None,
+    replaces_attachment_id: UUID | None,
 ) -> None:
     """Link the files of the appended `message` to `request`, and fill their empty fields from it.
 

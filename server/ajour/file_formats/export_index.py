@@ -1,5 +1,6 @@
 """The XLSX index of an export. Runs in a worker process."""
 
+import re
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from datetime import date
@@ -17,6 +18,8 @@ from ajour.domain.money import KOPECKS_PER_RUBLE
 from ajour.domain.reports import ReportAuthority
 
 CellValue = str | date | Decimal | None
+
+ILLEGAL_XML_CHARACTERS = re.compile(r"[\x00-\x08\x0b-\x1f\ufffe\uffff]")
 
 # Heading: width in characters.
 DOCUMENT_COLUMNS = {
@@ -117,9 +120,8 @@ def add_sheet(workbook: Workbook, title: str, columns: dict[str, int], rows: Ite
 def build_cell(sheet: Any, value: str | date | Decimal) -> Cell:
     """`sheet` is a write-only worksheet, for which openpyxl has no public type."""
     if isinstance(value, str):
-        # XML cannot hold control characters, and openpyxl would store a leading "=" as a formula.
-        cell = WriteOnlyCell(sheet, "".join(character if character.isprintable() else " " for character in value))
-        cell.data_type = "s"
+        cell = WriteOnlyCell(sheet, ILLEGAL_XML_CHARACTERS.sub(" ", value))
+        cell.data_type = "s"  # openpyxl would store a leading "=" as a formula.
         cell.number_format = "@"
     else:
         cell = WriteOnlyCell(sheet)

@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActivityRow } from '@/components/activity/ActivityRow';
+import { PagedList } from '@/components/common/PagedList';
+import { Screen } from '@/components/common/Screen';
+import type { ActivityCategory } from '@/generated';
+import { formatDay } from '@/i18n/format';
+import { useActivity } from '@/state/activity';
+import { useCurrentCompany } from '@/state/companies';
+import { Chip, ChipRow } from '@/ui/Chip';
+import { SearchField } from '@/ui/SearchField';
+import { Toolbar } from '@/ui/Toolbar';
+
+const CATEGORIES: (ActivityCategory | undefined)[] = [undefined, 'documents', 'payments', 'authorities', 'company'];
+
+export default function ActivityScreen() {
+  const { t } = useTranslation();
+  const [selectedCategory, setSelectedCategory] = useState<ActivityCategory>();
+  const [searchQuery, setSearchQuery] = useState('');
+  const query = useActivity(useCurrentCompany().id, { category: selectedCategory, query: searchQuery || undefined });
+
+  return (
+    <Screen title={t('activity.title')} subtitle={t('activity.subtitle')}>
+      <Toolbar>
+        <SearchField placeholder={t('activity.search')} onSearch={setSearchQuery} />
+        <ChipRow>
+          {CATEGORIES.map((category) => (
+            <Chip
+              key={category ?? 'all'}
+              role="radio"
+              label={t(`activity.categories.${category ?? 'all'}`)}
+              isSelected={category === selectedCategory}
+              onPress={() => setSelectedCategory(category)}
+            />
+          ))}
+        </ChipRow>
+      </Toolbar>
+      <PagedList
+        query={query}
+        getSectionTitle={(entry) => formatDay(entry.createdAt)}
+        renderItem={(entry) => <ActivityRow entry={entry} />}
+        isFiltered={searchQuery !== '' || selectedCategory !== undefined}
+        empty={{ icon: 'clock', title: t('activity.emptyTitle'), hint: t('activity.emptyHint') }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import type { UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { CalendarDate } from '@/domain/dates';
+import { getCalendarPeriod, type Period } from '@/domain/periods';
+import { Banner } from '@/ui/Banner';
+import { Card } from '@/ui/Card';
+import { Chip } from '@/ui/Chip';
+import { DateField } from '@/ui/form/DateField';
+import { spacing } from '@/ui/theme';
+
+const PRESETS = [
+  { name: 'lastMonth', unit: 'month', offset: -1 },
+  { name: 'lastQuarter', unit: 'quarter', offset: -1 },
+  { name: 'lastYear', unit: 'year', offset: -1 },
+  { name: 'thisYear', unit: 'year', offset: 0 },
+] as const;
+
+interface ExportPeriodCardProps {
+  form: UseFormReturn<Period>;
+  period: Period;
+  today: CalendarDate;
+}
+
+export function ExportPeriodCard({ form, period, today }: ExportPeriodCardProps) {
+  const { t } = useTranslation();
+  return (
+    <Card title={t('documents.period.title')}>
+      <View role="radiogroup" style={styles.line}>
+        {PRESETS.map(({ name, unit, offset }) => {
+          const preset = getCalendarPeriod(today, unit, offset);
+          return (
+            <Chip
+              key={name}
+              role="radio"
+              label={t(`archiveExport.presets.${name}`)}
+              isSelected={preset.dateFrom === period.dateFrom && preset.dateTo === period.dateTo}
+              onPress={() => form.reset(preset)}
+            />
+          );
+        })}
+      </View>
+      <View style={[styles.line, styles.fields]}>
+        <View style={styles.field}>
+          <DateField form={form} name="dateFrom" label={t('documents.period.from')} />
+        </View>
+        <View style={styles.field}>
+          <DateField form={form} name="dateTo" label={t('documents.period.to')} />
+        </View>
+      </View>
+      {period.dateFrom > period.dateTo && <Banner tone="error" text={t('documents.period.reversed')} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  fields: { rowGap: spacing.md },
+  field: { flexGrow: 1, flexBasis: 156 },
+});

@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { useController, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { QueryView } from '@/components/common/QueryView';
+import type { CompanyReference } from '@/generated';
+import { useCompanies } from '@/state/companies';
+import { Avatar } from '@/ui/Avatar';
+import { Button } from '@/ui/Button';
+import { FieldFrame } from '@/ui/form/FieldFrame';
+import { PickerBox } from '@/ui/form/PickerBox';
+import { Icon } from '@/ui/Icon';
+import { Row, type RowProps } from '@/ui/Row';
+import { SearchField } from '@/ui/SearchField';
+import { Sheet } from '@/ui/Sheet';
+import { useSheet } from '@/ui/useSheet';
+
+import type { RequestInput, RequestOutput } from './requestSchema';
+
+const MAX_NAMED_CLIENT_COUNT = 3;
+
+export function ClientsField({ form }: { form: UseFormReturn<RequestInput, unknown, RequestOutput> }) {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control: form.control, name: 'companies' });
+  const sheet = useSheet();
+  const label = t('requests.form.clients');
+  const count = field.value.length;
+  const countText = t('requests.form.clientCount', { count });
+  const text = count > MAX_NAMED_CLIENT_COUNT ? countText : field.value.map(({ name }) => name).join(', ');
+  return (
+    <FieldFrame label={label} error={fieldState.error?.message}>
+      <PickerBox label={label} text={text || undefined} icon="expand" hasError={fieldState.invalid} sheet={sheet} />
+      <Sheet sheet={sheet} title={label} subtitle={countText}>
+        <ClientChecklist selected={field.value} onChange={field.onChange} />
+        <Button label={t('common.done')} onPress={sheet.close} />
+      </Sheet>
+    </FieldFrame>
+  );
+}
+
+interface ClientChecklistProps {
+  selected: CompanyReference[];
+  onChange: (companies: CompanyReference[]) => void;
+}
+
+function ClientChecklist({ selected, onChange }: ClientChecklistProps) {
+  const { t } = useTranslation();
+  const [searchQuery, setSearchQuery] = useState('');
+  const query = useCompanies({ state: 'active', query: searchQuery || undefined });
+
+  const buildCheckboxProps = (companies: CompanyReference[]): Partial<RowProps> => {
+    const others = selected.filter(({ id }) => !companies.some((company) => company.id === id));
+    const isChecked = others.length + companies.length === selected.length;
+    return {
+      role: 'checkbox',
+      'aria-checked': isChecked,
+      trailing: isChecked ? <Icon name="task" color="info" isFilled /> : <Icon name="unchecked" />,
+      onPress: () => onChange(isChecked ? others : [...others, ...companies]),
+    };
+  };
+
+  return (
+    <>
+      <SearchField placeholder={t('staff.clients.search')} onSearch={setSearchQuery} />
+      <QueryView query={query}>
+        {(companies) => (
+          <View>
+            {companies.length === 0 && <Row icon="search" title={t('common.noResults')} />}
+            {companies.length > 1 && (
+              <Row
+                title={t(query.hasNextPage ? 'requests.form.allShown' : 'requests.form.all')}
+                {...buildCheckboxProps(companies)}
+              />
+            )}
+            {companies.map((company) => (
+              <Row
+                key={company.id}
+                title={company.name}
+                leading={<Avatar name={company.name} size={36} />}
+                {...buildCheckboxProps([company])}
+              />
+            ))}
+            {query.hasNextPage && (
+              <Row icon="expand" title={t('requests.showMore')} onPress={() => void query.fetchNextPage()} />
+            )}
+          </View>
+        )}
+      </QueryView>
+    </>
+  );
+}

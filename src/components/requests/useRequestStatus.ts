@@ -1,0 +1,34 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { router } from 'expo-router';
+
+import { getToday } from '@/domain/dates';
+import { isOutstanding } from '@/domain/documentRequests';
+import type { FileSource } from '@/domain/files';
+import { hasPermission } from '@/domain/permissions';
+import type { DocumentRequestResponse, RequestState } from '@/generated';
+import { useCurrentCompany } from '@/state/companies';
+import { cacheDocumentRequest, useQueuedAnswerIds } from '@/state/documentRequests';
+
+export type RequestStatus = RequestState | 'queued' | 'overdue';
+
+/** Returns the state of `request` as this user sees it, and whether they can answer it now. */
+export function useRequestStatus(request: DocumentRequestResponse): { status: RequestStatus; canAnswer: boolean } {
+  const company = useCurrentCompany();
+  const isQueued = useQueuedAnswerIds(company.id).has(request.id);
+  if (!isOutstanding(request)) return { status: request.state, canAnswer: false };
+  if (isQueued) return { status: 'queued', canAnswer: false };
+  const isOverdue = request.state === 'open' && request.dueDate < getToday(company.timeZone);
+  return {
+    status: isOverdue ? 'overdue' : request.state,
+    canAnswer: company.state === 'active' && !hasPermission(company, 'team'),
+  };
+}
+
+/** Returns the function that opens the screen of `request`, and the picker of `source` on it. */
+export function useOpenRequest(request: DocumentRequestResponse): (source?: FileSource) => void {
+  const queryClient = useQueryClient();
+  return (source) => {
+    cacheDocumentRequest(queryClient, request);
+    router.push({ pathname: `/companies/${request.companyId}/requests/${request.id}`, params: source && { source } });
+  };
+}

@@ -1,0 +1,15 @@
+import { type ActivityEntryResponse, listActivity, type ListActivityData } from '@/generated';
+
+import { buildAgendaKey } from './agenda';
+import { type PagedQuery, usePagedQuery } from './usePagedQuery';
+
+export type ActivityFilter = Omit<NonNullable<ListActivityData['query']>, 'cursor' | 'limit'>;
+
+export function useActivity(companyId: string, filter: ActivityFilter): PagedQuery<ActivityEntryResponse> {
+  return usePagedQuery({
+    queryKey: [...buildAgendaKey(companyId), 'activity', filter],
+    fetchPage: (cursor, signal) =>
+      listActivity({ path: { company_id: companyId }, query: { ...filter, cursor }, signal }),
+    isTransient: Boolean(filter.query),
+  });
+}
