@@ -1,0 +1,53 @@
+import * as Clipboard from 'expo-clipboard';
+import { useTranslation } from 'react-i18next';
+
+import { FileRow } from '@/components/files/FileRow';
+import { formatAccount } from '@/domain/bankDetails';
+import type { OrderDetails } from '@/generated';
+import { formatDayAndTime, formatFullDate, joinParts } from '@/i18n/format';
+import { RowCard } from '@/ui/Card';
+import { showSuccess } from '@/ui/feedback';
+import { IconButton } from '@/ui/IconButton';
+import { DetailRow } from '@/ui/Row';
+
+export function OrderFacts({ order }: { order: OrderDetails }) {
+  const { t } = useTranslation();
+  const { bankAccount, decider, paidAt, source } = order;
+  const copyAccount = async (account: string) => {
+    if (await Clipboard.setStringAsync(account)) showSuccess(t('orders.accountCopied'));
+  };
+
+  return (
+    <RowCard>
+      <DetailRow label={t('orders.fields.purpose')} value={order.purpose} />
+      {bankAccount ? (
+        <DetailRow
+          label={t('orders.fields.bankAccount')}
+          value={formatAccount(bankAccount)}
+          trailing={<IconButton icon="copy" label={t('orders.copyAccount')} onPress={() => void copyAccount(bankAccount)} />}
+        />
+      ) : null}
+      {bankAccount ? (
+        <DetailRow
+          label={t('orders.fields.bankName')}
+          value={joinParts(order.bankName, `${t('orders.fields.bankBik')}\u00A0${order.bankBik}`)}
+        />
+      ) : null}
+      {order.state !== 'awaiting' && !paidAt && (
+        <DetailRow label={t('orders.fields.dueDate')} value={formatFullDate(order.dueDate)} />
+      )}
+      <DetailRow
+        label={t('orders.preparedBy')}
+        value={joinParts(order.author.displayName, formatDayAndTime(order.createdAt))}
+      />
+      {decider && (
+        <DetailRow
+          label={t(order.state === 'approved' ? 'orders.approvedBy' : 'orders.rejectedBy')}
+          value={joinParts(decider.displayName, formatDayAndTime(order.stateChangedAt))}
+        />
+      )}
+      {paidAt ? <DetailRow label={t('orders.debitedOn')} value={formatFullDate(paidAt)} /> : null}
+      {source && <FileRow media={source} />}
+    </RowCard>
+  );
+}

@@ -1,0 +1,158 @@
+import {
+  type QueryClient,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import debounce from 'lodash.debounce';
+import { useEffect, useState } from 'react';
+
+import {
+  cancelOrder,
+  type CompanyEvent,
+  createOrder,
+  decideOrder,
+  getOrder,
+  getSingleTaxPreset,
+  listOrders,
+  type ListOrdersData,
+  listPayees,
+  type NewOrder,
+  type OrderDetails,
+  type OrderPreset,
+  type OrderResponse,
+  type PayeeResponse,
+  type PaymentTotal,
+  sumAwaitingOrders,
+} from '@/generated';
+import { useAdapters } from '@/adapters';
+import { i18n } from '@/i18n';
+import { getData } from '@/net/http';
+
+import { buildCompanyKey } from './companies';
+import { useIdempotencyHeaders } from './useIdempotencyHeaders';
+import { type PagedQuery, usePagedQuery } from './usePagedQuery';
+import { useServerEvent } from './useServerEvent';
+
+const REFRESH_DELAY_MS = 50;
+const MAX_REFRESH_DELAY_MS = 1000;
+
+export type OrderFilter = Omit<NonNullable<ListOrdersData['query']>, 'cursor' | 'limit'>;
+
+/** Orders and bank statements share one prefix, because a change of either can change the other. */
+export const buildPaymentsKey = (companyId: string) => [...buildCompanyKey(companyId), 'payments'] as const;
+const buildOrderKey = (companyId: string, orderId: string) => [...buildPaymentsKey(companyId), 'order', orderId];
+
+export function invalidatePayments(queryClient: QueryClient, companyId: string): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: buildPaymentsKey(companyId) });
+}
+
+export function useOrders(companyId: string, filter: OrderFilter): PagedQuery<OrderResponse> {
+  return usePagedQuery({
+    queryKey: [...buildPaymentsKey(companyId), 'orders', filter],
+    fetchPage: (cursor, signal) => listOrders({ path: { company_id: companyId }, query: { ...filter, cursor }, signal }),
+  });
+}
+
+export function useAwaitingTotal(companyId: string): UseQueryResult<PaymentTotal> {
+  return useQuery({
+    queryKey: [...buildPaymentsKey(companyId), 'awaitingTotal'],
+    queryFn: ({ signal }) => getData(sumAwaitingOrders({ path: { company_id: companyId }, signal })),
+  });
+}
+
+export function useOrder(companyId: string, orderId: string): UseQueryResult<OrderDetails> {
+  return useQuery({
+    queryKey: buildOrderKey(companyId, orderId),
+    queryFn: ({ signal }) => getData(getOrder({ path: { order_id: orderId }, signal })),
+  });
+}
+
+export function usePayees(companyId: string, query: string, enabled = true): PagedQuery<PayeeResponse> {
+  return usePagedQuery({
+    queryKey: [...buildPaymentsKey(companyId), 'payees', query],
+    fetchPage: (cursor, signal) => listPayees({ path: { company_id: companyId }, query: { query, cursor }, signal }),
+    isTransient: true,
+    enabled,
+  });
+}
+
+export function useLoadSingleTaxPreset(): UseMutationResult<OrderPreset, Error, void> {
+  return useMutation({ mutationFn: () => getData(getSingleTaxPreset()) });
+}
+
+/** The mutation options that store the returned order. A failure refetches too: a conflict means that it has changed. */
+function useOrderCacheUpdates(companyId: string) {
+  const queryClient = useQueryClient();
+  return {
+    onSettled: (order: OrderDetails | null | undefined) => {
+      if (order) queryClient.setQueryData(buildOrderKey(companyId, order.id), order);
+      void invalidatePayments(queryClient, companyId);
+    },
+  };
+}
+
+export function useCreateOrder(companyId: string): UseMutationResult<OrderDetails, Error, NewOrder> {
+  const getHeaders = useIdempotencyHeaders();
+  return useMutation({
+    mutationFn: (body: NewOrder) =>
+      getData(createOrder({ path: { company_id: companyId }, body, headers: getHeaders(body) })),
+    meta: { isErrorHandled: true },
+    ...useOrderCacheUpdates(companyId),
+  });
+}
+
+/** Asks for the device's biometrics or passcode first. The result is null if the user cancels that. */
+export function useApproveOrder(order: OrderResponse): UseMutationResult<OrderDetails | null, Error, void> {
+  const { deviceAuthenticator } = useAdapters();
+  return useMutation({
+    mutationFn: async () => {
+      const isConfirmed = await deviceAuthenticator.confirmIdentity({
+        promptMessage: i18n.t('orders.approval.confirm', { amountKopecks: order.amountKopecks }),
+        cancelLabel: i18n.t('common.cancel'),
+      });
+      return isConfirmed ? getData(decideOrder({ path: { order_id: order.id }, body: { state: 'approved' } })) : null;
+    },
+    ...useOrderCacheUpdates(order.companyId),
+  });
+}
+
+export function useRejectOrder(order: OrderResponse): UseMutationResult<OrderDetails, Error, string> {
+  return useMutation({
+    mutationFn: (reason: string) =>
+      getData(decideOrder({ path: { order_id: order.id }, body: { state: 'rejected', reason } })),
+    meta: { isErrorHandled: true },
+    ...useOrderCacheUpdates(order.companyId),
+  });
+}
+
+export function useCancelOrder(order: OrderResponse): UseMutationResult<OrderDetails, Error, void> {
+  return useMutation({
+    mutationFn: () => getData(cancelOrder({ path: { order_id: order.id } })),
+    ...useOrderCacheUpdates(order.companyId),
+  });
+}
+
+export function usePaymentLiveUpdates(): void {
+  const queryClient = useQueryClient();
+  // One statement can mark hundreds of orders paid, so a burst of events causes one refresh of each company.
+  const [{ companyIds, refreshCompanies }] = useState(() => {
+    const changedIds = new Set<string>();
+    const refreshChanged = () => {
+      changedIds.forEach((companyId) => void invalidatePayments(queryClient, companyId));
+      changedIds.clear();
+    };
+    return { companyIds: changedIds, refreshCompanies: debounce(refreshChanged, REFRESH_DELAY_MS, { maxWait: MAX_REFRESH_DELAY_MS }) };
+  });
+  useEffect(() => () => refreshCompanies.cancel(), [refreshCompanies]);
+  const scheduleRefresh = ({ companyId }: CompanyEvent) => {
+    companyIds.add(companyId);
+    refreshCompanies();
+  };
+
+  useServerEvent('order:new', scheduleRefresh);
+  useServerEvent('order:update', scheduleRefresh);
+  useServerEvent('reconciliation:update', scheduleRefresh);
+}
