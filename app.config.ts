@@ -24,6 +24,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-router',
+    ['expo-local-authentication', { faceIDPermission: 'Face ID confirms that it is you who approves a payment.' }],
     ['expo-localization', { supportedLocales: ['ru', 'en'] }],
     ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 120, backgroundColor: BRAND_COLOR }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],

@@ -4,6 +4,7 @@ import { filePicker } from '@/adapters/native/filePicker';
 import { registerApp } from '@/registerApp';
 
 import { datePicker } from './datePicker';
+import { deviceAuthenticator } from './deviceAuthenticator';
 import { fileStore } from './fileStore';
 import { backgroundScheduler, pushGateway } from './notifications';
 import { PdfView } from './PdfView';
@@ -14,6 +15,7 @@ registerApp({
   apiUrl: localStorage.getItem(API_URL_KEY) ?? 'http://127.0.0.1:8000',
   backgroundScheduler,
   datePicker,
+  deviceAuthenticator,
   filePicker,
   fileStore,
   PdfView,

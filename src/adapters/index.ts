@@ -2,6 +2,7 @@ import { type ComponentType, createContext, use } from 'react';
 
 import type { BackgroundScheduler } from './BackgroundScheduler';
 import type { DatePicker } from './DatePicker';
+import type { DeviceAuthenticator } from './DeviceAuthenticator';
 import type { FilePicker } from './FilePicker';
 import type { FileStore } from './FileStore';
 import type { PdfViewProps } from './PdfView';
@@ -13,6 +14,7 @@ export interface Adapters {
   apiUrl: string;
   backgroundScheduler: BackgroundScheduler;
   datePicker: DatePicker;
+  deviceAuthenticator: DeviceAuthenticator;
   filePicker: FilePicker;
   fileStore: FileStore;
   PdfView: ComponentType<PdfViewProps>;

@@ -5,6 +5,7 @@ import { useDemandLiveUpdates } from './demands';
 import { useNotificationLiveUpdates } from './notifications/liveUpdates';
 import { useReportLiveUpdates } from './reports';
 import { useIntegrationLiveUpdates } from './integrations';
+import { usePaymentLiveUpdates } from './orders';
 import { useTaskLiveUpdates } from './tasks';
 
 /** Runs each area's subscriptions for as long as the user is signed in. */
@@ -17,5 +18,6 @@ export function LiveUpdates(): null {
   useReportLiveUpdates();
   useTaskLiveUpdates();
   useIntegrationLiveUpdates();
+  usePaymentLiveUpdates();
   return null;
 }

@@ -1,4 +1,10 @@
-import { useMutation, type UseMutationResult, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import type { LocalFile } from '@/domain/files';
 import {
@@ -44,7 +50,9 @@ export function useBankPayments(companyId: string, finding: PaymentFinding): Pag
 
 export function useUploadStatement(companyId: string): UseMutationResult<BankStatementResponse, Error, LocalFile> {
   const queryClient = useQueryClient();
-  const { uploadFile } = useFileUpload((options) => uploadBankStatement({ ...options, path: { company_id: companyId } }));
+  const { uploadFile } = useFileUpload((options) =>
+    uploadBankStatement({ ...options, path: { company_id: companyId } }),
+  );
   return useMutation({
     mutationFn: uploadFile,
     onSuccess: () => invalidatePayments(queryClient, companyId),
@@ -55,12 +63,15 @@ export function useUploadStatement(companyId: string): UseMutationResult<BankSta
 export function useDismissFindings(companyId: string): UseMutationResult<unknown, Error, string[]> {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (paymentIds: string[]) => dismissPaymentFindings({ path: { company_id: companyId }, body: { paymentIds } }),
+    mutationFn: (paymentIds: string[]) =>
+      dismissPaymentFindings({ path: { company_id: companyId }, body: { paymentIds } }),
     onSuccess: () => invalidatePayments(queryClient, companyId),
   });
 }
 
-export function useRequestPaymentDocuments(companyId: string): UseMutationResult<unknown, Error, PaymentDocumentRequests> {
+export function useRequestPaymentDocuments(
+  companyId: string,
+): UseMutationResult<unknown, Error, PaymentDocumentRequests> {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (body: PaymentDocumentRequests) => requestPaymentDocuments({ path: { company_id: companyId }, body }),

@@ -52,7 +52,8 @@ export function invalidatePayments(queryClient: QueryClient, companyId: string):
 export function useOrders(companyId: string, filter: OrderFilter): PagedQuery<OrderResponse> {
   return usePagedQuery({
     queryKey: [...buildPaymentsKey(companyId), 'orders', filter],
-    fetchPage: (cursor, signal) => listOrders({ path: { company_id: companyId }, query: { ...filter, cursor }, signal }),
+    fetchPage: (cursor, signal) =>
+      listOrders({ path: { company_id: companyId }, query: { ...filter, cursor }, signal }),
   });
 }
 
@@ -144,7 +145,10 @@ export function usePaymentLiveUpdates(): void {
       changedIds.forEach((companyId) => void invalidatePayments(queryClient, companyId));
       changedIds.clear();
     };
-    return { companyIds: changedIds, refreshCompanies: debounce(refreshChanged, REFRESH_DELAY_MS, { maxWait: MAX_REFRESH_DELAY_MS }) };
+    return {
+      companyIds: changedIds,
+      refreshCompanies: debounce(refreshChanged, REFRESH_DELAY_MS, { maxWait: MAX_REFRESH_DELAY_MS }),
+    };
   });
   useEffect(() => () => refreshCompanies.cancel(), [refreshCompanies]);
   const scheduleRefresh = ({ companyId }: CompanyEvent) => {

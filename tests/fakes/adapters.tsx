@@ -27,6 +27,7 @@ export function createFakeAdapters(): Adapters {
     apiUrl: '',
     backgroundScheduler: { defineTask: jest.fn(), startTask: jest.fn(), stopTask: jest.fn() },
     datePicker: { presentation: 'dialog', View: FakeDatePicker },
+    deviceAuthenticator: { confirmIdentity: jest.fn().mockResolvedValue(true) },
     filePicker: createFakeFilePicker(),
     fileStore: createFakeFileStore(),
     PdfView: FakePdfView,

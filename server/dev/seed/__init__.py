@@ -8,6 +8,7 @@ from ajour.core.services import Services
 from ajour.db.users import User
 from dev.seed.accounts import seed_accounts
 from dev.seed.context import SeedContext
+from dev.seed.payments import seed_payments
 from dev.seed.payroll import seed_payroll
 from dev.seed.demands import seed_demands
 from dev.seed.reports import seed_reports
@@ -16,6 +17,7 @@ from dev.seed.team_notes import seed_team_notes
 
 SEED_MODULES: list[Callable[[SeedContext], Awaitable[None]]] = [
     seed_accounts,
+    seed_payments,
     seed_payroll,
     seed_demands,
     seed_reports,

@@ -4,7 +4,11 @@ import { AppError } from '@/domain/errors';
 
 import type { DeviceAuthenticator } from '../DeviceAuthenticator';
 
-const CANCELLATION_ERRORS: LocalAuthentication.LocalAuthenticationError[] = ['user_cancel', 'system_cancel', 'app_cancel'];
+const CANCELLATION_ERRORS: LocalAuthentication.LocalAuthenticationError[] = [
+  'user_cancel',
+  'system_cancel',
+  'app_cancel',
+];
 
 export const deviceAuthenticator: DeviceAuthenticator = {
   async confirmIdentity(prompt) {

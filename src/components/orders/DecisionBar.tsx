@@ -26,7 +26,12 @@ export function DecisionBar({ order }: { order: OrderDetails }) {
       {status === 'awaiting' && (
         <OnlineActionBar
           secondary={{ label: t('orders.reject'), disabled: approval.isPending, onPress: rejectSheet.open }}
-          primary={{ label: t('orders.approve'), icon: 'check', isLoading: approval.isPending, onPress: approveSheet.open }}
+          primary={{
+            label: t('orders.approve'),
+            icon: 'check',
+            isLoading: approval.isPending,
+            onPress: approveSheet.open,
+          }}
         />
       )}
       <ConfirmSheet

@@ -22,7 +22,12 @@ export function OnlineActionBar({ primary, secondary }: { primary: ButtonProps; 
       )}
       <View style={styles.buttons}>
         {secondary && (
-          <Button variant="destructive" {...secondary} disabled={!isOnline || secondary.disabled} style={styles.secondary} />
+          <Button
+            variant="destructive"
+            {...secondary}
+            disabled={!isOnline || secondary.disabled}
+            style={styles.secondary}
+          />
         )}
         <Button {...primary} disabled={!isOnline} style={styles.primary} />
       </View>

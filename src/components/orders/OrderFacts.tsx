@@ -24,7 +24,9 @@ export function OrderFacts({ order }: { order: OrderDetails }) {
         <DetailRow
           label={t('orders.fields.bankAccount')}
           value={formatAccount(bankAccount)}
-          trailing={<IconButton icon="copy" label={t('orders.copyAccount')} onPress={() => void copyAccount(bankAccount)} />}
+          trailing={
+            <IconButton icon="copy" label={t('orders.copyAccount')} onPress={() => void copyAccount(bankAccount)} />
+          }
         />
       ) : null}
       {bankAccount ? (

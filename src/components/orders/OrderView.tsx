@@ -35,7 +35,9 @@ export function OrderView({ order, onRefresh }: { order: OrderDetails; onRefresh
           <OrderSummary order={order} />
         </Card>
         {status !== 'expired' && <OrderWarnings order={order} />}
-        {order.rejectReason ? <Banner tone="neutral" title={`${t('orders.rejection.reason')}:`} text={order.rejectReason} /> : null}
+        {order.rejectReason ? (
+          <Banner tone="neutral" title={`${t('orders.rejection.reason')}:`} text={order.rejectReason} />
+        ) : null}
         {status === 'expired' && <Banner tone="neutral" text={t('orders.expiredHint')} />}
         {status === 'awaiting' && !isOwner && <Banner tone="neutral" icon="clock" text={t('orders.awaitingHint')} />}
         {order.state === 'approved' && <BankActions order={order} />}

@@ -24,12 +24,21 @@ interface QrSheetProps {
 export function QrSheet({ sheet, order, path, onShare }: QrSheetProps) {
   const { t } = useTranslation();
   return (
-    <Sheet sheet={sheet} title={t('orders.bank.qr')} subtitle={joinParts(order.payee, formatMoney(order.amountKopecks))}>
+    <Sheet
+      sheet={sheet}
+      title={t('orders.bank.qr')}
+      subtitle={joinParts(order.payee, formatMoney(order.amountKopecks))}
+    >
       <QrImage path={path} />
       <Text variant="caption" color="textSecondary" align="center">
         {t('orders.bank.qrInstruction')}
       </Text>
-      <Button variant="secondary" icon="share" label={t('orders.bank.shareQr')} onPress={() => sheet.closeThen(onShare)} />
+      <Button
+        variant="secondary"
+        icon="share"
+        label={t('orders.bank.shareQr')}
+        onPress={() => sheet.closeThen(onShare)}
+      />
     </Sheet>
   );
 }

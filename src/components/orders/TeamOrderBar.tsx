@@ -14,7 +14,11 @@ export function TeamOrderBar({ order }: { order: OrderResponse }) {
   const { status } = useOrderStatus(order);
   const cancellation = useCancelOrder(order);
   const sheet = useSheet();
-  const cancelButton = { label: t('orders.cancellation.action'), isLoading: cancellation.isPending, onPress: sheet.open };
+  const cancelButton = {
+    label: t('orders.cancellation.action'),
+    isLoading: cancellation.isPending,
+    onPress: sheet.open,
+  };
   const repeatOrder = () => router.push(`/companies/${order.companyId}/orders/new?repeatId=${order.id}`);
 
   return (

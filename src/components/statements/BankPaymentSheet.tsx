@@ -21,7 +21,8 @@ interface BankPaymentSheetProps {
 export function BankPaymentSheet({ sheet, payment, onDismiss }: BankPaymentSheetProps) {
   const { t } = useTranslation();
   const { order } = payment;
-  const formatPayee = (name: string, inn: string) => joinParts(name, inn && `${t('orders.fields.payeeInn')}\u00A0${inn}`);
+  const formatPayee = (name: string, inn: string) =>
+    joinParts(name, inn && `${t('orders.fields.payeeInn')}\u00A0${inn}`);
   const details = {
     [t('orders.form.payee')]: formatPayee(payment.payee, payment.payeeInn),
     [t('orders.fields.bankAccount')]: formatAccount(payment.payeeAccount),
@@ -45,7 +46,9 @@ export function BankPaymentSheet({ sheet, payment, onDismiss }: BankPaymentSheet
       subtitle={t('statements.debitedOn', { date: payment.paidOn })}
     >
       <View>
-        {Object.entries(details).map(([label, value]) => (value ? <DetailRow key={label} label={label} value={value} /> : null))}
+        {Object.entries(details).map(([label, value]) =>
+          value ? <DetailRow key={label} label={label} value={value} /> : null,
+        )}
       </View>
       {approvedValues ? <Banner tone="warning" title={t('statements.approvedValues')} text={approvedValues} /> : null}
       {order && (
@@ -55,7 +58,9 @@ export function BankPaymentSheet({ sheet, payment, onDismiss }: BankPaymentSheet
           onPress={() => sheet.closeThen(() => router.push(getOrderPath(order)))}
         />
       )}
-      {onDismiss && <Button icon="check" label={t('statements.dismissal.one')} onPress={() => sheet.closeThen(onDismiss)} />}
+      {onDismiss && (
+        <Button icon="check" label={t('statements.dismissal.one')} onPress={() => sheet.closeThen(onDismiss)} />
+      )}
     </Sheet>
   );
 }

@@ -19,8 +19,17 @@ export function FindingList<Item extends { id: string }>({ finding, ...listProps
   return (
     <PagedList
       {...listProps}
-      header={Boolean(listProps.query.data?.length) && <Banner tone="neutral" text={t(`statements.findings.${finding}.hint`)} />}
-      empty={{ icon: 'approvals', tone: 'success', title: t('statements.noFindings'), hint: t('statements.noFindingsHint') }}
+      header={
+        Boolean(listProps.query.data?.length) && (
+          <Banner tone="neutral" text={t(`statements.findings.${finding}.hint`)} />
+        )
+      }
+      empty={{
+        icon: 'approvals',
+        tone: 'success',
+        title: t('statements.noFindings'),
+        hint: t('statements.noFindingsHint'),
+      }}
     />
   );
 }

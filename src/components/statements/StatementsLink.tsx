@@ -21,7 +21,9 @@ export function StatementsLink({ companyId }: { companyId: string }) {
         leading={<IconBox icon="reconciliation" tone="violet" />}
         title={t('statements.title')}
         subtitle={
-          data?.checkedUntil ? t('statements.checkedUntil', { date: formatDate(data.checkedUntil) }) : t('statements.linkHint')
+          data?.checkedUntil
+            ? t('statements.checkedUntil', { date: formatDate(data.checkedUntil) })
+            : t('statements.linkHint')
         }
         trailing={<CountBadge count={findingCount} background="alertFill" />}
         hasChevron

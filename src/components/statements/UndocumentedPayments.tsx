@@ -31,7 +31,10 @@ export function UndocumentedPayments() {
   const query = useBankPayments(company.id, 'missing_document');
   const requests = useRequestPaymentDocuments(company.id);
   const today = getToday(company.timeZone);
-  const form = useForm({ resolver: zodResolver(schema), defaultValues: { dueDate: addDays(today, DEFAULT_TERM_DAYS) } });
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { dueDate: addDays(today, DEFAULT_TERM_DAYS) },
+  });
   const [excludedIds, setExcludedIds] = useState<string[]>([]);
   const isTeam = hasPermission(company, 'team');
   const loadedIds = query.data?.map(({ id }) => id) ?? [];
@@ -49,8 +52,12 @@ export function UndocumentedPayments() {
         payment={payment}
         role="checkbox"
         aria-checked={isSelected}
-        leading={isSelected ? <Icon name="approvals" color="info" isFilled size={26} /> : <Icon name="unselected" size={26} />}
-        onPress={() => setExcludedIds(isSelected ? [...excludedIds, payment.id] : excludedIds.filter((id) => id !== payment.id))}
+        leading={
+          isSelected ? <Icon name="task" color="info" isFilled size={26} /> : <Icon name="unchecked" size={26} />
+        }
+        onPress={() =>
+          setExcludedIds(isSelected ? [...excludedIds, payment.id] : excludedIds.filter((id) => id !== payment.id))
+        }
       />
     );
   };

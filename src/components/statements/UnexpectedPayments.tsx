@@ -41,7 +41,12 @@ export function UnexpectedPayments({ finding }: { finding: PaymentFinding }) {
       />
       {isOwner && paymentIds.length > 1 && (
         <ActionBar>
-          <Button variant="secondary" label={dismissalLabel} isLoading={dismissal.isPending} onPress={dismissalSheet.open} />
+          <Button
+            variant="secondary"
+            label={dismissalLabel}
+            isLoading={dismissal.isPending}
+            onPress={dismissalSheet.open}
+          />
         </ActionBar>
       )}
       {selectedPayment && (

@@ -42,7 +42,11 @@ export function UploadBar({ companyId }: { companyId: string }) {
         />
       </ActionBar>
       <FileSourceSheet picker={picker} />
-      <Sheet sheet={sheet} title={t('statements.result.title')} subtitle={statement && formatStatementPeriod(statement)}>
+      <Sheet
+        sheet={sheet}
+        title={t('statements.result.title')}
+        subtitle={statement && formatStatementPeriod(statement)}
+      >
         {statement && (
           <View>
             <Row title={t('statements.result.transactions')} value={formatInteger(statement.documentCount)} />

@@ -76,7 +76,12 @@ export const orders = {
     title: 'Reject this payment?',
     reason: 'Reason',
     reasonRequired: 'Tell the accountant why',
-    reasons: { alreadyPaid: 'Already paid', wrongAmount: 'Wrong amount', wrongDetails: 'Wrong details', notNow: 'Pay later' },
+    reasons: {
+      alreadyPaid: 'Already paid',
+      wrongAmount: 'Wrong amount',
+      wrongDetails: 'Wrong details',
+      notNow: 'Pay later',
+    },
     confirm: 'Reject payment',
     done: 'You rejected the payment',
   },

@@ -6,7 +6,8 @@ export const statements = {
   uploaded: 'Uploaded',
   upload: 'Upload a statement',
   emptyTitle: 'No statements yet',
-  emptyHint: 'Export a statement in the 1C format from your online bank. We will compare it with the approved payments.',
+  emptyHint:
+    'Export a statement in the 1C format from your online bank. We will compare it with the approved payments.',
   allMatched: 'Everything matches',
   allMatchedHint: 'No payment needs a second look',
   noFindings: 'Nothing here',
@@ -64,13 +65,17 @@ export const statements = {
     done: 'Requested from the client',
   },
   errors: {
-    statement_format_unknown: 'This is not a 1C statement. In your online bank, export the statement for 1C as a .txt file.',
-    statement_not_from_bank: 'This file holds payments to be sent to a bank. Upload the statement that the bank exports.',
+    statement_format_unknown:
+      'This is not a 1C statement. In your online bank, export the statement for 1C as a .txt file.',
+    statement_not_from_bank:
+      'This file holds payments to be sent to a bank. Upload the statement that the bank exports.',
     statement_truncated: 'The file is incomplete. Export the statement again.',
     statement_malformed: 'The file is damaged at line {{lineNumber}}. Export the statement again.',
-    statement_value_invalid: 'Line {{lineNumber}}: cannot read “{{value}}” in the field {{key}}. Export the statement again.',
+    statement_value_invalid:
+      'Line {{lineNumber}}: cannot read “{{value}}” in the field {{key}}. Export the statement again.',
     statement_value_missing: 'The section at line {{lineNumber}} has no field {{key}}. Export the statement again.',
     statement_too_large: 'The statement is too large. Export a shorter period.',
-    statement_account_mismatch: 'This statement is for account {{account}}, but the company’s account is {{expectedAccount}}.',
+    statement_account_mismatch:
+      'This statement is for account {{account}}, but the company’s account is {{expectedAccount}}.',
   },
 };

@@ -72,7 +72,8 @@ export const statements = {
     statement_not_from_bank: 'В этом файле платежи для отправки в банк. Загрузите выписку, которую выгружает банк.',
     statement_truncated: 'Файл неполный. Выгрузите выписку заново.',
     statement_malformed: 'Файл повреждён в строке {{lineNumber}}. Выгрузите выписку заново.',
-    statement_value_invalid: 'Строка {{lineNumber}}: не удалось прочитать «{{value}}» в поле {{key}}. Выгрузите выписку заново.',
+    statement_value_invalid:
+      'Строка {{lineNumber}}: не удалось прочитать «{{value}}» в поле {{key}}. Выгрузите выписку заново.',
     statement_value_missing: 'В разделе со строки {{lineNumber}} нет поля {{key}}. Выгрузите выписку заново.',
     statement_too_large: 'Выписка слишком большая. Выберите период покороче.',
     statement_account_mismatch: 'Это выписка по счёту {{account}}, а счёт компании — {{expectedAccount}}.',

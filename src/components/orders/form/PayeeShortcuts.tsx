@@ -20,7 +20,11 @@ export function PayeeShortcuts({ form, isSingleTaxPayment }: { form: OrderFormSt
 
   const applyPayee = (payee?: PayeeResponse) => {
     sheet.close();
-    fillValues(form, { ...getPayeeValues(payee), isSingleTaxPayment: false, ...(isSingleTaxPayment && { purpose: '' }) });
+    fillValues(form, {
+      ...getPayeeValues(payee),
+      isSingleTaxPayment: false,
+      ...(isSingleTaxPayment && { purpose: '' }),
+    });
   };
   const applyPreset = (preset: OrderPreset) =>
     fillValues(form, { ...getPayeeValues(preset), purpose: preset.purpose, isSingleTaxPayment: true });
@@ -35,7 +39,9 @@ export function PayeeShortcuts({ form, isSingleTaxPayment }: { form: OrderFormSt
           label={t('orders.form.singleTax')}
           isSelected={isSingleTaxPayment}
           disabled={presetRequest.isPending}
-          onPress={() => (isSingleTaxPayment ? applyPayee() : presetRequest.mutate(undefined, { onSuccess: applyPreset }))}
+          onPress={() =>
+            isSingleTaxPayment ? applyPayee() : presetRequest.mutate(undefined, { onSuccess: applyPreset })
+          }
         />
       </ChipRow>
       <SearchSheet

@@ -32,7 +32,10 @@ export default function ApprovalsScreen() {
   );
 
   return (
-    <CompanyTabScreen title={t('common.tabs.approvals')} actions={createAction && <HeaderButton icon="add" {...createAction} />}>
+    <CompanyTabScreen
+      title={t('common.tabs.approvals')}
+      actions={createAction && <HeaderButton icon="add" {...createAction} />}
+    >
       <QueryView query={awaitingQuery}>
         {() => (
           <PagedList

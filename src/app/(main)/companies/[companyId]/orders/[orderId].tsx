@@ -13,7 +13,10 @@ export default function OrderScreen() {
   const { orderId } = useLocalSearchParams<{ orderId: string }>();
   const query = useOrder(company.id, orderId);
   return (
-    <Screen title={query.data ? t('orders.headerTitle', { number: query.data.number }) : t('orders.untitled')} subtitle={company.name}>
+    <Screen
+      title={query.data ? t('orders.headerTitle', { number: query.data.number }) : t('orders.untitled')}
+      subtitle={company.name}
+    >
       <QueryView query={query}>{(order) => <OrderView order={order} onRefresh={query.refetch} />}</QueryView>
     </Screen>
   );

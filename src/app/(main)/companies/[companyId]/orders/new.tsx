@@ -11,7 +11,11 @@ import { ListSkeleton } from '@/ui/ListSkeleton';
 
 export default function NewOrderScreen() {
   const { repeatId } = useLocalSearchParams<{ repeatId?: string }>();
-  return <PermissionGate permission="team">{repeatId ? <RepeatedOrderForm orderId={repeatId} /> : <OrderForm />}</PermissionGate>;
+  return (
+    <PermissionGate permission="team">
+      {repeatId ? <RepeatedOrderForm orderId={repeatId} /> : <OrderForm />}
+    </PermissionGate>
+  );
 }
 
 function RepeatedOrderForm({ orderId }: { orderId: string }) {
