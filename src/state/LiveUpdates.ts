@@ -6,6 +6,7 @@ import { useNotificationLiveUpdates } from './notifications/liveUpdates';
 import { useReportLiveUpdates } from './reports';
 import { useIntegrationLiveUpdates } from './integrations';
 import { usePaymentLiveUpdates } from './orders';
+import { usePayrollLiveUpdates } from './payroll/cache';
 import { useTaskLiveUpdates } from './tasks';
 
 /** Runs each area's subscriptions for as long as the user is signed in. */
@@ -16,6 +17,7 @@ export function LiveUpdates(): null {
   useDemandLiveUpdates();
   useNotificationLiveUpdates();
   useReportLiveUpdates();
+  usePayrollLiveUpdates();
   useTaskLiveUpdates();
   useIntegrationLiveUpdates();
   usePaymentLiveUpdates();

@@ -2,7 +2,7 @@ import { type InfiniteData, type QueryKey, useInfiniteQuery, type UseInfiniteQue
 
 import { getData } from '@/net/http';
 
-interface Page<Item> {
+export interface Page<Item> {
   items: Item[];
   nextCursor: string | null;
 }

@@ -53,15 +53,19 @@ const GLYPHS = {
   reply: 'arrow-undo',
   report: 'document-attach',
   retry: 'refresh',
+  salary: 'wallet',
   search: 'search',
   send: 'send',
   settings: 'settings',
   share: 'share',
+  sickLeave: 'medkit',
   task: 'checkbox',
   tax: 'library',
   unchecked: 'square',
   warehouse: 'cube',
+  vacation: 'sunny',
   warning: 'warning',
+  workbook: 'grid',
 } as const;
 
 export type IconName = keyof typeof GLYPHS;

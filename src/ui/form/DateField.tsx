@@ -15,20 +15,24 @@ interface DateFieldProps<Values extends FieldValues, Output> extends FieldProps<
   minDate?: CalendarDate;
   maxDate?: CalendarDate;
   isClearable?: boolean;
+  /** Shown while the field is empty, if an empty value stands for this date. */
+  defaultDate?: CalendarDate;
+  /** The caller shows the error's text, as under a pair of fields. */
+  isErrorHidden?: boolean;
 }
 
 /** Its value is a CalendarDate, or '' while empty. */
 export function DateField<Values extends FieldValues, Output>(props: DateFieldProps<Values, Output>) {
-  const { form, name, minDate, maxDate, isClearable, ...frameProps } = props;
+  const { form, name, minDate, maxDate, isClearable, defaultDate, isErrorHidden, ...frameProps } = props;
   const { label } = frameProps;
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control: form.control, name });
   const sheet = useSheet();
-  const date: CalendarDate = field.value;
+  const date: CalendarDate = field.value || (defaultDate ?? '');
   const text = date ? formatFullDate(date) : undefined;
 
   return (
-    <FieldFrame {...frameProps} error={fieldState.error?.message}>
+    <FieldFrame {...frameProps} error={isErrorHidden ? undefined : fieldState.error?.message}>
       <View style={styles.line}>
         <View style={styles.box}>
           <PickerBox label={label} text={text} icon="calendar" hasError={fieldState.invalid} sheet={sheet} />

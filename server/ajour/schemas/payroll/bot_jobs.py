@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import ConfigDict, Field
 
 from ajour.domain.payroll.kinds import AbsenceKind, BotJobState, BotJobType
 from ajour.domain.payroll.payment_type import PaymentType
@@ -20,6 +20,9 @@ class CertificateParams(ApiModel):
 
 class PaymentsParams(ApiModel):
     """Without `paid_on`, each payment takes its usual pay day."""
+
+    # One schema serves the request and the response.
+    model_config = ConfigDict(json_schema_serialization_defaults_required=False)
 
     payment_type: Literal[PaymentType.SALARY, PaymentType.ADVANCE, PaymentType.VACATION_PAY]
     period: Month
