@@ -3,10 +3,11 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ajour.core.access import CompanyAccess, get_company_resource
+from ajour.core.activity import record_activity
 from ajour.core.media import claim_upload, merge_photos
 from ajour.core.services import Services
 from ajour.core.thread import mark_messages_updated
@@ -14,6 +15,7 @@ from ajour.db.attachments import Attachment
 from ajour.db.media import Media
 from ajour.db.messages import Message
 from ajour.db.users import User
+from ajour.domain.activity import ActivityAction
 from ajour.domain.dates import get_local_date
 from ajour.domain.documents import PDF_MIME, ReviewState
 from ajour.domain.roles import Permission
@@ -61,8 +63,10 @@ async def create_attachments(
         attachments = [attachment for attachment in attachments if attachment not in photos[1:]]
     if files.replaces_attachment_id is not None:
         await replace_returned_attachment(session, files.replaces_attachment_id, attachments[0], access, now=now)
-    earlier_copies = await list_copies(session, access.company.id, {item.media.sha256 for item in attachments})
-    flag_duplicates([*earlier_copies, *attachments])
+    originals = await session.scalars(select_copies(attachments).where(Attachment.duplicate_of_id.is_(None)))
+    flag_duplicates([*originals, *attachments])
+    for attachment in attachments:
+        record_document_activity(session, access, ActivityAction.DOCUMENT_SENT, attachment, now)
     return attachments
 
 
@@ -91,16 +95,17 @@ async def replace_returned_attachment(
     await mark_messages_updated(session, Message.id == returned.message_id, now=now)
 
 
-async def list_copies(session: AsyncSession, company_id: UUID, checksums: set[str]) -> list[Attachment]:
-    """List the company's attachments whose content has one of the SHA-256 `checksums`, in the order of sending."""
-    statement = (
+def select_copies(attachments: list[Attachment]) -> Select[Attachment]:
+    """Select the company's stored attachments with the content of one of `attachments`, in the order of sending."""
+    checksums = {attachment.media.sha256 for attachment in attachments}
+    return (
         select(Attachment)
         .join(Media)
         .join(Message, Message.id == Attachment.message_id)
-        .where(Media.company_id == company_id, Media.sha256.in_(checksums))
+        .where(Media.company_id == attachments[0].company_id, Media.sha256.in_(checksums))
         .order_by(Message.created_at, Attachment.position)
+        .execution_options(populate_existing=True)
     )
-    return list(await session.scalars(statement))
 
 
 def flag_duplicates(attachments: list[Attachment]) -> None:
@@ -113,3 +118,18 @@ def flag_duplicates(attachments: list[Attachment]) -> None:
             and (attachment.is_confidential or not earlier.is_confidential)
         )
         attachment.duplicate_of_id = next(original_ids, None)
+
+
+def record_document_activity(
+    session: AsyncSession, access: CompanyAccess, action: ActivityAction, attachment: Attachment, now: datetime
+) -> None:
+    record_activity(
+        session,
+        access,
+        action,
+        now=now,
+        subject=attachment.file_name,
+        resource_id=attachment.id,
+        amount_kopecks=attachment.amount_kopecks,
+        reason=attachment.return_reason if action is ActivityAction.DOCUMENT_RETURNED else None,
+    )

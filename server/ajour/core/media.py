@@ -21,7 +21,7 @@ from ajour.domain.documents import MediaVisibility, correct_file_extension
 from ajour.domain.errors import InvalidInputError
 from ajour.domain.roles import Permission
 from ajour.file_formats.inspection import inspect_file
-from ajour.file_formats.photo_pdf import write_photo_pdf
+from ajour.file_formats.photo_pdf import render_photo_pdf
 from ajour.gateways.worker_process import run_in_worker
 
 
@@ -88,16 +88,14 @@ async def merge_photos(services: Services, photos: list[Media]) -> Media:
             async with await anyio.open_file(path, "wb") as file:
                 async for chunk in services.media_store.read_chunks(photo.content_key):
                     await file.write(chunk)
-        pdf_path = Path(directory, "merged.pdf")
-        await run_in_worker(write_photo_pdf, photo_paths, pdf_path)
-        with pdf_path.open("rb") as source:
-            document = await store_media(
-                services,
-                source,
-                file_name=first_photo.file_name,
-                company_id=first_photo.company_id,
-                uploader_id=first_photo.uploader_id,
-            )
+        pdf = await run_in_worker(render_photo_pdf, photo_paths)
+    document = await store_media(
+        services,
+        BytesIO(pdf),
+        file_name=first_photo.file_name,
+        company_id=first_photo.company_id,
+        uploader_id=first_photo.uploader_id,
+    )
     document.visibility = first_photo.visibility
     for photo in photos:
         photo.visibility = MediaVisibility.REMOVED

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, true
 from sqlalchemy.orm import Mapped, mapped_column
 
 from ajour.db.base import CompanyResource
@@ -12,7 +12,7 @@ class Media(CompanyResource):
     """A stored file. Its bytes are in the media store under `content_key`."""
 
     __tablename__ = "media"
-    __table_args__ = (Index(None, "company_id", "sha256"),)
+    __table_args__ = (Index(None, "company_id", "sha256"), Index(None, "visibility", "has_content"))
 
     uploader_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     visibility: Mapped[MediaVisibility] = mapped_column(default=MediaVisibility.UPLOADER)
@@ -24,6 +24,8 @@ class Media(CompanyResource):
     width: Mapped[int | None]
     height: Mapped[int | None]
     has_thumbnail: Mapped[bool]
+    # False once the bytes of a removed file are deleted. The row stays, because other rows may refer to it.
+    has_content: Mapped[bool] = mapped_column(server_default=true())
     created_at: Mapped[datetime]
 
     @property

@@ -13,6 +13,7 @@ from ajour.domain.documents import PDF_MIME
 from ajour.domain.errors import InvalidInputError
 
 IMAGE_MIMES = {"JPEG": "image/jpeg", "MPO": "image/jpeg", "PNG": "image/png", "HEIF": "image/heic"}
+IMAGE_SIGNATURES = (b"\xff\xd8\xff", b"\x89PNG")
 PDF_HEADER_SEARCH_BYTES = 1024
 THUMBNAIL_SIZE = 480
 MAX_PIXEL_COUNT = 64_000_000
@@ -32,13 +33,16 @@ class FileProperties:
 
 
 def inspect_file(path: Path) -> FileProperties:
-    with path.open("rb") as file:
-        header = file.read(PDF_HEADER_SEARCH_BYTES)
-        file.seek(0)
-        sha256 = hashlib.file_digest(file, "sha256").hexdigest()
-    if not header:
+    content = path.read_bytes()
+    if not content:
         raise InvalidInputError("file_empty", "file has 0 bytes")
-    return inspect_pdf(path, sha256) if b"%PDF-" in header else inspect_image(path, sha256)
+    sha256 = hashlib.sha256(content).hexdigest()
+    if content.startswith(IMAGE_SIGNATURES) or b"%PDF-" not in content[:PDF_HEADER_SEARCH_BYTES]:
+        return inspect_image(path, sha256)
+    # PDFium repairs a truncated file silently, without its last pages.
+    if content.rfind(b"%%EOF") <= content.rfind(b" obj"):
+        raise InvalidInputError("file_damaged", "PDF has no end-of-file marker after its last object")
+    return inspect_pdf(path, sha256)
 
 
 def inspect_pdf(path: Path, sha256: str) -> FileProperties:
@@ -46,7 +50,7 @@ def inspect_pdf(path: Path, sha256: str) -> FileProperties:
         with pypdfium2.PdfDocument(path) as document:
             page = document[0]
             image = page.render(scale=THUMBNAIL_SIZE / max(page.get_size())).to_pil()
-            return FileProperties(PDF_MIME, sha256, encode_jpeg(image), page_count=len(document))
+            return FileProperties(PDF_MIME, sha256, encode_jpeg(image, THUMBNAIL_SIZE), page_count=len(document))
     except pypdfium2.PdfiumError as error:
         if error.err_code == pypdfium2.raw.FPDF_ERR_PASSWORD:
             return FileProperties(PDF_MIME, sha256)
@@ -61,8 +65,7 @@ def inspect_image(path: Path, sha256: str) -> FileProperties:
                 raise Image.DecompressionBombError
             if image.getexif().get(ExifTags.Base.Orientation) in TRANSPOSED_ORIENTATIONS:
                 width, height = height, width
-            image.thumbnail((THUMBNAIL_SIZE, THUMBNAIL_SIZE))
-            thumbnail = encode_jpeg(ImageOps.exif_transpose(image))
+            thumbnail = encode_jpeg(image, THUMBNAIL_SIZE)
             return FileProperties(IMAGE_MIMES[str(image.format)], sha256, thumbnail, width=width, height=height)
     except Image.DecompressionBombError:
         raise InvalidInputError("image_too_large", f"image has more than {MAX_PIXEL_COUNT} pixels") from None
@@ -72,7 +75,12 @@ def inspect_image(path: Path, sha256: str) -> FileProperties:
         raise InvalidInputError("file_damaged", f"image cannot be decoded: {error}") from None
 
 
-def encode_jpeg(image: Image.Image) -> bytes:
+def encode_jpeg(image: Image.Image, max_side: int) -> bytes:
+    """Encode `image` upright and on white. It may be shrunk in place, which lets a JPEG decode at a reduced size."""
+    if image.mode == "I;16":  # convert() alone would clip a 16-bit scan to white.
+        image = image.point(lambda value: value / 256).convert("L")
+    image.thumbnail((max_side, max_side))
+    image = ImageOps.exif_transpose(image)
     flattened = Image.alpha_composite(Image.new("RGBA", image.size, "white"), image.convert("RGBA"))
     buffer = BytesIO()
     flattened.convert("RGB").save(buffer, "JPEG", quality=80)

@@ -5,7 +5,7 @@ from io import BytesIO
 from pathlib import Path
 
 import pypdfium2
-from PIL import ExifTags, Image, ImageOps
+from PIL import ExifTags, Image
 
 from ajour.domain.documents import MAX_FILE_SIZE_BYTES
 from ajour.file_formats.inspection import encode_jpeg
@@ -16,13 +16,15 @@ MAX_ENCODED_SIDE = 3000
 DOWNSCALE_FACTOR = 0.75
 
 
-def write_photo_pdf(photo_paths: Sequence[Path], output_path: Path) -> None:
-    """Write one upright page per photo. The pages share the size limit of a file equally."""
+def render_photo_pdf(photo_paths: Sequence[Path]) -> bytes:
+    """Render one upright page per photo. The pages share the size limit of a file equally."""
     max_page_bytes = MAX_FILE_SIZE_BYTES // len(photo_paths) - PAGE_OVERHEAD_BYTES
+    output = BytesIO()
     with pypdfium2.PdfDocument.new() as document:
         for path in photo_paths:
             add_jpeg_page(document, read_upright_jpeg(path, max_page_bytes))
-        document.save(output_path)
+        document.save(output)
+    return output.getvalue()
 
 
 def read_upright_jpeg(path: Path, max_size_bytes: int) -> bytes:
@@ -30,14 +32,10 @@ def read_upright_jpeg(path: Path, max_size_bytes: int) -> bytes:
         is_upright = image.getexif().get(ExifTags.Base.Orientation, 1) == 1
         if image.format == "JPEG" and image.mode == "RGB" and is_upright and path.stat().st_size <= max_size_bytes:
             return path.read_bytes()
-        page_image = ImageOps.exif_transpose(image)
-    max_side = MAX_ENCODED_SIDE
-    while True:
-        page_image.thumbnail((max_side, max_side))
-        jpeg = encode_jpeg(page_image)
-        if len(jpeg) <= max_size_bytes:
-            return jpeg
-        max_side = int(max(page_image.size) * DOWNSCALE_FACTOR)
+        max_side = MAX_ENCODED_SIDE
+        while len(jpeg := encode_jpeg(image, max_side)) > max_size_bytes:
+            max_side = int(max_side * DOWNSCALE_FACTOR)
+        return jpeg
 
 
 def add_jpeg_page(document: pypdfium2.PdfDocument, jpeg: bytes) -> None:

@@ -9,12 +9,14 @@ from ajour.core.services import Services
 from ajour.jobs.bot_worker import run_queued_bot_jobs
 from ajour.jobs.cleanup import delete_expired_rows
 from ajour.jobs.integration_sync import sync_due_integrations
+from ajour.jobs.media_cleanup import delete_unused_media
 from ajour.jobs.order_expiry import expire_orders
 from ajour.jobs.reminders import send_reminders
 
 JOB_INTERVALS: dict[Callable[[Services], Awaitable[None]], timedelta] = {
     sync_due_integrations: timedelta(minutes=1),
     delete_expired_rows: timedelta(hours=1),
+    delete_unused_media: timedelta(minutes=10),
     expire_orders: timedelta(minutes=1),
     send_reminders: timedelta(minutes=1),
     run_queued_bot_jobs: timedelta(seconds=5),

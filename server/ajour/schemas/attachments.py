@@ -1,11 +1,14 @@
 from datetime import date, datetime
+from typing import Literal, Self
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, model_validator
 
 from ajour.domain.documents import MAX_FILE_COUNT, DocType, ReviewState
-from ajour.schemas.base import ApiModel
+from ajour.schemas.base import AmountKopecks, ApiModel, CalendarDate, PageQuery, SearchQuery, ShortText
+from ajour.schemas.companies import CompanyReference
 from ajour.schemas.media import MediaResponse
+from ajour.schemas.users import UserSummary
 
 
 class AttachmentInput(ApiModel):
@@ -35,3 +38,48 @@ class AttachmentResponse(MediaResponse):
     is_confidential: bool
     duplicate_of_id: UUID | None
     created_at: datetime
+
+
+class AttachmentDetails(AttachmentResponse):
+    """An attachment outside its message."""
+
+    company: CompanyReference
+    sender: UserSummary | None
+    message_body: str
+
+
+class AttachmentSearchQuery(PageQuery):
+    query: SearchQuery = ""
+
+
+class ArchiveQuery(AttachmentSearchQuery):
+    doc_type: DocType | None = None
+    review_state: ReviewState | None = None
+    date_from: date | None = None
+    date_to: date | None = None
+
+
+class ReviewQueueCount(ApiModel):
+    count: int
+
+
+class AttachmentUpdate(ApiModel):
+    """An omitted field keeps its value; null clears a type, a counterparty or an amount."""
+
+    doc_type: DocType | None = None
+    document_date: CalendarDate | None = None
+    counterparty: ShortText | None = None
+    amount_kopecks: AmountKopecks | None = None
+    review_state: Literal[ReviewState.ACCEPTED, ReviewState.RETURNED] | None = None
+    return_reason: ShortText | None = None
+    expected_review_state: ReviewState | None = Field(
+        default=None, description="The state that the reviewer saw. If it has changed, nothing is written."
+    )
+
+    @model_validator(mode="after")
+    def validate_fields(self) -> Self:
+        if (self.review_state is ReviewState.RETURNED) != (self.return_reason is not None):
+            raise ValueError("returnReason is required with reviewState=returned, and refused without it")
+        if "document_date" in self.model_fields_set and self.document_date is None:
+            raise ValueError("documentDate cannot be null")
+        return self

@@ -7,6 +7,7 @@ from sqlalchemy import select
 from ajour.core.services import Services
 from ajour.db.users import User
 from dev.seed.accounts import seed_accounts
+from dev.seed.archive import seed_archive
 from dev.seed.context import SeedContext
 from dev.seed.payments import seed_payments
 from dev.seed.payroll import seed_payroll
@@ -22,6 +23,7 @@ SEED_MODULES: list[Callable[[SeedContext], Awaitable[None]]] = [
     seed_demands,
     seed_reports,
     seed_integrations,
+    seed_archive,
     seed_team_notes,
 ]
 

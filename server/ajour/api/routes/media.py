@@ -24,7 +24,10 @@ async def upload_media(
     session: DatabaseSession,
     services: AppServices,
 ) -> MediaResponse:
-    await get_company_access(session, company_id, user, Permission.MEMBER)
+    access = await get_company_access(session, company_id, user, Permission.MEMBER)
+    # Anyone can register a pending company, which must not give them free storage.
+    if not access.has_permission(Permission.TEAM):
+        access.require_active_company()
     await session.commit()  # Releases the connection for the duration of the upload.
     async with read_upload(request) as upload:
         file_name = normalize_file_name(upload.filename or "")
