@@ -2,6 +2,7 @@ import { useAgendaLiveUpdates } from './agenda';
 import { useChatLiveUpdates } from './chat/hooks';
 import { useCompanyLiveUpdates } from './companies';
 import { useDemandLiveUpdates } from './demands';
+import { useDocumentLiveUpdates } from './documents';
 import { useNotificationLiveUpdates } from './notifications/liveUpdates';
 import { useReportLiveUpdates } from './reports';
 import { useIntegrationLiveUpdates } from './integrations';
@@ -15,6 +16,7 @@ export function LiveUpdates(): null {
   useChatLiveUpdates();
   useCompanyLiveUpdates();
   useDemandLiveUpdates();
+  useDocumentLiveUpdates();
   useNotificationLiveUpdates();
   useReportLiveUpdates();
   usePayrollLiveUpdates();

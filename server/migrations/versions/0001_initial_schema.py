@@ -335,12 +335,14 @@ def upgrade() -> None:
         sa.Column("width", sa.BigInteger(), nullable=True),
         sa.Column("height", sa.BigInteger(), nullable=True),
         sa.Column("has_thumbnail", sa.Boolean(), nullable=False),
+        sa.Column("has_content", sa.Boolean(), server_default=sa.text("true"), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_media_company_id")),
         sa.ForeignKeyConstraint(["uploader_id"], ["users.id"], name=op.f("fk_media_uploader_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),
     )
     op.create_index(op.f("ix_media_company_id_sha256"), "media", ["company_id", "sha256"], unique=False)
+    op.create_index(op.f("ix_media_visibility_has_content"), "media", ["visibility", "has_content"], unique=False)
     op.create_table(
         "memberships",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1083,6 +1085,7 @@ def downgrade() -> None:
     op.drop_table("notification_settings")
     op.drop_index(op.f("ix_memberships_company_id"), table_name="memberships")
     op.drop_table("memberships")
+    op.drop_index(op.f("ix_media_visibility_has_content"), table_name="media")
     op.drop_index(op.f("ix_media_company_id_sha256"), table_name="media")
     op.drop_table("media")
     op.drop_index(op.f("ix_integrations_next_sync_at"), table_name="integrations")

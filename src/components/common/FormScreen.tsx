@@ -50,7 +50,7 @@ export function FormScreen<Values extends FieldValues, Output>(
   );
 }
 
-function DiscardGuard({ isActive }: { isActive: boolean }) {
+export function DiscardGuard({ isActive }: { isActive: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const sheet = useSheet();

@@ -40,7 +40,7 @@ function ThumbnailFrame({ uri, mime, style }: ThumbnailProps) {
           recyclingKey={uri}
           // The library's own disk cache would keep a copy after sign-out.
           cachePolicy="memory"
-          contentPosition={isImage(mime) ? 'center' : 'top'}
+          contentPosition="top"
           style={StyleSheet.absoluteFill}
         />
       ) : null}

@@ -33,7 +33,7 @@ export const documents = {
     showInChat: 'Show in chat',
     openOriginal: 'Open the earlier copy',
     review: 'Review',
-    edit: 'Edit or return',
+    edit: 'Edit',
     resend: 'Resend',
     resending: 'Sending the new file',
     remove: 'Remove the file',
@@ -45,6 +45,7 @@ export const documents = {
     done: 'File removed',
   },
   queue: {
+    allClients: 'All clients',
     count_one: '{{count}} document to review',
     count_other: '{{count}} documents to review',
     search: 'Client or document',
@@ -53,8 +54,7 @@ export const documents = {
   },
   review: {
     title: 'Review',
-    remaining: '{{count}} left',
-    fullScreen: 'Full screen',
+    skip: 'Skip',
     duplicateWarning: 'The same file was sent earlier.',
     accept: 'Accept',
     accepted: 'Document accepted',

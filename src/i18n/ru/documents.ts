@@ -33,7 +33,7 @@ export const documents = {
     showInChat: 'Показать в чате',
     openOriginal: 'Открыть первую копию',
     review: 'Проверить',
-    edit: 'Изменить или вернуть',
+    edit: 'Изменить',
     resend: 'Отправить заново',
     resending: 'Отправляем новый файл',
     remove: 'Удалить файл',
@@ -45,6 +45,7 @@ export const documents = {
     done: 'Файл удалён',
   },
   queue: {
+    allClients: 'Все клиенты',
     count_one: '{{count}} документ ждёт проверки',
     count_few: '{{count}} документа ждут проверки',
     count_many: '{{count}} документов ждут проверки',
@@ -54,8 +55,7 @@ export const documents = {
   },
   review: {
     title: 'Проверка',
-    remaining: 'Осталось {{count}}',
-    fullScreen: 'На весь экран',
+    skip: 'Пропустить',
     duplicateWarning: 'Такой же файл уже присылали.',
     accept: 'Принять',
     accepted: 'Документ принят',

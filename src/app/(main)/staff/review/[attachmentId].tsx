@@ -1,0 +1,57 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { DocumentMenu } from '@/components/archive/DocumentMenu';
+import { QueryView } from '@/components/common/QueryView';
+import { goBack, Screen } from '@/components/common/Screen';
+import { FilePreview } from '@/components/files/FilePreview';
+import { ReviewBanners } from '@/components/review/ReviewBanners';
+import { ReviewForm } from '@/components/review/ReviewForm';
+import { type ReviewParams, useOpenReview } from '@/components/review/useOpenReview';
+import { useAttachment, useReviewQueue } from '@/state/documents';
+import { HeaderButton } from '@/ui/Header';
+
+export default function ReviewScreen() {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { attachmentId, companyId, source, searchQuery = '' } = useLocalSearchParams<ReviewParams>();
+  const attachmentQuery = useAttachment(companyId, attachmentId);
+  const { data: queue = [] } = useReviewQueue(searchQuery);
+  const openReview = useOpenReview('replace');
+
+  const nextIndex = queue.findIndex(({ id }) => id === attachmentId) + 1;
+  const next = source === 'queue' && (queue[nextIndex] ?? queue.find(({ id }) => id !== attachmentId));
+  const showNext = () => (next ? openReview(next, { source, searchQuery }) : goBack());
+  const attachment = attachmentQuery.data;
+  const actions = (
+    <>
+      {next && <HeaderButton icon="skip" label={t('documents.review.skip')} onPress={showNext} />}
+      {attachment && <DocumentMenu attachment={attachment} chatNavigation="push" onRemoved={showNext} />}
+    </>
+  );
+
+  return (
+    <Screen
+      title={attachment?.company?.name ?? t('documents.review.title')}
+      subtitle={attachment?.fileName}
+      actions={actions}
+    >
+      <QueryView query={attachmentQuery}>
+        {(loadedAttachment) => (
+          <KeyboardAvoidingView
+            key={attachmentId}
+            behavior="padding"
+            keyboardVerticalOffset={-insets.bottom}
+            style={{ flex: 1 }}
+          >
+            <ReviewBanners attachment={loadedAttachment} />
+            <FilePreview media={loadedAttachment} />
+            <ReviewForm attachment={loadedAttachment} onDone={showNext} />
+          </KeyboardAvoidingView>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
