@@ -18,11 +18,15 @@ export function getEmployeePath(employee: { id: string; companyId: string }): st
   return `/companies/${employee.companyId}/employees/${employee.id}`;
 }
 
-export function getYear(date: CalendarDate | Month): number {
+export function getYear(date: CalendarDate): number {
   return dayjs(date).year();
 }
 
-export function addMonths(date: CalendarDate | Month, monthCount: number): Month {
+export function getMonth(date: CalendarDate): Month {
+  return addMonths(date, 0);
+}
+
+export function addMonths(date: CalendarDate, monthCount: number): Month {
   return dayjs(date).add(monthCount, 'month').format('YYYY-MM');
 }
 
@@ -38,8 +42,8 @@ export function listYears(firstYear: number, lastYear: number): number[] {
 }
 
 /** Lists the months from the one after `today` back to that of `firstDate`. */
-export function listPayrollMonths(firstDate: CalendarDate | Month, today: CalendarDate): Month[] {
-  const [firstMonth, lastMonth] = [addMonths(firstDate, 0), addMonths(today, 1)];
+export function listPayrollMonths(firstDate: CalendarDate, today: CalendarDate): Month[] {
+  const [firstMonth, lastMonth] = [getMonth(firstDate), addMonths(today, 1)];
   return listYears(getYear(firstMonth), getYear(lastMonth))
     .flatMap((year) => listYearMonths(year).reverse())
     .filter((month) => month >= firstMonth && month <= lastMonth);

@@ -1,5 +1,5 @@
 import type { CalendarDate } from '@/domain/dates';
-import { addMonths, getYear, groupConsecutiveMonths, type Month } from '@/domain/payroll';
+import { getMonth, getYear, groupConsecutiveMonths, type Month } from '@/domain/payroll';
 import type { BotJobResponse, PayrollGap } from '@/generated';
 
 import { getLanguage, i18n } from '.';
@@ -8,7 +8,7 @@ import { formatDate, formatMoment, formatMonth, joinParts } from './format';
 /** "1–14 Feb" or "25 Jan – 7 Feb" */
 export function formatDateRange(startDate: CalendarDate, endDate: CalendarDate): string {
   if (startDate === endDate) return formatDate(endDate);
-  const isOneMonth = addMonths(startDate, 0) === addMonths(endDate, 0);
+  const isOneMonth = getMonth(startDate) === getMonth(endDate);
   return `${isOneMonth ? `${formatMoment(startDate, 'D')}–` : `${formatDate(startDate)} – `}${formatDate(endDate)}`;
 }
 

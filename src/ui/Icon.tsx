@@ -63,9 +63,9 @@ const GLYPHS = {
   tax: 'library',
   unchecked: 'square',
   warehouse: 'cube',
+  upload: 'cloud-upload',
   vacation: 'sunny',
   warning: 'warning',
-  workbook: 'grid',
 } as const;
 
 export type IconName = keyof typeof GLYPHS;

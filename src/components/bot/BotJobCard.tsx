@@ -7,6 +7,7 @@ import { describeJob } from '@/i18n/payrollFormat';
 import { useRetryBotJob } from '@/state/payroll/botJobs';
 import { Badge } from '@/ui/Badge';
 import { Button } from '@/ui/Button';
+import { CardHeading } from '@/ui/CardHeading';
 import type { IconName } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { spacing, type Tone } from '@/ui/theme';
@@ -27,11 +28,11 @@ export function BotJobCard({ job }: { job: BotJobResponse }) {
   const status = job.isAbsenceCancelled ? 'cancelled' : job.state;
   return (
     <View style={styles.card}>
-      <View style={styles.summary}>
-        <View aria-live="polite" style={styles.heading}>
-          <Text variant="strong">{t(`bot.types.${job.type}.cardTitle`)}</Text>
-          <Badge {...STATUS_BADGES[status]} label={t(`bot.statuses.${status}`)} />
-        </View>
+      <View aria-live="polite" style={styles.summary}>
+        <CardHeading
+          title={t(`bot.types.${job.type}.cardTitle`)}
+          badge={<Badge {...STATUS_BADGES[status]} label={t(`bot.statuses.${status}`)} />}
+        />
         <Text variant="caption" color="textSecondary">
           {describeJob(job)}
         </Text>
@@ -61,11 +62,4 @@ export function BotJobCard({ job }: { job: BotJobResponse }) {
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   summary: { gap: spacing.xxs },
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
 });

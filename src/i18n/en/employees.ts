@@ -103,6 +103,8 @@ export const employees = {
     hint: 'These amounts come from the current salary and the recorded absences. Confirm them only if this is what was paid; you can correct any row later.',
     confirm_one: 'Confirm {{count}} payment',
     confirm_other: 'Confirm {{count}} payments',
+    noSalaryTitle: 'The salary is not set',
+    noSalaryHint: 'Enter the monthly salary, and the missing payments will be calculated from it.',
     emptyTitle: 'Nothing to fill',
     emptyHint: 'These months already have their salary.',
   },

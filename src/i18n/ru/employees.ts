@@ -104,6 +104,8 @@ export const employees = {
     confirm_one: 'Подтвердить {{count}} выплату',
     confirm_few: 'Подтвердить {{count}} выплаты',
     confirm_many: 'Подтвердить {{count}} выплат',
+    noSalaryTitle: 'Оклад не указан',
+    noSalaryHint: 'Укажите оклад, и мы рассчитаем по нему недостающие выплаты.',
     emptyTitle: 'Заполнять нечего',
     emptyHint: 'Зарплата за эти месяцы уже внесена.',
   },

@@ -18,15 +18,20 @@ export function usePayrollKey(...parts: unknown[]): unknown[] {
   return [...buildPayrollKey(useCurrentCompany().id), ...parts];
 }
 
+export function useRefreshPayroll(): () => Promise<void> {
+  const queryClient = useQueryClient();
+  const queryKey = usePayrollKey();
+  return () => queryClient.invalidateQueries({ queryKey });
+}
+
 export type PayrollMutation<Variables, Data = unknown> = UseMutationResult<Data, Error, Variables>;
 
 export function usePayrollMutation<Variables, Data>(
   mutationFn: (variables: Variables) => Promise<Data>,
   meta?: { isErrorHandled: boolean },
 ): PayrollMutation<Variables, Data> {
-  const queryClient = useQueryClient();
-  const queryKey = usePayrollKey();
-  return useMutation({ mutationFn, meta, onSuccess: () => void queryClient.invalidateQueries({ queryKey }) });
+  const refreshPayroll = useRefreshPayroll();
+  return useMutation({ mutationFn, meta, onSuccess: () => void refreshPayroll() });
 }
 
 /** Fetches a list that is needed whole, for a picker or a total. */

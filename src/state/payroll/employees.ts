@@ -73,10 +73,11 @@ export function useRestoreEmployee(): PayrollMutation<string> {
   );
 }
 
-export function useAbsences(employeeId: string): PagedQuery<AbsenceResponse> {
-  return usePagedQuery({
+export function useAbsences(employeeId: string): UseQueryResult<AbsenceResponse[]> {
+  return useQuery({
     queryKey: usePayrollKey('absences', employeeId),
-    fetchPage: (cursor, signal) => listAbsences({ path: { employee_id: employeeId }, query: { cursor }, signal }),
+    queryFn: ({ signal }) =>
+      fetchAllPages((query) => listAbsences({ path: { employee_id: employeeId }, query, signal })),
   });
 }
 

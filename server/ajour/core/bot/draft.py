@@ -28,7 +28,6 @@ def describe_gaps(employee: Employee, gaps: Sequence[DataGap]) -> list[PayrollGa
         PayrollGap(
             employee_id=employee.id,
             employee_name=employee.full_name,
-            has_salary=employee.monthly_salary_kopecks is not None,
             kind=gap.kind,
             months=gap.months,
             years=gap.years,

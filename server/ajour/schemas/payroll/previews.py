@@ -25,7 +25,6 @@ class StatementLine(PayAmounts):
 class PayrollGap(ApiModel):
     employee_id: UUID
     employee_name: str
-    has_salary: bool
     kind: GapKind
     months: list[Month]
     years: list[int]

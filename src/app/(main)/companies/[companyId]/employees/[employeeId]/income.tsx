@@ -1,0 +1,61 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QueryView } from '@/components/common/QueryView';
+import { Screen } from '@/components/common/Screen';
+import { EmployeeLoader, type EmployeeProps } from '@/components/employees/EmployeeLoader';
+import { IncomeList } from '@/components/employees/IncomeList';
+import { getToday } from '@/domain/dates';
+import { addMonths, getEmployeePath, getYear, listYears } from '@/domain/payroll';
+import { useCurrentCompany } from '@/state/companies';
+import { useYearIncome } from '@/state/payroll/entries';
+import { ActionBar } from '@/ui/ActionBar';
+import { Button } from '@/ui/Button';
+import { Chip, ChipRow } from '@/ui/Chip';
+import { HeaderButton } from '@/ui/Header';
+import { Toolbar } from '@/ui/Toolbar';
+
+export default function IncomeScreen() {
+  return <EmployeeLoader Content={Income} />;
+}
+
+function Income({ employee }: EmployeeProps) {
+  const { t } = useTranslation();
+  const today = getToday(useCurrentCompany().timeZone);
+  const { month = addMonths(today, -1) } = useLocalSearchParams<{ month?: string }>();
+  const hireYear = getYear(employee.hireDate);
+  const [year, setYear] = useState(Math.max(getYear(month), hireYear));
+  const incomeQuery = useYearIncome(employee.id, year);
+  const path = getEmployeePath(employee);
+
+  return (
+    <Screen
+      title={t('employees.income.title')}
+      subtitle={employee.fullName}
+      actions={
+        <HeaderButton icon="upload" label={t('employees.import.title')} onPress={() => router.push(`${path}/import`)} />
+      }
+    >
+      <Toolbar>
+        <ChipRow>
+          {listYears(hireYear, Math.max(hireYear, getYear(addMonths(today, 1)))).map((value) => (
+            <Chip
+              key={value}
+              role="radio"
+              label={String(value)}
+              isSelected={value === year}
+              onPress={() => setYear(value)}
+            />
+          ))}
+        </ChipRow>
+      </Toolbar>
+      <QueryView query={incomeQuery}>
+        {(income) => <IncomeList key={year} employee={employee} year={year} income={income} today={today} />}
+      </QueryView>
+      <ActionBar>
+        <Button icon="add" label={t('employees.income.add')} onPress={() => router.push(`${path}/entries/new`)} />
+      </ActionBar>
+    </Screen>
+  );
+}

@@ -1,0 +1,80 @@
+import type { UseFormReturn } from 'react-hook-form';
+import { z } from 'zod';
+
+import { FIRST_PAYROLL_YEAR, listYears, MONTHS_PER_YEAR } from '@/domain/payroll';
+import type { CreateEmployeeRequest, EmployeeResponse } from '@/generated';
+import { i18n } from '@/i18n';
+import { formatAmountInput } from '@/i18n/format';
+import { buildTextSchema, dateSchema, digitsSchema, optionalAmountSchema } from '@/ui/form/schemas';
+
+const MAX_SERVICE_YEARS = 69;
+
+const replaceEmptyWithNull = (text: string) => text || null;
+
+function buildCountSchema(max: number) {
+  return digitsSchema.refine((text) => /^\d*$/.test(text) && Number(text) <= max, {
+    error: () => i18n.t('employees.form.wholeNumber', { max }),
+  });
+}
+
+export const employeeSchema = z
+  .object({
+    fullName: buildTextSchema(),
+    position: buildTextSchema(),
+    hireDate: dateSchema,
+    inn: digitsSchema
+      .regex(/^(\d{12})?$/, { error: () => i18n.t('employees.form.innLength') })
+      .transform(replaceEmptyWithNull),
+    monthlySalaryKopecks: optionalAmountSchema.refine((kopecks) => kopecks !== 0, {
+      error: () => i18n.t('common.validation.amount'),
+    }),
+    isTaxResident: z.boolean(),
+    birthDate: z.string().transform(replaceEmptyWithNull),
+    passportNumber: digitsSchema
+      .regex(/^(\d{10})?$/, { error: () => i18n.t('employees.form.passportLength') })
+      .transform(replaceEmptyWithNull),
+    dismissalDate: z.string().transform(replaceEmptyWithNull),
+    children: z.array(z.object({ birthDate: dateSchema, isStudent: z.boolean(), isDisabled: z.boolean() })),
+    isSingleParent: z.boolean(),
+    serviceYears: buildCountSchema(MAX_SERVICE_YEARS),
+    serviceMonths: buildCountSchema(MONTHS_PER_YEAR - 1),
+    priorEarnings: z.array(z.object({ year: z.number(), amountKopecks: optionalAmountSchema })),
+  })
+  .transform(({ serviceYears, serviceMonths, priorEarnings, ...fields }): CreateEmployeeRequest => ({
+    ...fields,
+    priorServiceMonths:
+      serviceYears || serviceMonths ? Number(serviceYears) * MONTHS_PER_YEAR + Number(serviceMonths) : null,
+    priorEarnings: priorEarnings.flatMap(({ year, amountKopecks }) =>
+      amountKopecks === null ? [] : [{ year, amountKopecks }],
+    ),
+  }));
+
+type EmployeeValues = z.input<typeof employeeSchema>;
+
+export interface EmployeeSectionProps {
+  form: UseFormReturn<EmployeeValues, unknown, CreateEmployeeRequest>;
+}
+
+export function buildEmployeeValues(employee: Partial<EmployeeResponse>, currentYear: number): EmployeeValues {
+  const serviceMonths = employee.priorServiceMonths ?? null;
+  const earningsByYear = new Map<number, number | null>(
+    listYears(FIRST_PAYROLL_YEAR, currentYear).map((year) => [year, null]),
+  );
+  employee.priorEarnings?.forEach(({ year, amountKopecks }) => earningsByYear.set(year, amountKopecks));
+  return {
+    fullName: employee.fullName ?? '',
+    position: employee.position ?? '',
+    hireDate: employee.hireDate ?? '',
+    inn: employee.inn ?? '',
+    monthlySalaryKopecks: formatAmountInput(employee.monthlySalaryKopecks),
+    isTaxResident: employee.isTaxResident ?? true,
+    birthDate: employee.birthDate ?? '',
+    passportNumber: employee.passportNumber ?? '',
+    dismissalDate: employee.dismissalDate ?? '',
+    children: employee.children ?? [],
+    isSingleParent: employee.isSingleParent ?? false,
+    serviceYears: serviceMonths === null ? '' : String(Math.floor(serviceMonths / MONTHS_PER_YEAR)),
+    serviceMonths: serviceMonths === null ? '' : String(serviceMonths % MONTHS_PER_YEAR),
+    priorEarnings: [...earningsByYear].map(([year, kopecks]) => ({ year, amountKopecks: formatAmountInput(kopecks) })),
+  };
+}
