@@ -1,4 +1,4 @@
-import type { MessageResponse, NotificationResponse } from '@/generated';
+import type { MessageResponse, NotificationKind, NotificationResponse } from '@/generated';
 
 import { i18n } from '.';
 import { formatMoney, joinParts } from './format';
@@ -6,8 +6,13 @@ import { formatReportPeriod } from './reportPeriods';
 
 /** Words a notification for the inbox and the system's tray. */
 export function describeNotification({ kind, message }: NotificationResponse): { title: string; details: string } {
-  const authorName = kind === 'message' && message.author?.displayName;
-  return { title: authorName || i18n.t(`notifications.titles.${kind}`), details: describeContent(message) };
+  return { title: getTitle(kind, message), details: describeContent(message) };
+}
+
+function getTitle(kind: NotificationKind, { author, order }: MessageResponse): string {
+  if (kind === 'message' && author?.displayName) return author.displayName;
+  if (order && order.state !== 'awaiting') return i18n.t(`notifications.settledOrderTitles.${order.state}`);
+  return i18n.t(`notifications.titles.${kind}`);
 }
 
 function describeContent({ order, report, body, attachments }: MessageResponse): string {

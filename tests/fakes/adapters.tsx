@@ -5,8 +5,8 @@ import type { DatePickerProps } from '@/adapters/DatePicker';
 import type { TokenStore } from '@/adapters/TokenStore';
 
 import { FakePdfView } from './FakePdfView';
-import { FakePushGateway } from '../../dev/FakePushGateway';
 import { createFakeFilePicker, createFakeFileStore } from './files';
+import { FakePushGateway } from './pushGateway';
 
 function FakeDatePicker({ onChange }: DatePickerProps) {
   return <TextInput testID="date-picker" onChangeText={onChange} />;

@@ -33,14 +33,14 @@ export function DemandStatus({ demand }: { demand: DemandResponse }) {
       <Text variant="caption" color={isOverdue ? 'error' : 'textSecondary'}>
         {dateText}
       </Text>
-      <ClientAction needsDocuments={demand.needsDocuments} isTeam={hasPermission(company, 'team')} />
+      <ClientAction demand={demand} isTeam={hasPermission(company, 'team')} />
     </View>
   );
 }
 
-function ClientAction({ needsDocuments, isTeam }: { needsDocuments: boolean; isTeam: boolean }) {
+function ClientAction({ demand: { needsDocuments, state }, isTeam }: { demand: DemandResponse; isTeam: boolean }) {
   const { t } = useTranslation();
-  if (isTeam && !needsDocuments) return null;
+  if (!needsDocuments && (isTeam || state === 'closed')) return null;
   const color = needsDocuments ? 'warning' : 'success';
   const clientText = t(needsDocuments ? 'demands.documentsNeeded' : 'demands.noActionNeeded');
   return (

@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -5,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { UserAvatar } from '@/components/common/UserAvatar';
 import { getNotificationPath } from '@/domain/notifications';
 import type { NotificationResponse } from '@/generated';
-import { formatTime, joinParts } from '@/i18n/format';
+import { formatDate, formatDay, formatMonth, formatTime, joinParts } from '@/i18n/format';
 import { describeNotification } from '@/i18n/notificationText';
 import { IconBox } from '@/ui/IconBox';
 import { Row } from '@/ui/Row';
@@ -15,6 +16,13 @@ import { radius, useColors } from '@/ui/theme';
 import { KIND_ICONS } from './kindIcons';
 
 const LEADING_SIZE = 44;
+
+const isRecent = (timestamp: string) => dayjs().subtract(2, 'day').isBefore(timestamp, 'day');
+
+/** "Today", "Yesterday", or the month of an earlier notification. */
+export function getInboxSectionTitle({ createdAt }: NotificationResponse): string {
+  return isRecent(createdAt) ? formatDay(createdAt) : formatMonth(createdAt);
+}
 
 export function NotificationRow({ notification }: { notification: NotificationResponse }) {
   const { kind, company, message, isRead, createdAt } = notification;
@@ -36,7 +44,7 @@ export function NotificationRow({ notification }: { notification: NotificationRe
         {details}
       </Text>
       <Text variant="caption" color="textSecondary">
-        {joinParts(company.name, formatTime(createdAt))}
+        {joinParts(company.name, isRecent(createdAt) ? formatTime(createdAt) : formatDate(createdAt))}
       </Text>
     </Row>
   );

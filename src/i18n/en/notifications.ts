@@ -13,9 +13,15 @@ export const notifications = {
     message: 'New message',
     bot_job: 'Document ready',
     order: 'Payment to approve',
-    document_request: 'Document needed',
+    document_request: 'Document request',
     demand: 'Regulator demand',
     report: 'Report filed',
+  },
+  settledOrderTitles: {
+    approved: 'Payment approved',
+    rejected: 'Payment rejected',
+    expired: 'Payment expired',
+    cancelled: 'Payment cancelled',
   },
   switches: {
     message: 'New messages',

@@ -13,9 +13,15 @@ export const notifications = {
     message: 'Новое сообщение',
     bot_job: 'Документ готов',
     order: 'Платёж на согласование',
-    document_request: 'Нужен документ',
+    document_request: 'Запрос документа',
     demand: 'Пришло требование',
     report: 'Отчёт сдан',
+  },
+  settledOrderTitles: {
+    approved: 'Платёж согласован',
+    rejected: 'Платёж отклонён',
+    expired: 'Срок платежа истёк',
+    cancelled: 'Платёж отменён',
   },
   switches: {
     message: 'Новые сообщения',

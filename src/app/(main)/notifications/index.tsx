@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
-import { NotificationRow } from '@/components/notifications/NotificationRow';
+import { getInboxSectionTitle, NotificationRow } from '@/components/notifications/NotificationRow';
 import { PermissionCard } from '@/components/notifications/PermissionCard';
-import { formatDay } from '@/i18n/format';
 import { useMarkInboxRead, useNotifications, useUnreadNotifications } from '@/state/notifications/inbox';
 import { usePushPermission } from '@/state/notifications/permission';
 import { HeaderButton } from '@/ui/Header';
@@ -42,7 +41,7 @@ export default function NotificationsScreen() {
         query={notificationsQuery}
         header={permission !== 'granted' && <PermissionCard permission={permission} />}
         renderItem={(notification) => <NotificationRow notification={notification} />}
-        getSectionTitle={({ createdAt }) => formatDay(createdAt)}
+        getSectionTitle={getInboxSectionTitle}
         empty={{ icon: 'notifications', title: t('notifications.emptyTitle'), hint: t('notifications.emptyHint') }}
       />
     </Screen>

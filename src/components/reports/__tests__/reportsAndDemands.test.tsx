@@ -1,0 +1,79 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { COMPANY_PATH } from '@tests/builders/accounts';
+import { buildLocalFile, buildMedia } from '@tests/builders/documents';
+import { buildDemand, buildReport } from '@tests/builders/notices';
+import { createFakeFilePicker } from '@tests/fakes/files';
+import { fakeSocket } from '@tests/fakes/socket';
+import { buildPage, httpMock, listRequestBodies, matchPath } from '@tests/httpMock';
+import { fillField, pickDate, pressButton, renderApp } from '@tests/renderApp';
+
+const REPORTS_PATH = `${COMPANY_PATH}/reports`;
+const DEMANDS_PATH = `${COMPANY_PATH}/demands`;
+const ARCHIVE_PATH = `${COMPANY_PATH}/archive?segment=reports`;
+
+describe('reports', () => {
+  test('submits the form and period that the link names', async () => {
+    httpMock.onPost(matchPath('/media')).reply(201, buildMedia());
+    httpMock.onPost(REPORTS_PATH).reply(201, buildReport());
+    const adapters = { filePicker: createFakeFilePicker([buildLocalFile({ name: 'report.pdf' })]) };
+    await renderApp(`${REPORTS_PATH}/new?form=service_record_report&period=2026`, { role: 'tax', adapters });
+    await pressButton('Choose a file');
+    await pressButton('Files');
+    await screen.findByText('report.pdf');
+    await pressButton('Add to the archive');
+    const expectedBody = {
+      form: 'service_record_report',
+      period: '2026',
+      authority: 'pension_social',
+      mediaId: 'media-1',
+    };
+    await waitFor(() => expect(listRequestBodies('post', REPORTS_PATH)).toMatchObject([expectedBody]));
+  });
+
+  test('requires a title and a file', async () => {
+    await renderApp(`${REPORTS_PATH}/new`, { role: 'tax' });
+    await pressButton('Add to the archive');
+    expect(await screen.findAllByRole('alert')).toHaveLength(2);
+  });
+
+  test('filters the archive by authority', async () => {
+    httpMock.onGet(REPORTS_PATH).reply(200, buildPage([buildReport()]));
+    httpMock.onGet(`${REPORTS_PATH}?authority=statistics`).reply(200, buildPage([]));
+    await renderApp(ARCHIVE_PATH);
+    await screen.findByText('VAT return');
+    await pressButton('All types');
+    await userEvent.press(screen.getByRole('radio', { name: 'Statistics' }));
+    expect(await screen.findByText('Nothing found')).toBeOnTheScreen();
+  });
+
+  test('shows no form to the owner', async () => {
+    await renderApp(`${REPORTS_PATH}/new`);
+    expect(await screen.findByText('No access')).toBeOnTheScreen();
+  });
+});
+
+describe('demands', () => {
+  test('refuses a due date before the date received', async () => {
+    await renderApp(`${DEMANDS_PATH}/new`, { role: 'tax' });
+    await fillField('From', 'Tax office');
+    await fillField('What they ask for', 'Explanations');
+    await pickDate('Reply due', '2020-01-01');
+    await pressButton('Record the demand');
+    expect(await screen.findByRole('alert')).toHaveTextContent(/cannot be due before/);
+  });
+
+  test('replaces "No action needed" when documents are requested', async () => {
+    httpMock.onGet('/demands/demand-1').reply(200, buildDemand());
+    await renderApp(`${DEMANDS_PATH}/demand-1`);
+    await screen.findByText('No action needed.');
+    await fakeSocket.receiveEvent('demand:update', buildDemand({ needsDocuments: true }));
+    expect(await screen.findByText('We need documents from you.')).toBeOnTheScreen();
+    expect(screen.queryByText('No action needed.')).not.toBeOnTheScreen();
+  });
+
+  test('marks an open demand whose due date has passed', async () => {
+    httpMock.onGet(DEMANDS_PATH).reply(200, buildPage([buildDemand({ responseDueDate: '2020-01-15' })]));
+    await renderApp(DEMANDS_PATH);
+    expect(await screen.findByText('The reply was due 15 Jan 2020')).toBeOnTheScreen();
+  });
+});

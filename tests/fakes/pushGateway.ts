@@ -1,0 +1,1 @@
+export { FakePushGateway } from '../../dev/FakePushGateway';
