@@ -1,6 +1,9 @@
 import type { NotificationKind, NotificationResponse } from '@/generated';
 
+import { getDemandPath } from './demands';
+import { getOrderPath } from './orders';
 import { getMessagePath } from './paths';
+import { getReportPath } from './reports';
 
 export const NOTIFICATION_KINDS: NotificationKind[] = [
   'message',
@@ -15,10 +18,10 @@ export const STAFF_NOTIFICATION_KINDS: NotificationKind[] = ['message', 'bot_job
 
 /** Returns the screen that shows the item of a notification. */
 export function getNotificationPath({ message }: NotificationResponse): string {
-  const companyPath = `/companies/${message.companyId}`;
-  if (message.order) return `${companyPath}/orders/${message.order.id}`;
-  if (message.demand) return `${companyPath}/demands/${message.demand.id}`;
-  if (message.report) return `${companyPath}/reports/${message.report.id}`;
+  if (message.order) return getOrderPath(message.order);
+  if (message.demand) return getDemandPath(message.demand);
+  if (message.report) return getReportPath(message.report);
+  if (message.documentRequest) return `/companies/${message.companyId}/requests/${message.documentRequest.id}`;
   return getMessagePath(message.companyId, message.id);
 }
 

@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 
-import type { CompanyResponse, ReportAuthority, ReportForm } from '@/generated';
+import type { CompanyResponse, ReportAuthority, ReportForm, ReportResponse } from '@/generated';
 
 import { type CalendarDate, getToday, toCalendarDate } from './dates';
 
@@ -32,6 +32,10 @@ const QUARTER_SUFFIXES = ['-Q1', '-Q2', '-Q3', '-Q4'];
 const MONTH_SUFFIXES = Array.from({ length: 12 }, (_, index) => `-${String(index + 1).padStart(2, '0')}`);
 /** A report's period is a year followed by one of these: `2027`, `2027-Q1` or `2027-03`. */
 export const PERIOD_SUFFIXES = ['', ...QUARTER_SUFFIXES, ...MONTH_SUFFIXES];
+
+export function getReportPath(report: ReportResponse): string {
+  return `/companies/${report.companyId}/reports/${report.id}`;
+}
 
 export function splitReportPeriod(period: string): { year: string; suffix: string } {
   return { year: period.slice(0, 4), suffix: period.slice(4) };

@@ -15,8 +15,9 @@ function getTitle(kind: NotificationKind, { author, order }: MessageResponse): s
   return i18n.t(`notifications.titles.${kind}`);
 }
 
-function describeContent({ order, report, body, attachments }: MessageResponse): string {
+function describeContent({ order, report, botJob, body, attachments }: MessageResponse): string {
   if (order) return joinParts(order.payee, formatMoney(order.amountKopecks));
   if (report) return joinParts(report.title, formatReportPeriod(report.period));
+  if (botJob) return joinParts(i18n.t(`bot.types.${botJob.type}.cardTitle`), botJob.employeeName);
   return body || attachments.map(({ fileName }) => fileName).join(', ');
 }

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from './Text';
-import { fontFamilies, spacing } from './theme';
+import { spacing } from './theme';
 
 /** The first line of a chat card: its title, and its state on the right. */
 export function CardHeading({ title, badge }: { title: string; badge: ReactNode }) {
   return (
     <View style={styles.heading}>
-      <Text variant="row" style={styles.title}>
+      <Text variant="strong" style={styles.title}>
         {title}
       </Text>
       {badge}
@@ -18,5 +18,5 @@ export function CardHeading({ title, badge }: { title: string; badge: ReactNode 
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'space-between', gap: spacing.sm },
-  title: { flexShrink: 1, fontFamily: fontFamilies.bold },
+  title: { flexShrink: 1 },
 });

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { FileRow } from '@/components/files/FileRow';
+import { DemandRequests } from '@/components/requests/DemandRequests';
 import type { DemandResponse } from '@/generated';
 import { formatFullDate } from '@/i18n/format';
 import { useUpdateDemand } from '@/state/demands';
@@ -28,6 +29,7 @@ export function DemandDetails({ demand, isTeam }: { demand: DemandResponse; isTe
         <DemandProgress state={demand.state} />
       </Card>
       {!isTeam && <ClientBanner demand={demand} />}
+      <DemandRequests demandId={demand.id} />
       <RowCard>
         <DetailRow label={t('demands.fields.receivedAt')} value={formatFullDate(demand.receivedAt)} />
         <DetailRow

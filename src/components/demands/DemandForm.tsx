@@ -8,6 +8,7 @@ import { z } from 'zod';
 import { FormScreen } from '@/components/common/FormScreen';
 import { FileField, optionalFileSchema } from '@/components/files/FileField';
 import { getToday } from '@/domain/dates';
+import { getDemandPath } from '@/domain/demands';
 import { i18n } from '@/i18n';
 import { useCurrentCompany } from '@/state/companies';
 import { useCreateDemand, useDemandTerms } from '@/state/demands';
@@ -63,7 +64,7 @@ export function DemandForm() {
       mediaId: media?.mediaId,
     });
     showSuccess(t('demands.recorded'));
-    router.replace(`/companies/${company.id}/demands/${demand.id}`);
+    router.replace(getDemandPath(demand));
   };
 
   return (

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { getDemandPath } from '@/domain/demands';
 import type { DemandResponse } from '@/generated';
 import { usePrimeDemand } from '@/state/demands';
 
@@ -7,6 +8,6 @@ export function useOpenDemand(demand: DemandResponse): () => void {
   const primeDemand = usePrimeDemand();
   return () => {
     primeDemand(demand);
-    router.push(`/companies/${demand.companyId}/demands/${demand.id}`);
+    router.push(getDemandPath(demand));
   };
 }

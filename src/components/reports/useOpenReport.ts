@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { getReportPath } from '@/domain/reports';
 import type { ReportResponse } from '@/generated';
 import { usePrimeReport } from '@/state/reports';
 
@@ -7,6 +8,6 @@ export function useOpenReport(report: ReportResponse): () => void {
   const primeReport = usePrimeReport();
   return () => {
     primeReport(report);
-    router.push(`/companies/${report.companyId}/reports/${report.id}`);
+    router.push(getReportPath(report));
   };
 }

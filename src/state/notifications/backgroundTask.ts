@@ -14,6 +14,5 @@ export async function fetchNotificationsInBackground({ apiUrl, pushGateway, toke
   const connection = { baseURL: apiUrl, auth: token, timeout: REQUEST_TIMEOUT_MS };
   const { items } = await getData(listNotifications({ ...connection, query: UNREAD_FILTER }));
   const isStillSignedIn = (await tokenStore.readToken()) === token;
-  if (isStillSignedIn)
-    await updateTray(items, { pushGateway, storage: new UserStorage(user.id), visiblePathname: null });
+  if (isStillSignedIn) await updateTray(items, pushGateway, new UserStorage(user.id));
 }

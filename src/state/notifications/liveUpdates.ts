@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useAdapters } from '@/adapters';
 import type { Push } from '@/adapters/PushGateway';
 import { isNotificationTarget } from '@/domain/notifications';
-import { type NotificationResponse, updateProfile } from '@/generated';
+import { updateProfile } from '@/generated';
 
 import { buildCompanyKey } from '../companies';
 import { useSession, useSessionStore } from '../session';
@@ -77,16 +77,11 @@ function useInboxEvents(): void {
 function useTrayUpdates(): void {
   const { pushGateway } = useAdapters();
   const { queryClient, storage } = useSession();
-  const pathname = usePathname();
-  const handleUnread = useEffectEvent((unread: NotificationResponse[]) => {
-    void updateTray(unread, { pushGateway, storage, visiblePathname: isAppVisible() ? pathname : null });
-  });
-
   // An observer is notified synchronously, whereas `useQuery` renders after a timer.
   useEffect(() => {
     const observer = new QueryObserver(queryClient, { ...unreadQueryOptions, notifyOnChangeProps: ['data'] });
-    return observer.subscribe(({ data }) => data && handleUnread(data));
-  }, [queryClient]);
+    return observer.subscribe(({ data }) => data && void updateTray(data, pushGateway, storage));
+  }, [queryClient, pushGateway, storage]);
 }
 
 function usePushEvents(): void {

@@ -1,25 +1,20 @@
 import type { Push, PushGateway } from '@/adapters/PushGateway';
 import { getNotificationPath } from '@/domain/notifications';
-import { getChatPath } from '@/domain/paths';
 import type { NotificationResponse } from '@/generated';
 import { describeNotification } from '@/i18n/notificationText';
 import type { UserStorage } from '@/storage/UserStorage';
+
+import { useOpenChatStore } from '../chat/openChat';
 
 const RECORD_NAME = 'handledNotificationIds';
 const MAX_HANDLED_ID_COUNT = 300;
 const MAX_PUSHES_PER_UPDATE = 10;
 
-interface TrayContext {
-  pushGateway: PushGateway;
-  storage: UserStorage;
-  /** The screen that the user is looking at, or null while the app is in the background. */
-  visiblePathname: string | null;
-}
-
 /** Makes the system's tray match `unread`, which is newest first. Each notification is shown at most once. */
 export async function updateTray(
   unread: NotificationResponse[],
-  { pushGateway, storage, visiblePathname }: TrayContext,
+  pushGateway: PushGateway,
+  storage: UserStorage,
 ): Promise<void> {
   const unreadIds = unread.map(({ id }) => id);
   // What was already unread at sign-in is left to the inbox.
@@ -30,7 +25,7 @@ export async function updateTray(
   const enabled = unread.filter(({ isMuted }) => !isMuted);
   await pushGateway.keepPushes(enabled.map(({ id }) => id));
   const newPushes = enabled
-    .filter(({ id, company }) => !handledIds.includes(id) && getChatPath(company.id) !== visiblePathname)
+    .filter(({ id, company }) => !handledIds.includes(id) && company.id !== useOpenChatStore.getState().companyId)
     .slice(0, MAX_PUSHES_PER_UPDATE)
     .map(buildPush);
   for (const push of newPushes.reverse()) await pushGateway.showPush(push);

@@ -46,11 +46,16 @@ describe('after the first run', () => {
 
   test.each([
     ['message', {}, 'Marina Orlova: Message 1', CHAT_PATH],
-    ['bot_job', { body: 'Anna Belova' }, 'Document ready: Anna Belova', CHAT_PATH],
-    ['document_request', { body: 'December act' }, 'Document request: December act', CHAT_PATH],
+    ['bot_job', { botJob: { type: 'vacation', employeeName: 'Anna' } }, 'Document ready: Vacation · Anna', CHAT_PATH],
+    [
+      'document_request',
+      { documentRequest: { id: 'request-1' }, body: 'December act' },
+      'Document request: December act',
+      `${COMPANY_PATH}/requests/request-1`,
+    ],
     [
       'order',
-      { order: { id: 'order-1', state: 'awaiting', payee: 'Vector', amountKopecks: 150_00 } },
+      { order: { id: 'order-1', companyId: 'company-1', state: 'awaiting', payee: 'Vector', amountKopecks: 150_00 } },
       'Payment to approve: Vector · 150\u00A0₽',
       `${COMPANY_PATH}/orders/order-1`,
     ],

@@ -1,0 +1,5 @@
+import type { DemandResponse } from '@/generated';
+
+export function getDemandPath(demand: DemandResponse): string {
+  return `/companies/${demand.companyId}/demands/${demand.id}`;
+}
