@@ -22,6 +22,7 @@ class HttpSmsGateway:
         try:
             async with httpx.AsyncClient(timeout=TIMEOUT_SECONDS) as client:
                 response = await client.post(self.url, json={"phone": phone, "text": text}, headers=headers)
-                response.raise_for_status()
         except httpx.HTTPError as error:
             raise UnavailableError("delivery_failed", f"SMS gateway failed with {type(error).__name__}") from error
+        if not response.is_success:
+            raise UnavailableError("delivery_failed", f"SMS gateway answered with status={response.status_code}")

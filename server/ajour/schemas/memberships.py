@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import model_validator
 
-from ajour.domain.roles import Role
+from ajour.domain.roles import Permission, Role
 from ajour.schemas.base import ApiModel, ShortText
 from ajour.schemas.users import UserContact
 
@@ -16,6 +16,12 @@ class MembershipResponse(ApiModel):
     role: Role
     is_substitute: bool
     is_invited: bool
+
+
+class GrantedAccess(ApiModel):
+    """What the user's memberships allow. The app deletes the cached data that it no longer covers."""
+
+    permissions_by_company: dict[UUID, list[Permission]]
 
 
 class MembershipCreate(ApiModel):

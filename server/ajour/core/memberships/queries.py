@@ -6,9 +6,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from ajour.core.access import CompanyAccess
 from ajour.core.pagination import fetch_page
 from ajour.db.companies import Membership
+from ajour.db.users import User
 from ajour.domain.identifiers import is_email
+from ajour.domain.roles import get_permissions
 from ajour.schemas.base import Page, PageQuery
-from ajour.schemas.memberships import MembershipResponse
+from ajour.schemas.memberships import GrantedAccess, MembershipResponse
 from ajour.schemas.users import UserContact
 
 
@@ -17,6 +19,12 @@ async def list_memberships(session: AsyncSession, query: PageQuery, access: Comp
     sort_columns = (Membership.created_at, Membership.id)
     page = await fetch_page(session, statement, query, sort_columns=sort_columns, is_descending=False)
     return Page(items=list(map(build_membership_response, page.items)), next_cursor=page.next_cursor)
+
+
+async def get_granted_access(session: AsyncSession, user: User) -> GrantedAccess:
+    rows = await session.execute(select(Membership.company_id, Membership.role).where(Membership.user_id == user.id))
+    permissions = {company_id: get_permissions(role, user.staff_role) for company_id, role in rows}
+    return GrantedAccess(permissions_by_company=permissions)
 
 
 async def load_memberships(session: AsyncSession, company_id: UUID) -> list[Membership]:
