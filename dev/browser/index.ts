@@ -3,6 +3,7 @@ import '@expo/metro-runtime';
 import { filePicker } from '@/adapters/native/filePicker';
 import { registerApp } from '@/registerApp';
 
+import { TestLoginPicker } from '../TestLoginPicker';
 import { datePicker } from './datePicker';
 import { deviceAuthenticator } from './deviceAuthenticator';
 import { fileStore } from './fileStore';
@@ -21,4 +22,5 @@ registerApp({
   PdfView,
   pushGateway,
   tokenStore,
+  SignInAccessory: TestLoginPicker,
 });

@@ -20,6 +20,8 @@ export interface Adapters {
   PdfView: ComponentType<PdfViewProps>;
   pushGateway: PushGateway;
   tokenStore: TokenStore;
+  /** An extra control in the header of the sign-in screen. */
+  SignInAccessory?: ComponentType;
 }
 
 export const AdaptersContext = createContext<Adapters | null>(null);

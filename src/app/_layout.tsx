@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useAdapters } from '@/adapters';
 import { AppStack } from '@/components/common/Navigators';
 import { monitorConnectivity } from '@/net/connectivity';
+import { useRestoredLanguage } from '@/state/language';
 import { closeSession, restoreSession, useSessionStore } from '@/state/session';
 import { ScreenNotice } from '@/ui/ScreenNotice';
 import { UiProvider } from '@/ui/UiProvider';
@@ -14,7 +15,8 @@ import { useAppFonts } from '@/ui/useAppFonts';
 export default function RootLayout() {
   const adapters = useAdapters();
   const { isRestored, session } = useSessionStore();
-  const isReady = useAppFonts() && isRestored;
+  const isLanguageRestored = useRestoredLanguage();
+  const isReady = useAppFonts() && isRestored && isLanguageRestored;
 
   // An unreadable keychain leads to sign-in instead of an endless splash screen.
   useEffect(() => void restoreSession(adapters).catch(() => closeSession(adapters)), [adapters]);

@@ -1,8 +1,10 @@
+import { useRevokedDataCleanup } from './accessChanges';
 import { useAgendaLiveUpdates } from './agenda';
 import { useChatLiveUpdates } from './chat/hooks';
 import { useCompanyLiveUpdates } from './companies';
 import { useDemandLiveUpdates } from './demands';
 import { useDocumentLiveUpdates } from './documents';
+import { useAccountLanguageSync } from './language';
 import { useNotificationLiveUpdates } from './notifications/liveUpdates';
 import { useReportLiveUpdates } from './reports';
 import { useIntegrationLiveUpdates } from './integrations';
@@ -23,5 +25,7 @@ export function LiveUpdates(): null {
   useTaskLiveUpdates();
   useIntegrationLiveUpdates();
   usePaymentLiveUpdates();
+  useAccountLanguageSync();
+  useRevokedDataCleanup();
   return null;
 }

@@ -71,6 +71,12 @@ export class UserFiles {
     await this.fileStore.shareFile({ uri, name, mime });
   }
 
+  /** Deletes every downloaded file. Outbox files stay. */
+  async clearCache(): Promise<void> {
+    await this.fileStore.deleteEntry(this.cachePath);
+    await this.fileStore.deleteEntry(this.sharedPath);
+  }
+
   private async trimCache(): Promise<void> {
     this.untrimmedBytes = 0;
     const entries = await this.fileStore.listDirectory(this.cachePath);

@@ -1,4 +1,4 @@
-import type { CompanyListItem, Permission, Role, UserResponse } from '@/generated';
+import type { CompanyListItem, MembershipResponse, Permission, Role, UserResponse } from '@/generated';
 
 export const COMPANY_ID = 'company-1';
 export const COMPANY_PATH = `/companies/${COMPANY_ID}`;
@@ -33,6 +33,20 @@ export function buildUser(role: Role = 'owner', overrides: Partial<UserResponse>
     language: 'en',
     staff: staffRole !== null,
     staffRole,
+    ...overrides,
+  };
+}
+
+export function buildMembership(role: Role, overrides: Partial<MembershipResponse> = {}): MembershipResponse {
+  const user = buildUser(role);
+  return {
+    id: `membership-${role}`,
+    companyId: COMPANY_ID,
+    userId: user.id,
+    user,
+    role,
+    isSubstitute: false,
+    isInvited: false,
     ...overrides,
   };
 }

@@ -10,11 +10,13 @@ import { useProfile } from '@/state/profile';
 
 export default function StartScreen() {
   const { t } = useTranslation();
-  const { staff } = useProfile();
+  const { staff, displayName } = useProfile();
   const companiesQuery = useCompanies();
   const { data: lastCompanyId = null, isPending } = useLastCompanyId();
 
   if (staff) return <Redirect href="/staff/clients" />;
+  // An invited user skips onboarding, which asks for the name.
+  if (!displayName && companiesQuery.data?.length) return <Redirect href="/welcome" />;
   return (
     <Screen isLarge hasBack={false} title={t('common.appName')}>
       <QueryView query={companiesQuery}>

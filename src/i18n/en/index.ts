@@ -17,3 +17,7 @@ export { reports } from './reports';
 export { integrations } from './integrations';
 export { knowledge } from './knowledge';
 export { statements } from './statements';
+export { company } from './company';
+export { members } from './members';
+export { profile } from './profile';
+export { signIn } from './signIn';

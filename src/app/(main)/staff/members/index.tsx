@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/common/Screen';
+import { StaffList } from '@/components/members/StaffList';
+import { EditableStaffRow } from '@/components/members/StaffRow';
+
+export default function StaffMembersScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('members.staff.title')}>
+      <StaffList renderItem={(member) => <EditableStaffRow member={member} />} />
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+import { AppStack } from '@/components/common/Navigators';
+
+export default function SignInLayout() {
+  return <AppStack />;
+}

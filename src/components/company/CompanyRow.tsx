@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { CompanyListItem, CompanyResponse } from '@/generated';
+import { i18n } from '@/i18n';
+import { joinParts } from '@/i18n/format';
+import { Avatar } from '@/ui/Avatar';
+import { Badge, CountBadge } from '@/ui/Badge';
+import { Row } from '@/ui/Row';
+
+import { openCompany } from './openCompany';
+
+export function formatInnAndRole({ inn, role }: CompanyResponse): string {
+  return joinParts(i18n.t('company.inn', { inn }), i18n.t(`common.roles.${role}`));
+}
+
+export function CompanyRow({ company }: { company: CompanyListItem }) {
+  const { t } = useTranslation();
+  const { state } = company;
+  return (
+    <Row
+      leading={<Avatar name={company.name} />}
+      title={company.name}
+      subtitle={formatInnAndRole(company)}
+      trailing={company.unreadCount > 0 && <CountBadge count={company.unreadCount} />}
+      hasChevron
+      onPress={() => openCompany(company.id)}
+    >
+      {state !== 'active' && (
+        <View style={styles.badges}>
+          <Badge tone={state === 'pending' ? 'violet' : 'warning'} label={t(`company.states.${state}`)} />
+        </View>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ badges: { flexDirection: 'row' } });

@@ -1,0 +1,192 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { buildCompany, buildUser, COMPANY_ID, COMPANY_PATH } from '@tests/builders/accounts';
+import { buildLocalFile } from '@tests/builders/documents';
+import { createFakeFilePicker } from '@tests/fakes/files';
+import { fakeSocket } from '@tests/fakes/socket';
+import { buildErrorBody, buildPage, httpMock, listRequestBodies } from '@tests/httpMock';
+import { fillField, pressButton, renderApp, setServerReachable } from '@tests/renderApp';
+
+import { buildCompanyKey } from '@/state/companies';
+import { useSessionStore } from '@/state/session';
+
+const SALARY = 'salary of 90,000';
+const PAYROLL_KEY = [...buildCompanyKey(COMPANY_ID), 'payroll'];
+
+const getSession = () => useSessionStore.getState().session;
+
+async function readStoredText() {
+  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+}
+
+/** Opens the profile of an owner whose device holds a payroll list and a payroll PDF. */
+async function renderWithPayrollData() {
+  const { adapters } = await renderApp('/profile');
+  await screen.findByText('Devices');
+  getSession().queryClient.setQueryData(PAYROLL_KEY, SALARY);
+  await adapters.fileStore.copyFile('file:///payroll.pdf', ['cache', 'users', 'user-owner', 'files', 'payroll.pdf']);
+  await waitFor(async () => expect(await readStoredText()).toContain(SALARY));
+  return adapters;
+}
+
+async function signOut() {
+  await pressButton('Sign out');
+  await pressButton('Yes, sign out');
+  await screen.findByText('Get a code');
+}
+
+beforeEach(() => {
+  httpMock.onPost('/auth/sign-out').reply(204);
+  httpMock.onPost('/auth/code').reply(200, { identifier: 'anna@example.com', resendAfterSeconds: 60 });
+});
+
+describe('sign-out', () => {
+  test('revokes the session with its own token', async () => {
+    await renderApp('/profile');
+    await signOut();
+    expect(httpMock.history.post).toMatchObject([
+      { url: '/auth/sign-out', headers: { Authorization: 'Bearer token' } },
+    ]);
+  });
+
+  test('leaves no token, list, draft or file, even without a connection', async () => {
+    httpMock.onPost('/auth/sign-out').networkError();
+    const { tokenStore, fileStore } = await renderWithPayrollData();
+    await getSession().storage.writeRecord('draft', 'Hello');
+    await signOut();
+    expect(await tokenStore.readToken()).toBeNull();
+    expect(await AsyncStorage.getAllKeys()).toEqual([]);
+    expect(fileStore.files.size).toBe(0);
+  });
+
+  test('discards a response that arrives after the next user has signed in', async () => {
+    await renderApp('/profile');
+    await screen.findByText('Devices');
+    let deliverResponse;
+    const queryFn = () => new Promise((resolve) => (deliverResponse = resolve));
+    void getSession().queryClient.prefetchQuery({ queryKey: PAYROLL_KEY, queryFn });
+    await signOut();
+
+    httpMock.onPost('/auth/verify').reply(200, { token: 'next-token', user: buildUser('employee') });
+    httpMock.onGet('/me').reply(200, buildUser('employee'));
+    httpMock.onGet('/companies').reply(200, buildPage([buildCompany('employee')]));
+    await fillField('Phone number', '+79000000002');
+    await pressButton('Get a code');
+    await fillField('Code', '012345');
+    await act(async () => deliverResponse(SALARY));
+
+    await waitFor(async () => expect(await readStoredText()).toContain('Zerno Coffee'));
+    expect(await readStoredText()).not.toMatch(/user-owner|salary/);
+    expect(getSession().queryClient.getQueryData(PAYROLL_KEY)).toBeUndefined();
+  });
+
+  test('names the two unsent files before it deletes them', async () => {
+    const photos = ['a', 'b'].map((name) => buildLocalFile({ uri: `file:///picker/${name}`, mime: 'image/jpeg' }));
+    await renderApp(`${COMPANY_PATH}/chat`, { adapters: { filePicker: createFakeFilePicker(photos) } });
+    await setServerReachable(false);
+    await pressButton(/^Attach/);
+    await pressButton('Gallery');
+    await pressButton('Send');
+    await pressButton('Company');
+    await pressButton('Sign out');
+    expect(await screen.findByText('Not sent yet: 1 message with 2 files.')).toBeOnTheScreen();
+  });
+});
+
+describe('access changes', () => {
+  const OWNER_ACCESS = { [COMPANY_ID]: ['member', 'confidential', 'owner'] };
+
+  async function changeAccess(permissionsByCompany) {
+    httpMock.onGet('/me/access').reply(200, { permissionsByCompany });
+    await fakeSocket.receiveEvent('connect');
+    await waitFor(async () => {
+      expect(await getSession().storage.readRecord('grantedAccess')).toEqual({ permissionsByCompany });
+    });
+  }
+
+  beforeEach(() => {
+    httpMock.onGet('/me/access').reply(200, { permissionsByCompany: { ...OWNER_ACCESS, 'company-2': ['member'] } });
+  });
+
+  test.each([
+    ['removal', {}],
+    ['demotion', { [COMPANY_ID]: ['member'] }],
+  ])('%s deletes the data of a company that is not open', async (_change, permissionsByCompany) => {
+    const { fileStore } = await renderWithPayrollData();
+    await changeAccess(permissionsByCompany);
+    expect(getSession().queryClient.getQueryData(PAYROLL_KEY)).toBeUndefined();
+    expect(await readStoredText()).not.toContain(SALARY);
+    expect(fileStore.files.size).toBe(0);
+  });
+
+  test('removal from one company keeps the lists of another', async () => {
+    await renderWithPayrollData();
+    await changeAccess(OWNER_ACCESS);
+    expect(await readStoredText()).toContain(SALARY);
+  });
+
+  test('removal deletes a cached list across companies', async () => {
+    await renderWithPayrollData();
+    getSession().queryClient.setQueryData(['inbox'], [{ companyId: 'company-2' }]);
+    await changeAccess(OWNER_ACCESS);
+    expect(getSession().queryClient.getQueryData(['inbox'])).toBeUndefined();
+  });
+});
+
+describe('profile', () => {
+  test('tells the server the chosen language', async () => {
+    httpMock.onPatch('/me').reply(200, buildUser('owner', { language: 'ru' }));
+    await renderApp('/profile');
+    await pressButton(/Language/);
+    await userEvent.press(screen.getByRole('radio', { name: 'Русский' }));
+    expect(await screen.findByText('Устройства')).toBeOnTheScreen();
+    expect(listRequestBodies('patch', '/me')).toContainEqual({ language: 'ru' });
+  });
+
+  test('shows an e-mail address once its code is confirmed', async () => {
+    httpMock.onPost('/me/identifiers').reply(200, buildUser('owner', { email: 'anna@example.com' }));
+    await renderApp('/profile');
+    await pressButton(/E-mail/);
+    await fillField('E-mail address', 'Anna@example.com');
+    await pressButton('Get a code');
+    await fillField('Code', '012345');
+    expect(await screen.findByRole('button', { name: /anna@example.com/ })).toBeOnTheScreen();
+  });
+
+  test('uploads a picked photo', async () => {
+    httpMock.onPost('/me/photo').reply(200, buildUser('owner', { photoMediaId: 'photo-1' }));
+    await renderApp('/profile', {
+      adapters: { filePicker: createFakeFilePicker([buildLocalFile({ mime: 'image/jpeg' })]) },
+    });
+    await pressButton('Add a photo');
+    await pressButton('Gallery');
+    expect(await screen.findByText('Change photo')).toBeOnTheScreen();
+  });
+
+  test('signs out another device after confirmation', async () => {
+    const device = { id: 'device-2', deviceName: 'Pixel 9', createdAt: '2027-01-05T09:00:00Z', isCurrent: false };
+    httpMock.onGet('/me/devices').reply(200, buildPage([device]));
+    httpMock.onDelete('/me/devices/device-2').reply(204);
+    await renderApp('/profile/devices');
+    await pressButton('Sign out Pixel 9');
+    await pressButton('End the session');
+    await waitFor(() => expect(httpMock.history.delete).toHaveLength(1));
+  });
+
+  test('explains why the last owner cannot delete the account', async () => {
+    httpMock.onDelete('/me').reply(409, buildErrorBody('last_owner', { companyName: 'Zerno Coffee' }));
+    await renderApp('/profile');
+    await pressButton('Delete account');
+    await pressButton('Delete for good');
+    expect(await screen.findByText(/^Zerno Coffee needs an owner/)).toBeOnTheScreen();
+  });
+
+  test('wipes the device after account deletion', async () => {
+    httpMock.onDelete('/me').reply(204);
+    await renderWithPayrollData();
+    await pressButton('Delete account');
+    await pressButton('Delete for good');
+    await screen.findByText('Get a code');
+    expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  });
+});

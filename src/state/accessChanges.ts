@@ -1,0 +1,59 @@
+import { type Query, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { getGrantedAccess, type GrantedAccess } from '@/generated';
+import { getData } from '@/net/http';
+import type { UserFiles } from '@/storage/UserFiles';
+
+import { useUserFiles } from './files';
+import { useProfile } from './profile';
+import { type Session, useSession } from './session';
+
+const RECORD_NAME = 'grantedAccess';
+
+/**
+ * Deletes the cached data of each company in which the user has lost a permission. The server reconnects the socket
+ * after every access change, and a connection refreshes this query.
+ */
+export function useRevokedDataCleanup(): void {
+  const session = useSession();
+  const userFiles = useUserFiles();
+  const { data: access } = useQuery({
+    queryKey: [RECORD_NAME],
+    queryFn: ({ signal }) => getData(getGrantedAccess({ signal })),
+    // A manager's access does not depend on memberships.
+    enabled: useProfile().staffRole !== 'manager',
+    meta: { isTransient: true },
+  });
+  useEffect(() => {
+    if (access) void deleteRevokedData(session, userFiles, access);
+  }, [session, userFiles, access]);
+}
+
+async function deleteRevokedData(
+  { storage, queryClient }: Session,
+  userFiles: UserFiles,
+  access: GrantedAccess,
+): Promise<void> {
+  const companyIds = listRestrictedCompanyIds(await storage.readRecord<GrantedAccess>(RECORD_NAME), access);
+  if (companyIds.length > 0) {
+    const queries = queryClient.getQueryCache().findAll({ predicate: (query) => refersToCompany(query, companyIds) });
+    void queryClient.resetQueries({ predicate: (query) => queries.includes(query) });
+    await Promise.all(queries.map((query) => storage.deleteCacheEntry(query.queryHash)));
+    await userFiles.clearCache();
+  }
+  // Written last, so an interrupted cleanup runs again.
+  await storage.writeRecord(RECORD_NAME, access);
+}
+
+function listRestrictedCompanyIds(previous: GrantedAccess | null, current: GrantedAccess): string[] {
+  return Object.entries(previous?.permissionsByCompany ?? {})
+    .filter(([id, permissions]) => permissions.some((name) => !current.permissionsByCompany[id]?.includes(name)))
+    .map(([id]) => id);
+}
+
+/** Searches the data too, because a list across companies has no company id in its key. */
+function refersToCompany({ queryKey, state }: Query, companyIds: string[]): boolean {
+  const json = JSON.stringify([queryKey, state.data]);
+  return queryKey[0] !== RECORD_NAME && companyIds.some((id) => json.includes(id));
+}
