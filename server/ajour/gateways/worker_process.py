@@ -5,6 +5,7 @@ from typing import TypeVar, TypeVarTuple
 
 import anyio
 import anyio.to_process
+from tenacity import retry, retry_if_exception_type, stop_after_attempt
 
 from ajour.domain.errors import InvalidInputError
 
@@ -30,6 +31,8 @@ async def run_in_worker(function: Callable[[*Arguments], Result], *arguments: *A
             raise InvalidInputError("file_processing_failed", message) from error
 
 
+# Each idle worker may have been killed since its last call.
+@retry(retry=retry_if_exception_type(anyio.BrokenWorkerProcess), stop=stop_after_attempt(MAX_WORKER_COUNT + 1))
 async def prepare_worker(function: object) -> None:
     """Start a worker if none is idle. Unpickling `function` there imports its module."""
     with anyio.fail_after(START_TIMEOUT_SECONDS):

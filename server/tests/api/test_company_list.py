@@ -22,8 +22,13 @@ async def test_owner_sees_only_their_own_company(api, company, owner):
 
 
 async def test_manager_sees_a_company_without_a_team(api, factory, manager):
-    await factory.create_company(name="New", state=CompanyState.PENDING)
+    await factory.create_member(await factory.create_company(name="New", state=CompanyState.PENDING), Role.OWNER)
     assert await list_names(api(manager), state="pending") == ["New"]
+
+
+async def test_pending_company_without_an_owner_is_hidden(api, factory, manager):
+    await factory.create_company(state=CompanyState.PENDING)
+    assert await list_names(api(manager)) == []
 
 
 async def test_company_with_the_latest_message_is_first(api, factory, clock, company, owner, manager):
@@ -96,7 +101,7 @@ async def test_team_reply_ends_the_wait(api, factory, company, owner, accountant
 
 async def test_counts_cover_each_filter(api, factory, company, owner, manager):
     await factory.create_message(company, owner)
-    await factory.create_company(state=CompanyState.PENDING)
+    await factory.create_member(await factory.create_company(state=CompanyState.PENDING), Role.OWNER)
     response = await api(manager).get("/company-counts")
     assert response.json() == {"unansweredCount": 1, "pendingCount": 1, "suspendedCount": 0}
 

@@ -2,6 +2,7 @@ export const tasks = {
   title: 'Tasks',
   task: 'Task',
   allClients: 'All your clients',
+  deadlines: 'Deadlines',
   filters: { mine: 'Mine', all: 'All', open: 'Open', done: 'Done' },
   urgency: { overdue: 'Overdue', today: 'Today', upcoming: 'Upcoming', undated: 'No due date', done: 'Done' },
   due: 'Due {{date}}',

@@ -2,6 +2,7 @@ export const tasks = {
   title: 'Задачи',
   task: 'Задача',
   allClients: 'Все ваши клиенты',
+  deadlines: 'Сроки',
   filters: { mine: 'Мои', all: 'Все', open: 'В работе', done: 'Выполнены' },
   urgency: { overdue: 'Просрочены', today: 'Сегодня', upcoming: 'Впереди', undated: 'Без срока', done: 'Выполнены' },
   due: 'До {{date}}',

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -27,6 +28,7 @@ export default function StaffTasksScreen() {
               onPress={() => setFilterName(name)}
             />
           ))}
+          <Chip icon="calendar" label={t('tasks.deadlines')} onPress={() => router.push('/staff/deadlines')} />
         </ChipRow>
       </Toolbar>
       <TaskList filter={FILTERS[filterName]} />
