@@ -50,6 +50,7 @@ def serve_api(host: str = "127.0.0.1", port: int = 8000, reload: bool = False) -
     """Serve the API with stand-in gateways and test logins."""
     own_host = "127.0.0.1" if host == "0.0.0.0" else host
     os.environ[SERVER_URL_VARIABLE] = f"http://{own_host}:{port}"
+    typer.echo(f"API on http://{host}:{port}")
     uvicorn.run(
         "dev.app:create_dev_app",
         factory=True,
@@ -57,7 +58,7 @@ def serve_api(host: str = "127.0.0.1", port: int = 8000, reload: bool = False) -
         port=port,
         reload=reload,
         reload_dirs=["ajour", "dev"] if reload else None,
-        access_log=False,
+        log_level="warning",
         timeout_graceful_shutdown=2,
     )
 
