@@ -40,8 +40,9 @@ def read_markdown_file(path: Path) -> tuple[str, str]:
 
 async def install_articles(services: Services, sources: dict[UUID, ArticleSource]) -> None:
     """Make the bundled rows equal to `sources`. Rows that a manager created, edited or deleted are left as they are."""
+    now = services.get_time()
     rows = [
-        {**dict(source), "id": article_id, "is_bundled": True, "updated_at": services.get_time()}
+        {**dict(source), "id": article_id, "is_bundled": True, "updated_at": now}
         for article_id, source in sources.items()
     ]
     statement = insert(Article)

@@ -26,11 +26,10 @@ class Integration(CompanyResource):
 
 
 class SyncedDocument(CompanyResource):
+    """A copy of an external document. Its id is derived from the external id, so a document has one row."""
+
     __tablename__ = "synced_documents"
-    __table_args__ = (
-        UniqueConstraint("external_id", "company_id", "system"),
-        Index(None, "company_id", "system", "document_date", "id"),
-    )
+    __table_args__ = (Index(None, "company_id", "system", "document_date", "id"),)
 
     system: Mapped[IntegrationSystem]
     external_id: Mapped[str]

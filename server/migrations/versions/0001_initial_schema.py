@@ -424,9 +424,6 @@ def upgrade() -> None:
         sa.Column("is_posted", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_synced_documents_company_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_synced_documents")),
-        sa.UniqueConstraint(
-            "external_id", "company_id", "system", name=op.f("uq_synced_documents_external_id_company_id_system")
-        ),
     )
     op.create_index(
         op.f("ix_synced_documents_company_id_system_document_date_id"),

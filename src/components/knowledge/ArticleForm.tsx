@@ -44,12 +44,14 @@ const articleSchema = z
     ...translationError,
   });
 
-type ArticleFormState = UseFormReturn<z.input<typeof articleSchema>, unknown, z.output<typeof articleSchema>>;
+type ArticleInput = z.input<typeof articleSchema>;
+type ArticleOutput = z.output<typeof articleSchema>;
+type ArticleFormState = UseFormReturn<ArticleInput, unknown, ArticleOutput>;
 
 export function ArticleForm({ articleId, source }: { articleId?: string; source?: ArticleSourceOutput }) {
   const { t } = useTranslation();
   const { mutateAsync: saveArticle } = useSaveArticle(articleId);
-  const form = useForm({
+  const form = useForm<ArticleInput, unknown, ArticleOutput>({
     resolver: zodResolver(articleSchema),
     defaultValues: {
       category: source?.category,

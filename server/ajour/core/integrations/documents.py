@@ -1,8 +1,8 @@
 """The stored copies of an external system's documents."""
 
-from uuid import UUID
+from uuid import UUID, uuid5
 
-from sqlalchemy import ColumnElement, and_, func, select
+from sqlalchemy import ARRAY, ColumnElement, Uuid, and_, func, literal, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -41,14 +41,36 @@ async def list_documents(
     return Page[SyncedDocumentResponse].model_validate(page)
 
 
+def derive_document_id(integration: Integration, external_id: str) -> UUID:
+    return uuid5(integration.id, external_id)
+
+
+async def mark_documents_found(
+    session: AsyncSession, integration: Integration, external_ids: list[str], sync_id: UUID
+) -> dict[str, str]:
+    """Set `sync_id` on the stored documents among `external_ids`, and return their versions by external id."""
+    document_ids = [derive_document_id(integration, external_id) for external_id in external_ids]
+    rows = await session.execute(
+        update(SyncedDocument)
+        # A join with unnest() stays linear under any query plan; a long IN list is compared with each scanned row.
+        .where(SyncedDocument.id.in_(select(func.unnest(literal(document_ids, ARRAY(Uuid))))))
+        .values(sync_id=sync_id)
+        .returning(SyncedDocument.external_id, SyncedDocument.version)
+        .execution_options(synchronize_session=False)
+    )
+    return {row.external_id: row.version for row in rows}
+
+
 async def upsert_documents(
     session: AsyncSession, integration: Integration, documents: list[ExternalDocument], sync_id: UUID
 ) -> None:
-    keys = {"company_id": integration.company_id, "system": integration.system}
-    rows = [{**vars(document), **keys, "sync_id": sync_id} for document in documents]
-    key_names = ["external_id", *keys]
+    shared_values = {"company_id": integration.company_id, "system": integration.system, "sync_id": sync_id}
+    rows = [
+        {"id": derive_document_id(integration, document.external_id), **vars(document), **shared_values}
+        for document in documents
+    ]
     statement = insert(SyncedDocument)
-    new_values = {name: statement.excluded[name] for name in rows[0] if name not in key_names}
-    upsert = statement.on_conflict_do_update(index_elements=key_names, set_=new_values)
+    new_values = {name: statement.excluded[name] for name in rows[0] if name != "id"}
+    upsert = statement.on_conflict_do_update(index_elements=[SyncedDocument.id], set_=new_values)
     # render_nulls keeps rows with and without a counterparty in one batch.
     await session.execute(upsert.execution_options(render_nulls=True), rows)

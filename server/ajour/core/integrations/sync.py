@@ -7,13 +7,13 @@ from datetime import date, timedelta
 from uuid import UUID, uuid4
 
 import structlog
-from sqlalchemy import delete, select, update
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ajour.core.events import commit_and_publish_events
 from ajour.core.integrations.connections import queue_integration_event
 from ajour.core.integrations.credentials import decrypt_credentials
-from ajour.core.integrations.documents import build_document_filter, upsert_documents
+from ajour.core.integrations.documents import build_document_filter, mark_documents_found, upsert_documents
 from ajour.core.services import Services
 from ajour.db.companies import Company
 from ajour.db.integrations import Integration, SyncedDocument
@@ -65,17 +65,8 @@ class SyncRun:
 
     async def register_versions(self, versions: dict[str, str]) -> set[str]:
         async with self.open_transaction() as (session, integration):
-            stored_rows = await session.execute(
-                update(SyncedDocument)
-                .where(build_document_filter(self.company.id, integration.system))
-                .where(SyncedDocument.external_id.in_(list(versions)))
-                .values(sync_id=self.sync_id)
-                .returning(SyncedDocument.external_id, SyncedDocument.version)
-                .execution_options(synchronize_session=False)
-            )
-        return versions.keys() - {
-            external_id for external_id, version in stored_rows if versions[external_id] == version
-        }
+            stored_versions = await mark_documents_found(session, integration, list(versions), self.sync_id)
+        return {external_id for external_id, version in versions.items() if stored_versions.get(external_id) != version}
 
     async def save_documents(self, documents: list[ExternalDocument]) -> None:
         if documents:
