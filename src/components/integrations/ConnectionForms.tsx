@@ -31,7 +31,10 @@ const erpSchema = z.object({
 
 export function WarehouseForm() {
   const { t } = useTranslation();
-  const form = useForm({ resolver: zodResolver(warehouseSchema), defaultValues: { system: 'warehouse_a' as const, token: '' } });
+  const form = useForm({
+    resolver: zodResolver(warehouseSchema),
+    defaultValues: { system: 'warehouse_a' as const, token: '' },
+  });
   return (
     <ConnectionScreen system="warehouse_a" form={form}>
       <TextField {...VERBATIM_INPUT} form={form} name="token" label={t('integrations.form.token')} secureTextEntry />

@@ -14,7 +14,8 @@ const TAB_PATH = `${COMPANY_PATH}/knowledge`;
 
 async function overfillCache() {
   const { storage } = useSessionStore.getState().session!;
-  for (let index = 0; index < 20; index++) await storage.writeCacheEntry(`chat-${index}`, 'x'.repeat(MAX_CACHE_BYTES / 10));
+  for (let index = 0; index < 20; index++)
+    await storage.writeCacheEntry(`chat-${index}`, 'x'.repeat(MAX_CACHE_BYTES / 10));
 }
 
 async function restartOffline(path: string) {
