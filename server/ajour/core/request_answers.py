@@ -62,17 +62,20 @@ async def answer_document_request(
     """
     if not message.attachments or request.state in FINISHED_REQUEST_STATES:
         return
+    earlier_files = await list_answers(session, request)
     replaced_files = [
         attachment
-        for attachment in await list_answers(session, request)
+        for attachment in earlier_files
         if attachment.review_state is ReviewState.RETURNED and replaces_attachment_id in (None, attachment.id)
     ]
     for attachment in replaced_files:
         attachment.is_replaced = True
+    if earlier_files == replaced_files:  # Only one file carries the amount, so that totals count it once.
+        first_file = message.attachments[0]
+        first_file.amount_kopecks = first_file.amount_kopecks or request.amount_kopecks
     for attachment in message.attachments:
         attachment.doc_type = attachment.doc_type or request.doc_type
         attachment.counterparty = attachment.counterparty or request.counterparty
-        attachment.amount_kopecks = attachment.amount_kopecks or request.amount_kopecks
         if replaces_attachment_id is None:  # A replacement has the date of the file that it replaces.
             attachment.document_date = request.paid_on or min(attachment.document_date, get_month_end(request.month))
         session.add(RequestAnswer(attachment_id=attachment.id, request_id=request.id))

@@ -9,11 +9,13 @@ from ajour.db.users import User
 from dev.seed.accounts import seed_accounts
 from dev.seed.archive import seed_archive
 from dev.seed.context import SeedContext
+from dev.seed.demands import seed_demands
+from dev.seed.document_requests import seed_document_requests
+from dev.seed.integrations import seed_integrations
 from dev.seed.payments import seed_payments
 from dev.seed.payroll import seed_payroll
-from dev.seed.demands import seed_demands
 from dev.seed.reports import seed_reports
-from dev.seed.integrations import seed_integrations
+from dev.seed.tax_calendar import seed_tax_calendar
 from dev.seed.team_notes import seed_team_notes
 
 SEED_MODULES: list[Callable[[SeedContext], Awaitable[None]]] = [
@@ -25,6 +27,8 @@ SEED_MODULES: list[Callable[[SeedContext], Awaitable[None]]] = [
     seed_integrations,
     seed_archive,
     seed_team_notes,
+    seed_document_requests,
+    seed_tax_calendar,
 ]
 
 

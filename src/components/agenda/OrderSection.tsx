@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { getToday } from '@/domain/dates';
+import { getOrderPath } from '@/domain/orders';
 import type { OrderResponse } from '@/generated';
 import { formatDate, formatMoney } from '@/i18n/format';
 import { useCurrentCompany } from '@/state/companies';
@@ -25,7 +26,7 @@ export function OrderSection({ orders }: { orders: OrderResponse[] }) {
           subtitleColor={order.dueDate === today ? 'error' : undefined}
           trailing={<Text variant="strong">{formatMoney(order.amountKopecks)}</Text>}
           hasChevron
-          onPress={() => router.push(`/companies/${order.companyId}/orders/${order.id}`)}
+          onPress={() => router.push(getOrderPath(order))}
         />
       ))}
     </RowCard>
