@@ -6,7 +6,7 @@ import { KOPECKS_PER_RUBLE } from '@/domain/money';
 
 import { getLanguage, i18n } from '.';
 
-const NO_BREAK_SPACE = '\u00A0';
+export const NO_BREAK_SPACE = '\u00A0';
 const SEPARATORS = { en: { group: ',', decimal: '.' }, ru: { group: NO_BREAK_SPACE, decimal: ',' } };
 const BYTES_PER_KILOBYTE = 1024;
 

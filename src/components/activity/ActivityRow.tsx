@@ -39,17 +39,14 @@ const ACTION_ICONS: Record<ActivityAction, { icon: IconName; tone: Tone }> = {
 export function ActivityRow({ entry }: { entry: ActivityEntryResponse }) {
   const { t } = useTranslation();
   const { action, actor, actorRole, subjectUser, subjectRole, amountKopecks, reason } = entry;
-  const subject = joinParts(
-    subjectUser?.displayName || entry.subject,
-    subjectRole && t(`common.roles.${subjectRole}`),
-    amountKopecks !== null && formatMoney(amountKopecks),
-  );
+  const subject = joinParts(subjectUser?.displayName || entry.subject, subjectRole && t(`common.roles.${subjectRole}`));
   const actorText = actor
     ? joinParts(actor.displayName || t('activity.deletedUser'), actorRole && t(`common.roles.${actorRole}`))
     : t('activity.automatic');
   return (
     <Row leading={<IconBox {...ACTION_ICONS[action]} size={40} />} title={t(`activity.actions.${action}`)}>
       {subject ? <Text>{subject}</Text> : null}
+      {amountKopecks ? <Text variant="label">{formatMoney(amountKopecks)}</Text> : null}
       {reason ? <Text color="textSecondary">{t('activity.reason', { reason })}</Text> : null}
       <Text variant="caption" color="textSecondary">
         {joinParts(formatTime(entry.createdAt), actorText)}

@@ -1,7 +1,7 @@
 import { isOutstanding } from '@/domain/documentRequests';
 import type { DocumentRequestResponse } from '@/generated';
 import { i18n } from '@/i18n';
-import { formatDate, formatMoney, joinParts } from '@/i18n/format';
+import { formatDate, formatMoney, joinParts, NO_BREAK_SPACE } from '@/i18n/format';
 
 /** "12,000 ₽ paid 18 Dec", or '' for a request without an amount. */
 export function describePayment({ amountKopecks, paidOn }: DocumentRequestResponse): string {
@@ -15,7 +15,7 @@ export function describeRequest(request: DocumentRequestResponse): string {
   const { title, counterparty, dueDate } = request;
   const details = joinParts(counterparty && !title.includes(counterparty) && counterparty, describePayment(request));
   const dueText = i18n.t(details ? 'requests.dueSuffix' : 'requests.due', { date: formatDate(dueDate) });
-  return joinParts(details, isOutstanding(request) && dueText);
+  return joinParts(details, isOutstanding(request) && dueText.replaceAll(' ', NO_BREAK_SPACE));
 }
 
 export function describeReturn(reason: string | null): string {

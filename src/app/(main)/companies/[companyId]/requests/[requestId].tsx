@@ -1,22 +1,18 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorNotice } from '@/components/common/QueryView';
-import { Screen } from '@/components/common/Screen';
+import { QueryScreen } from '@/components/common/QueryScreen';
 import { RequestDetails } from '@/components/requests/RequestDetails';
-import { isAccessError } from '@/domain/errors';
 import { useCurrentCompany } from '@/state/companies';
 import { useDocumentRequest } from '@/state/documentRequests';
-import { ListSkeleton } from '@/ui/ListSkeleton';
 
 export default function RequestScreen() {
   const { t } = useTranslation();
   const { requestId } = useLocalSearchParams<{ requestId: string }>();
-  const { data: request, error, refetch } = useDocumentRequest(useCurrentCompany().id, requestId);
-  if (request && !isAccessError(error)) return <RequestDetails request={request} onRefresh={refetch} />;
+  const query = useDocumentRequest(useCurrentCompany().id, requestId);
   return (
-    <Screen title={t('requests.request')}>
-      {error ? <ErrorNotice error={error} onRetry={() => void refetch()} /> : <ListSkeleton />}
-    </Screen>
+    <QueryScreen title={t('requests.request')} query={query}>
+      {(request) => <RequestDetails request={request} onRefresh={query.refetch} />}
+    </QueryScreen>
   );
 }
