@@ -8,6 +8,7 @@ from ajour.core.services import Services
 from ajour.db.users import User
 from dev.seed.accounts import seed_accounts
 from dev.seed.archive import seed_archive
+from dev.seed.chat import seed_chat
 from dev.seed.context import SeedContext
 from dev.seed.demands import seed_demands
 from dev.seed.document_requests import seed_document_requests
@@ -26,6 +27,7 @@ SEED_MODULES: list[Callable[[SeedContext], Awaitable[None]]] = [
     seed_reports,
     seed_integrations,
     seed_archive,
+    seed_chat,
     seed_team_notes,
     seed_document_requests,
     seed_tax_calendar,

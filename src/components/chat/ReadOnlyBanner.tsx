@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
 
+import { formatIdentifier } from '@/domain/identifiers';
 import { hasPermission } from '@/domain/permissions';
 import { useCurrentCompany } from '@/state/companies';
 import { useMemberships } from '@/state/memberships';
@@ -42,7 +43,7 @@ function ManagerContacts({ companyId }: { companyId: string }) {
     <>
       <Text variant="row">{manager.displayName}</Text>
       <View style={styles.contacts}>
-        {manager.phone && <Chip label={manager.phone} onPress={() => openUrl(`tel:${manager.phone}`)} />}
+        {manager.phone && <Chip label={formatIdentifier(manager.phone)} onPress={() => openUrl(`tel:${manager.phone}`)} />}
         {manager.email && <Chip label={manager.email} onPress={() => openUrl(`mailto:${manager.email}`)} />}
       </View>
     </>
