@@ -1,3 +1,4 @@
+import type { Thread } from '@/domain/chat/thread';
 import type { MessagePage, MessageResponse, Role } from '@/generated';
 
 import { buildUser, COMPANY_ID } from './accounts';
@@ -46,4 +47,14 @@ export function buildMessagePage(items: MessageResponse[], overrides: Partial<Me
     buildTimestamp(0),
   );
   return { items, nextCursor: null, syncCursor, serverTime: syncCursor, ...overrides };
+}
+
+export function buildThread(messages: MessageResponse[], overrides: Partial<Thread> = {}): Thread {
+  return {
+    latest: { messages, hasOlder: false, hasNewer: false, anchorId: null },
+    excerpt: null,
+    syncCursor: buildMessagePage(messages).syncCursor,
+    clockOffsetMs: 0,
+    ...overrides,
+  };
 }

@@ -10,7 +10,6 @@ import { isOwnMessage, isReadByRecipient } from '@/domain/chat/messages';
 import type { OutboxEntry } from '@/domain/chat/outbox';
 import { buildRows, type ChatRow } from '@/domain/chat/rows';
 import type { MessageWindow } from '@/domain/chat/thread';
-import { useOpenChatStore } from '@/state/chat/openChat';
 import { useMarkRead, useReadState } from '@/state/chat/readState';
 import { useChatServices } from '@/state/chat/services';
 import { useCurrentCompany } from '@/state/companies';
@@ -27,6 +26,7 @@ import type { ThreadNavigation } from './useThreadNavigation';
 /** Within this fraction of the list's height from the end, the list follows new messages. */
 const FOLLOW_THRESHOLD = 0.2;
 const PAGE_LOAD_THRESHOLD = 1;
+const END_PADDING = spacing.md;
 
 interface MessageListProps {
   window: MessageWindow;
@@ -54,9 +54,10 @@ export function MessageList({ window, entries, navigation, actions }: MessageLis
   const targetIndex = rows.findIndex(({ message }) => message && message.id === scrollTarget.messageId);
   const [initialIndex] = useState(targetIndex === -1 ? undefined : targetIndex);
   const scrollToTarget = useEffectEvent(() => {
-    const list = listRef.current;
-    if (targetIndex === -1) list?.scrollToEnd({ animated: false });
-    else void list?.scrollToIndex({ index: targetIndex, viewPosition: scrollTarget.viewPosition, animated: false });
+    const { messageId, viewPosition } = scrollTarget;
+    // FlashList's scrollToEnd throws from a timer if the list unmounts first.
+    const position = messageId ? { index: targetIndex } : { index: rows.length - 1, viewOffset: END_PADDING };
+    void listRef.current?.scrollToIndex({ ...position, viewPosition, animated: false });
   });
   useEffect(() => {
     if (isLaidOut) scrollToTarget();
@@ -69,8 +70,7 @@ export function MessageList({ window, entries, navigation, actions }: MessageLis
   };
 
   const [seenUntil, setSeenUntil] = useState<string | null>(null);
-  const isOpen = useOpenChatStore((openChat) => openChat.companyId === companyId);
-  useMarkRead(companyId, isOpen ? seenUntil : null);
+  useMarkRead(companyId, navigation.isVisible ? seenUntil : null);
   const handleViewableRows = ({ viewableItems }: { viewableItems: ViewToken<ChatRow | undefined>[] }) =>
     setSeenUntil(viewableItems.flatMap(({ item }) => item?.message?.createdAt ?? []).at(-1) ?? null);
 
@@ -164,7 +164,7 @@ const styles = StyleSheet.create({
   container: { flex: 1 },
   // The header keeps its height at the start of the thread, or the rows would shift when the last page arrives.
   pageStatus: { minHeight: 50, justifyContent: 'center' },
-  end: { height: spacing.md },
+  end: { height: END_PADDING },
   jumpButton: {
     position: 'absolute',
     right: spacing.md,

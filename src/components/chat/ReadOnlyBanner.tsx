@@ -43,7 +43,9 @@ function ManagerContacts({ companyId }: { companyId: string }) {
     <>
       <Text variant="row">{manager.displayName}</Text>
       <View style={styles.contacts}>
-        {manager.phone && <Chip label={formatIdentifier(manager.phone)} onPress={() => openUrl(`tel:${manager.phone}`)} />}
+        {manager.phone && (
+          <Chip label={formatIdentifier(manager.phone)} onPress={() => openUrl(`tel:${manager.phone}`)} />
+        )}
         {manager.email && <Chip label={manager.email} onPress={() => openUrl(`mailto:${manager.email}`)} />}
       </View>
     </>

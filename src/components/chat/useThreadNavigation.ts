@@ -1,10 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
 import { useCallback, useEffect, useState } from 'react';
 
+import { listUnreadMessages } from '@/domain/chat/messages';
 import { AppError } from '@/domain/errors';
+import type { ReadState } from '@/generated';
 import { useThread, useUnreadMessages } from '@/state/chat/hooks';
-import { useOpenChatStore } from '@/state/chat/openChat';
+import { useReadState } from '@/state/chat/readState';
 import { useChatServices } from '@/state/chat/services';
+import { useSession } from '@/state/session';
+
+import { useVisibleSince } from './useVisibleSince';
 
 const HIGHLIGHT_DURATION_MS = 2000;
 const VIEW_POSITIONS = { top: 0, center: 0.5, bottom: 1 };
@@ -15,7 +20,15 @@ interface ScrollTarget {
   viewPosition: number;
 }
 
+interface Divider {
+  /** The read state from before the chat came into view at `visibleSince`. */
+  readState: ReadState;
+  visibleSince: number;
+  isDismissed?: boolean;
+}
+
 export interface ThreadNavigation {
+  isVisible: boolean;
   scrollTarget: ScrollTarget;
   highlightedId: string | null;
   firstUnreadId: string | null;
@@ -46,28 +59,35 @@ export function useThreadNavigation(companyId: string): ThreadNavigation {
     return () => clearTimeout(timer);
   }, [highlightedId]);
 
+  // The divider marks what was unread when the chat came into view, and stays there while those messages are read.
+  const { user } = useSession();
+  const { data: thread } = useThread(companyId);
+  const readState = useReadState(companyId);
+  const unreadMessages = useUnreadMessages(companyId);
+  const visibleSince = useVisibleSince();
+  const [divider, setDivider] = useState<Divider | null>(null);
+  const [firstUnread] = unreadMessages;
+  if (thread && readState && firstUnread && visibleSince !== null && divider?.visibleSince !== visibleSince) {
+    const wasMissed = Date.parse(firstUnread.createdAt) <= visibleSince + thread.clockOffsetMs;
+    if (wasMissed) setDivider({ readState, visibleSince });
+    if (wasMissed && !isJumping && !highlightedId) {
+      setScrollTarget({ messageId: firstUnread.id, viewPosition: VIEW_POSITIONS.top });
+    }
+  }
+
   const jumpToLatest = useCallback(() => {
     threadSync.showLatestMessages(companyId);
     setScrollTarget(buildEndTarget());
+    setDivider((current) => current && { ...current, isDismissed: true });
   }, [companyId, threadSync]);
 
-  // The divider marks what was unread when the chat was opened, and stays there while those messages are read.
-  const unreadMessages = useUnreadMessages(companyId);
-  const clockOffsetMs = useThread(companyId).data?.clockOffsetMs ?? 0;
-  const { openedAt, companyId: openCompanyId } = useOpenChatStore();
-  const [divider, setDivider] = useState<{ messageId: string; openedAt: number } | null>(null);
-  const hasDivider = divider?.openedAt === openedAt;
-  const [firstUnread] = unreadMessages;
-  const wasMissed = firstUnread && Date.parse(firstUnread.createdAt) <= openedAt + clockOffsetMs;
-  if (wasMissed && !hasDivider && openCompanyId === companyId) {
-    setDivider({ messageId: firstUnread.id, openedAt });
-    if (!isJumping && !highlightedId) setScrollTarget({ messageId: firstUnread.id, viewPosition: VIEW_POSITIONS.top });
-  }
-
+  const [firstMissed] =
+    thread && divider && !divider.isDismissed ? listUnreadMessages(thread, divider.readState, user.id) : [];
   return {
+    isVisible: visibleSince !== null,
     scrollTarget,
     highlightedId,
-    firstUnreadId: hasDivider ? divider.messageId : null,
+    firstUnreadId: firstMissed?.id ?? null,
     unreadCount: unreadMessages.length,
     jumpToMessage,
     jumpToLatest,

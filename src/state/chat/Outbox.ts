@@ -69,6 +69,7 @@ export class Outbox {
       unsubscribe();
       this.retryTimers.forEach((timer) => clearTimeout(timer));
       this.attempts.forEach(({ controller }) => controller.abort());
+      this.attempts.clear();
     };
   }
 
@@ -112,17 +113,21 @@ export class Outbox {
     await this.deleteFiles(files.filter((file) => !keptFiles.includes(file)));
   }
 
-  /** Removes an entry and cancels its upload. */
+  /** Removes an entry, cancels its attempt and goes on with the next one. */
   async deleteEntry(clientTempId: string): Promise<void> {
     await this.storageQueue.runOperation(async () => {
       const entry = this.findEntry(clientTempId);
       if (!entry) return;
       await this.dependencies.storage.deleteRecord(RECORD_PREFIX + clientTempId);
       this.store.setState({ entries: this.entries.filter((other) => other !== entry) });
-      const attempt = this.attempts.get(entry.request.companyId);
-      if (attempt?.clientTempId === clientTempId) attempt.controller.abort();
+      const { companyId } = entry.request;
+      const attempt = this.attempts.get(companyId);
+      if (attempt?.clientTempId === clientTempId) {
+        attempt.controller.abort();
+        this.attempts.delete(companyId);
+      }
+      void this.sendNextEntry(companyId);
       await this.deleteFiles(entry.files);
-      void this.sendNextEntry(entry.request.companyId);
     });
   }
 
@@ -155,8 +160,10 @@ export class Outbox {
     clearTimeout(this.retryTimers.get(companyId));
     this.attempts.set(companyId, { clientTempId: entry.request.clientTempId, controller });
     const [result] = await Promise.allSettled([this.settleEntry(entry, controller.signal)]);
+    // The entry has left the outbox or the outbox has stopped, and either has already ended this attempt.
+    if (controller.signal.aborted) return;
     this.attempts.delete(companyId);
-    if (result.status === 'fulfilled' || controller.signal.aborted) {
+    if (result.status === 'fulfilled') {
       void this.sendNextEntry(companyId);
     } else {
       const delayMs = getRetryDelayMs(failureCount + 1, this.dependencies.getRandom());

@@ -44,7 +44,7 @@ export function Attachments({ attachments, isAtTop, onOpenMenu }: AttachmentsPro
       )}
       {returnedAttachments.map(({ id, returnReason }) => (
         <View key={id} style={styles.returnReason}>
-          <Badge tone="error" icon="error" label={t('chat.returned', { reason: returnReason })} />
+          <Badge tone="error" icon="error" label={t('documents.returnedWithReason', { reason: returnReason })} />
         </View>
       ))}
     </FileGrid>

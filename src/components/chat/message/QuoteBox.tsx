@@ -29,7 +29,7 @@ export function QuoteBox({ quote, isOwn, onJump }: QuoteBoxProps) {
         {getAuthorName(quote.authorName)}
       </Text>
       <Text variant="caption" color={isOwn ? 'onPrimary' : 'text'} numberOfLines={1}>
-        {(quote.text ?? t('chat.deletedMessage')) || t('chat.document')}
+        {(quote.text ?? t('chat.deletedMessage')) || t('documents.document')}
       </Text>
     </Touchable>
   );
