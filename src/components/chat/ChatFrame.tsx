@@ -3,7 +3,9 @@ import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
+import { NeedsYouStrip } from '@/components/agenda/NeedsYouStrip';
 import { Screen } from '@/components/common/Screen';
+import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { getFirstName } from '@/domain/names';
 import { useTypingUser } from '@/state/chat/typing';
 import { useCurrentCompany } from '@/state/companies';
@@ -39,9 +41,11 @@ export function ChatFrame({ children }: PropsWithChildren) {
               label={t('chat.search.title')}
               onPress={() => router.push(`/companies/${company.id}/message-search`)}
             />
+            <NotificationBell />
           </>
         }
       >
+        <NeedsYouStrip />
         {children}
       </Screen>
     </KeyboardAvoidingView>

@@ -5,11 +5,10 @@ import { listUnreadMessages } from '@/domain/chat/messages';
 import { AppError } from '@/domain/errors';
 import type { ReadState } from '@/generated';
 import { useThread, useUnreadMessages } from '@/state/chat/hooks';
+import { useTrackOpenChat } from '@/state/chat/openChat';
 import { useReadState } from '@/state/chat/readState';
 import { useChatServices } from '@/state/chat/services';
 import { useSession } from '@/state/session';
-
-import { useVisibleSince } from './useVisibleSince';
 
 const HIGHLIGHT_DURATION_MS = 2000;
 const VIEW_POSITIONS = { top: 0, center: 0.5, bottom: 1 };
@@ -64,7 +63,7 @@ export function useThreadNavigation(companyId: string): ThreadNavigation {
   const { data: thread } = useThread(companyId);
   const readState = useReadState(companyId);
   const unreadMessages = useUnreadMessages(companyId);
-  const visibleSince = useVisibleSince();
+  const visibleSince = useTrackOpenChat(companyId);
   const [divider, setDivider] = useState<Divider | null>(null);
   const [firstUnread] = unreadMessages;
   if (thread && readState && firstUnread && visibleSince !== null && divider?.visibleSince !== visibleSince) {

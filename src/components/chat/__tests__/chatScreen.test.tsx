@@ -100,7 +100,7 @@ describe('reading', () => {
     await fillField('Words or a file name', '2');
     await pressButton(/Message 2/);
     expect(await screen.findByText('Message 1')).toBeOnTheScreen();
-    await pressButton('Jump to latest');
+    await pressButton(/^Jump to latest/);
     expect(await screen.findByText('Message 90')).toBeOnTheScreen();
   });
 

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { listDocTypeOptions } from '@/components/archive/docTypes';
+import { BotButton } from '@/components/bot/BotButton';
 import { CreateChip } from '@/components/staff/CreateChip';
 import { isConfidentialDraft } from '@/domain/chat/draft';
 import { isImage } from '@/domain/files';
@@ -20,6 +21,7 @@ export function ComposerChips({ draft, onChange }: DraftProps) {
   return (
     <ChipRow>
       {hasShortcuts && hasPermission(company, 'team') && <CreateChip />}
+      {hasShortcuts && <BotButton />}
       {draft.files.length > 0 && <FileChips draft={draft} onChange={onChange} />}
       <Chip
         role="checkbox"

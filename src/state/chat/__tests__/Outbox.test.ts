@@ -105,10 +105,11 @@ test('marks a message as failed when its file copy is missing', async () => {
 
 test('keeps the order across a retry and a restart, and passes over a refused message', async () => {
   uploadFile.mockRejectedValueOnce(buildError('server_unavailable', 503));
-  const firstRun = await startOutbox();
+  const firstRun = await startOutbox({ isConnected: false });
   await firstRun.enqueueMessage('A', { files: [PHOTO] });
   await firstRun.enqueueMessage('Refused');
   await firstRun.enqueueMessage('C');
+  await firstRun.connectSocket();
   expect(listSentBodies()).toEqual([]);
   firstRun.stopOutbox();
   const { listEntries } = await startOutbox();

@@ -10,7 +10,6 @@ import { useThreadNavigation } from '@/components/chat/useThreadNavigation';
 import { buildQuote } from '@/domain/chat/messages';
 import type { MessageResponse } from '@/generated';
 import { useDraftStore } from '@/state/chat/draft';
-import { useTrackOpenChat } from '@/state/chat/openChat';
 import { useCurrentCompany } from '@/state/companies';
 
 export default function ChatScreen() {
@@ -19,7 +18,6 @@ export default function ChatScreen() {
   const navigation = useThreadNavigation(company.id);
   const draftStore = useDraftStore(company.id);
   const inputRef = useRef<TextInput>(null);
-  useTrackOpenChat(company.id);
   useChatParams(draftStore, navigation.jumpToMessage);
 
   const replyToMessage = useCallback(
