@@ -36,6 +36,7 @@ async def seed_integrations(context: SeedContext) -> None:
         error_code=SyncErrorCode.CREDENTIALS_REJECTED,
     )
     context.session.add_all([warehouse, erp])
+    await context.session.flush()
 
     # The stand-in is not running yet, so its documents are stored directly.
     documents = [
