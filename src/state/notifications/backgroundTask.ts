@@ -1,6 +1,8 @@
 import type { Adapters } from '@/adapters';
 import { listNotifications } from '@/generated';
+import { i18n } from '@/i18n';
 import { getData, REQUEST_TIMEOUT_MS } from '@/net/http';
+import { readLanguagePreference } from '@/storage/languagePreference';
 import { readSignedInUser } from '@/storage/signedInUser';
 import { UserStorage } from '@/storage/UserStorage';
 
@@ -11,6 +13,8 @@ import { updateTray } from './tray';
 export async function fetchNotificationsInBackground({ apiUrl, pushGateway, tokenStore }: Adapters): Promise<void> {
   const [token, user] = await Promise.all([tokenStore.readToken(), readSignedInUser()]);
   if (!token || !user) return;
+  const language = await readLanguagePreference();
+  if (language) await i18n.changeLanguage(language);
   const connection = { baseURL: apiUrl, auth: token, timeout: REQUEST_TIMEOUT_MS };
   const { items } = await getData(listNotifications({ ...connection, query: UNREAD_FILTER }));
   const isStillSignedIn = (await tokenStore.readToken()) === token;

@@ -58,12 +58,16 @@ function useDeviceRegistration(): void {
 
 function useInboxEvents(): void {
   const { queryClient, user } = useSession();
-  // The leading call needs no timer, and Android suspends timers in the background.
-  const refreshInbox = useMemo(() => {
+  const scheduleRefresh = useMemo(() => {
     const invalidateInbox = () => void queryClient.invalidateQueries({ queryKey: INBOX_KEY });
     return debounce(invalidateInbox, REFRESH_INTERVAL_MS, { leading: true, maxWait: REFRESH_INTERVAL_MS });
   }, [queryClient]);
-  useEffect(() => () => refreshInbox.cancel(), [refreshInbox]);
+  useEffect(() => () => scheduleRefresh.cancel(), [scheduleRefresh]);
+  const refreshInbox = () => {
+    scheduleRefresh();
+    // Android suspends timers in the background.
+    if (!isAppVisible()) scheduleRefresh.flush();
+  };
 
   useServerEvent('notification:update', refreshInbox);
   useServerEvent(

@@ -1,6 +1,7 @@
 """A user's inbox: the stored notifications of cards, and the latest unread message of each of their chats."""
 
-from datetime import UTC, datetime
+from datetime import datetime
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, Subquery, exists, false, func, literal, select, true, union_all, update
@@ -8,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Bundle
 
 from ajour.core.access import build_access_filter
+from ajour.core.company_list import EPOCH
 from ajour.core.notifications.cards import queue_inbox_event
 from ajour.core.notifications.settings import get_settings, lock_settings
 from ajour.core.pagination import fetch_page
@@ -23,8 +25,6 @@ from ajour.schemas.base import Page
 from ajour.schemas.companies import CompanyReference
 from ajour.schemas.notifications import NotificationListQuery, NotificationResponse
 
-EPOCH = datetime.fromtimestamp(0, UTC)
-
 # The columns message_id, company_id, kind, created_at and is_read.
 EntrySelect = Select[UUID, UUID, NotificationKind, datetime, bool]
 
@@ -34,7 +34,8 @@ async def list_notifications(
 ) -> Page[NotificationResponse]:
     settings = await get_settings(session, user.id)
     entries = union_all(select_card_entries(user), select_message_entries(settings)).subquery()
-    statement = select(Bundle("entry", *entries.c, Company.name)).where(Company.id == entries.c.company_id)
+    entry_columns: Bundle[Any] = Bundle("entry", *entries.c, Company.name)
+    statement = select(entry_columns).where(Company.id == entries.c.company_id)
     if query.is_unread:
         statement = statement.where(~entries.c.is_read)
     sort_columns = (entries.c.created_at, entries.c.message_id)

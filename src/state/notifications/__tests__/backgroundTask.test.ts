@@ -5,6 +5,8 @@ import { buildDemand, buildNotification, buildReport } from '@tests/builders/not
 import { createFakeAdapters } from '@tests/fakes/adapters';
 import { buildPage, httpMock, matchPath } from '@tests/httpMock';
 
+import { i18n } from '@/i18n';
+import { writeLanguagePreference } from '@/storage/languagePreference';
 import { writeSignedInUser } from '@/storage/signedInUser';
 
 import { fetchNotificationsInBackground } from '../backgroundTask';
@@ -21,6 +23,7 @@ async function runTask(unread) {
 
 beforeEach(async () => {
   await AsyncStorage.clear();
+  await i18n.changeLanguage('en');
   adapters = createFakeAdapters();
   await adapters.tokenStore.writeToken('stored-token');
   await writeSignedInUser(buildUser());
@@ -64,6 +67,13 @@ describe('after the first run', () => {
   ])('words a push of kind %s and links it to its item', async (kind, fields, body, path) => {
     const pushes = await runTask([buildNotification(buildMessage(1, 'primary', fields), { kind })]);
     expect(pushes).toMatchObject([{ kind, title: 'Zerno Coffee', body, path }]);
+  });
+
+  test('uses the language chosen in the profile', async () => {
+    await writeLanguagePreference('ru');
+    const message = buildMessage(1, 'tax', { report: buildReport({ title: '6-НДФЛ' }) });
+    const [push] = await runTask([buildNotification(message, { kind: 'report' })]);
+    expect(push.body).toBe('Отчёт сдан: 6-НДФЛ · 4 квартал 2026');
   });
 
   test('does not repeat a push that the user dismissed', async () => {
