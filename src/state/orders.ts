@@ -1,4 +1,5 @@
 import {
+  type InfiniteData,
   type QueryClient,
   useMutation,
   type UseMutationResult,
@@ -23,6 +24,7 @@ import {
   type OrderDetails,
   type OrderPreset,
   type OrderResponse,
+  type PageOrderResponse,
   type PayeeResponse,
   type PaymentTotal,
   sumAwaitingOrders,
@@ -43,6 +45,7 @@ export type OrderFilter = Omit<NonNullable<ListOrdersData['query']>, 'cursor' | 
 
 /** Orders and bank statements share one prefix, because a change of either can change the other. */
 export const buildPaymentsKey = (companyId: string) => [...buildCompanyKey(companyId), 'payments'] as const;
+const buildOrderListKey = (companyId: string) => [...buildPaymentsKey(companyId), 'orders'];
 const buildOrderKey = (companyId: string, orderId: string) => [...buildPaymentsKey(companyId), 'order', orderId];
 
 export function invalidatePayments(queryClient: QueryClient, companyId: string): Promise<void> {
@@ -51,7 +54,7 @@ export function invalidatePayments(queryClient: QueryClient, companyId: string):
 
 export function useOrders(companyId: string, filter: OrderFilter): PagedQuery<OrderResponse> {
   return usePagedQuery({
-    queryKey: [...buildPaymentsKey(companyId), 'orders', filter],
+    queryKey: [...buildOrderListKey(companyId), filter],
     fetchPage: (cursor, signal) =>
       listOrders({ path: { company_id: companyId }, query: { ...filter, cursor }, signal }),
   });
@@ -69,6 +72,14 @@ export function useOrder(companyId: string, orderId: string): UseQueryResult<Ord
     queryKey: buildOrderKey(companyId, orderId),
     queryFn: ({ signal }) => getData(getOrder({ path: { order_id: orderId }, signal })),
   });
+}
+
+/** Returns the order as a cached list has it, without its source and warnings, for use until its details load. */
+export function useListedOrder(companyId: string, orderId: string): OrderDetails | undefined {
+  const lists = useQueryClient().getQueriesData<InfiniteData<PageOrderResponse>>({ queryKey: buildOrderListKey(companyId) });
+  const orders = lists.flatMap(([, list]) => list?.pages.flatMap((page) => page.items) ?? []);
+  const order = orders.find(({ id }) => id === orderId);
+  return order && { ...order, source: null, warnings: [] };
 }
 
 export function usePayees(companyId: string, query: string, enabled = true): PagedQuery<PayeeResponse> {

@@ -12,7 +12,7 @@ import { OrderSummary, OrderWarnings } from './OrderSummary';
 import { RejectSheet } from './RejectSheet';
 
 /** The owner's actions. The sheets outlive the buttons, so that a refusal by the server stays readable. */
-export function DecisionBar({ order }: { order: OrderDetails }) {
+export function DecisionBar({ order, isApprovable }: { order: OrderDetails; isApprovable: boolean }) {
   const { t } = useTranslation();
   const { status } = useOrderStatus(order);
   const approval = useApproveOrder(order);
@@ -28,7 +28,7 @@ export function DecisionBar({ order }: { order: OrderDetails }) {
           secondary={{ label: t('orders.reject'), disabled: approval.isPending, onPress: rejectSheet.open }}
           primary={{
             label: t('orders.approve'),
-            icon: 'check',
+            icon: 'check', disabled: !isApprovable,
             isLoading: approval.isPending,
             onPress: approveSheet.open,
           }}

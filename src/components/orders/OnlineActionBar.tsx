@@ -29,7 +29,7 @@ export function OnlineActionBar({ primary, secondary }: { primary: ButtonProps; 
             style={styles.secondary}
           />
         )}
-        <Button {...primary} disabled={!isOnline} style={styles.primary} />
+        <Button {...primary} disabled={!isOnline || primary.disabled} style={styles.primary} />
       </View>
     </ActionBar>
   );

@@ -8,6 +8,7 @@ import type { OrderResponse } from '@/generated';
 import { formatMoney } from '@/i18n/format';
 import { useCurrentCompany } from '@/state/companies';
 import { Button } from '@/ui/Button';
+import { CardHeading } from '@/ui/CardHeading';
 import { Text } from '@/ui/Text';
 import { MIN_TARGET_SIZE, spacing } from '@/ui/theme';
 
@@ -21,12 +22,7 @@ export function OrderCard({ order }: { order: OrderResponse }) {
   const needsDecision = hasPermission(useCurrentCompany(), 'owner') && status === 'awaiting';
   return (
     <View style={styles.card}>
-      <View style={styles.heading}>
-        <Text variant="label" color="textSecondary">
-          {t('orders.shortTitle', { number: order.number })}
-        </Text>
-        <OrderBadge order={order} />
-      </View>
+      <CardHeading title={t('orders.shortTitle', { number: order.number })} badge={<OrderBadge order={order} />} />
       <Text variant="sheetTitle">{formatMoney(order.amountKopecks)}</Text>
       <Text variant="row">{order.payee}</Text>
       <Text variant="caption" color="textSecondary" numberOfLines={2}>
@@ -44,12 +40,5 @@ export function OrderCard({ order }: { order: OrderResponse }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xxs },
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.lg,
-  },
   button: { minHeight: MIN_TARGET_SIZE, marginTop: spacing.sm },
 });

@@ -20,6 +20,7 @@ export function OrderFacts({ order }: { order: OrderDetails }) {
   return (
     <RowCard>
       <DetailRow label={t('orders.fields.purpose')} value={order.purpose} />
+      {source && <FileRow media={source} />}
       {bankAccount ? (
         <DetailRow
           label={t('orders.fields.bankAccount')}
@@ -32,7 +33,7 @@ export function OrderFacts({ order }: { order: OrderDetails }) {
       {bankAccount ? (
         <DetailRow
           label={t('orders.fields.bankName')}
-          value={joinParts(order.bankName, `${t('orders.fields.bankBik')}\u00A0${order.bankBik}`)}
+          value={`${order.bankName}\n${t('orders.fields.bankBik')} ${order.bankBik}`}
         />
       ) : null}
       {order.state !== 'awaiting' && !paidAt && (
@@ -49,7 +50,6 @@ export function OrderFacts({ order }: { order: OrderDetails }) {
         />
       )}
       {paidAt ? <DetailRow label={t('orders.debitedOn')} value={formatFullDate(paidAt)} /> : null}
-      {source && <FileRow media={source} />}
     </RowCard>
   );
 }

@@ -1,11 +1,15 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { hasPermission } from '@/domain/permissions';
 import type { OrderDetails } from '@/generated';
+import { getErrorText } from '@/i18n/errors';
+import { useIsOnline } from '@/net/connectivity';
 import { useCurrentCompany } from '@/state/companies';
 import { Badge } from '@/ui/Badge';
 import { Banner } from '@/ui/Banner';
+import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { ScrollContent } from '@/ui/ScrollContent';
 import { spacing } from '@/ui/theme';
@@ -18,15 +22,17 @@ import { useOrderStatus } from './orderStatus';
 import { OrderSummary, OrderWarnings } from './OrderSummary';
 import { TeamOrderBar } from './TeamOrderBar';
 
-export function OrderView({ order, onRefresh }: { order: OrderDetails; onRefresh: () => Promise<unknown> }) {
+/** Until `query` has data, `order` comes from a list and lacks its warnings, so it cannot be approved yet. */
+export function OrderView({ order, query }: { order: OrderDetails; query: UseQueryResult<OrderDetails> }) {
   const { t } = useTranslation();
   const company = useCurrentCompany();
   const { status } = useOrderStatus(order);
+  const isOnline = useIsOnline();
   const isOwner = hasPermission(company, 'owner');
 
   return (
     <>
-      <ScrollContent onRefresh={onRefresh}>
+      <ScrollContent onRefresh={query.refetch}>
         <Card style={styles.summary}>
           <View style={styles.badges}>
             <OrderBadge order={order} />
@@ -34,6 +40,11 @@ export function OrderView({ order, onRefresh }: { order: OrderDetails; onRefresh
           </View>
           <OrderSummary order={order} />
         </Card>
+        {isOnline && query.isLoadingError && (
+          <Banner tone="error" text={getErrorText(query.error)}>
+            <Button variant="plain" label={t('common.retry')} onPress={() => void query.refetch()} />
+          </Banner>
+        )}
         {status !== 'expired' && <OrderWarnings order={order} />}
         {order.rejectReason ? (
           <Banner tone="neutral" title={`${t('orders.rejection.reason')}:`} text={order.rejectReason} />
@@ -43,7 +54,7 @@ export function OrderView({ order, onRefresh }: { order: OrderDetails; onRefresh
         {order.state === 'approved' && <BankActions order={order} />}
         <OrderFacts order={order} />
       </ScrollContent>
-      {isOwner && <DecisionBar order={order} />}
+      {isOwner && <DecisionBar order={order} isApprovable={Boolean(query.data)} />}
       {hasPermission(company, 'team') && <TeamOrderBar order={order} />}
     </>
   );
