@@ -27,7 +27,7 @@ test('an approval by the owner is stored and posted to the chat', async ({ compa
   const api = await connectApi(company.identifiers.owner);
   expect(await (await api.get(order.apiPath)).json()).toMatchObject({ state: 'approved' });
   await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('tab', { name: /Chat/ }).click();
+  await page.getByRole('button', { name: /^Chat/ }).click();
   await expect(page.getByText('Payment approved · 126,400.40 ₽')).toBeVisible();
 });
 

@@ -76,7 +76,9 @@ export function useOrder(companyId: string, orderId: string): UseQueryResult<Ord
 
 /** Returns the order as a cached list has it, without its source and warnings, for use until its details load. */
 export function useListedOrder(companyId: string, orderId: string): OrderDetails | undefined {
-  const lists = useQueryClient().getQueriesData<InfiniteData<PageOrderResponse>>({ queryKey: buildOrderListKey(companyId) });
+  const lists = useQueryClient().getQueriesData<InfiniteData<PageOrderResponse>>({
+    queryKey: buildOrderListKey(companyId),
+  });
   const orders = lists.flatMap(([, list]) => list?.pages.flatMap((page) => page.items) ?? []);
   const order = orders.find(({ id }) => id === orderId);
   return order && { ...order, source: null, warnings: [] };

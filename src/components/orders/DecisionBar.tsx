@@ -28,7 +28,8 @@ export function DecisionBar({ order, isApprovable }: { order: OrderDetails; isAp
           secondary={{ label: t('orders.reject'), disabled: approval.isPending, onPress: rejectSheet.open }}
           primary={{
             label: t('orders.approve'),
-            icon: 'check', disabled: !isApprovable,
+            icon: 'check',
+            disabled: !isApprovable,
             isLoading: approval.isPending,
             onPress: approveSheet.open,
           }}

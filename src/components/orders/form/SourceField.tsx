@@ -45,14 +45,20 @@ export function SourceField({ form, progress }: { form: OrderFormState; progress
             title={media.fileName}
             subtitle={describeFile(media)}
             trailing={
-              <IconButton icon="close" label={t('files.remove')} onPress={() => fillValues(form, { sourceMedia: null })} />
+              <IconButton
+                icon="close"
+                label={t('files.remove')}
+                onPress={() => fillValues(form, { sourceMedia: null })}
+              />
             }
           />
         </FieldFrame>
       ) : (
         <FileField form={form} name="sourceFile" label={label} progress={progress} />
       )}
-      {!file && !media && <Button variant="plain" icon="archive" label={t('orders.form.fromArchive')} onPress={sheet.open} />}
+      {!file && !media && (
+        <Button variant="plain" icon="archive" label={t('orders.form.fromArchive')} onPress={sheet.open} />
+      )}
       <SearchSheet
         sheet={sheet}
         title={label}

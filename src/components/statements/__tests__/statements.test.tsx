@@ -32,14 +32,20 @@ test('names the account of a refused statement', async () => {
 
 test('lists only the findings that have payments', async () => {
   httpMock.onGet(STATEMENTS_PATH).reply(200, buildPage([buildStatement()]));
-  httpMock.onGet(`${COMPANY_PATH}/reconciliation`).reply(200, buildReconciliation({ paidTwice: { count: 1, totalKopecks: 100 } }));
+  httpMock
+    .onGet(`${COMPANY_PATH}/reconciliation`)
+    .reply(200, buildReconciliation({ paidTwice: { count: 1, totalKopecks: 100 } }));
   await renderApp(SCREEN_PATH);
   expect(await screen.findByText('Paid twice')).toBeOnTheScreen();
   expect(screen.queryByText('Paid without approval')).toBeNull();
 });
 
 test('shows the approved account beside the one that was paid', async () => {
-  const payment = buildBankPayment({ status: 'other_details', payeeAccount: '40702810101300049173', order: buildOrder() });
+  const payment = buildBankPayment({
+    status: 'other_details',
+    payeeAccount: '40702810101300049173',
+    order: buildOrder(),
+  });
   httpMock.onGet(matchPath(PAYMENTS_PATH)).reply(200, buildPage([payment]));
   await renderApp(`${SCREEN_PATH}/other_details`);
   await pressButton(/Arabica Trade/);
@@ -52,7 +58,9 @@ test('lets the owner dismiss a finding', async () => {
   await renderApp(`${SCREEN_PATH}/unapproved`);
   await pressButton(/Arabica Trade/);
   await pressButton('This payment is fine');
-  await waitFor(() => expect(listRequestBodies('post', `${PAYMENTS_PATH}/dismissals`)).toEqual([{ paymentIds: ['payment-1'] }]));
+  await waitFor(() =>
+    expect(listRequestBodies('post', `${PAYMENTS_PATH}/dismissals`)).toEqual([{ paymentIds: ['payment-1'] }]),
+  );
 });
 
 test('requests documents for the selected payments only', async () => {
@@ -63,5 +71,7 @@ test('requests documents for the selected payments only', async () => {
   await userEvent.press(await screen.findByRole('checkbox', { name: /Arabica Trade/ }));
   await pressButton('Request 1 document');
   await screen.findByText('Requested from the client');
-  expect(listRequestBodies('post', `${PAYMENTS_PATH}/document-requests`)).toMatchObject([{ paymentIds: ['payment-2'] }]);
+  expect(listRequestBodies('post', `${PAYMENTS_PATH}/document-requests`)).toMatchObject([
+    { paymentIds: ['payment-2'] },
+  ]);
 });

@@ -15,7 +15,10 @@ export default function OrderScreen() {
   const listedOrder = useListedOrder(company.id, orderId);
   const data = query.data ?? listedOrder;
   return (
-    <Screen title={data ? t('orders.headerTitle', { number: data.number }) : t('orders.untitled')} subtitle={company.name}>
+    <Screen
+      title={data ? t('orders.headerTitle', { number: data.number }) : t('orders.untitled')}
+      subtitle={company.name}
+    >
       <QueryView query={{ data, error: query.error, refetch: query.refetch }}>
         {(order) => <OrderView order={order} query={query} />}
       </QueryView>
