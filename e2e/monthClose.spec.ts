@@ -58,8 +58,15 @@ test('a month runs from a document request to a paid order and an empty agenda',
     await getButton(accountant, 'Choose from the archive').click();
     await getButton(accountant, /CleanPro/).click();
     await expect(accountant.getByRole('searchbox')).toBeHidden();
-    const values = { INN: '7814672300', Purpose: 'Уборка. Без НДС', Account: PAYEE_ACCOUNT, BIK: '044525593', Bank: 'АО «Банк»' };
-    for (const [label, value] of Object.entries(values)) await accountant.getByLabel(label, { exact: true }).fill(value);
+    const values = {
+      INN: '7814672300',
+      Purpose: 'Уборка. Без НДС',
+      Account: PAYEE_ACCOUNT,
+      BIK: '044525593',
+      Bank: 'АО «Банк»',
+    };
+    for (const [label, value] of Object.entries(values))
+      await accountant.getByLabel(label, { exact: true }).fill(value);
     await getButton(accountant, 'Send for approval').click();
     await expect(accountant.getByRole('heading', { name: 'Payment order No. 1' })).toBeVisible();
   });

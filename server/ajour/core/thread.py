@@ -34,15 +34,19 @@ def build_system_message(
 async def append_message(session: AsyncSession, message: Message, *, now: datetime) -> Message:
     message.created_at = message.updated_at = await take_timestamp(session, message.company_id, now)
     session.add(message)
-    await queue_message_event(session, "message:new", message)
+    await session.flush()
+    await session.get_one(Message, message.id, populate_existing=True)  # Loads the relationships of the payload.
+    queue_message_event(session, "message:new", message)
     return message
 
 
 async def mark_messages_updated(session: AsyncSession, condition: ColumnElement[bool], *, now: datetime) -> None:
     """Publish the messages that match `condition` again, after they, their attachments or their cards changed."""
-    for message in await session.scalars(select(Message).where(condition).order_by(Message.created_at)):
+    statement = select(Message).where(condition).order_by(Message.created_at)
+    # populate_existing reloads the relationships of the payloads, with one query for all the messages.
+    for message in await session.scalars(statement.execution_options(populate_existing=True)):
         message.updated_at = await take_timestamp(session, message.company_id, now)
-        await queue_message_event(session, "message:update", message)
+        queue_message_event(session, "message:update", message)
 
 
 async def take_timestamp(session: AsyncSession, company_id: UUID, now: datetime) -> datetime:
@@ -59,8 +63,6 @@ async def take_timestamp(session: AsyncSession, company_id: UUID, now: datetime)
     return timestamp
 
 
-async def queue_message_event(session: AsyncSession, name: str, message: Message) -> None:
-    await session.flush()
-    await session.get_one(Message, message.id, populate_existing=True)  # Loads the relationships of the payload.
+def queue_message_event(session: AsyncSession, name: str, message: Message) -> None:
     audience = get_company_audience(message.company_id, is_confidential=message.is_confidential)
     queue_event(session, name, message, audience=audience)

@@ -17,6 +17,7 @@ from ajour.domain.order_warnings import (
 from ajour.domain.orders import OrderState
 
 MAX_HISTORY_LENGTH = 500
+IS_MATCHED = BankPayment.status == PaymentStatus.MATCHED
 
 
 async def list_order_warnings(session: AsyncSession, company: Company, order: PaymentOrder) -> list[OrderWarning]:
@@ -31,9 +32,7 @@ async def list_order_warnings(session: AsyncSession, company: Company, order: Pa
 
 async def list_statement_warnings(session: AsyncSession, order: PaymentOrder) -> list[OrderWarning]:
     payments = await session.scalars(
-        select(BankPayment)
-        .where(BankPayment.order_id == order.id, BankPayment.status != PaymentStatus.MATCHED)
-        .order_by(BankPayment.paid_on)
+        select(BankPayment).where(BankPayment.order_id == order.id, ~IS_MATCHED).order_by(BankPayment.paid_on)
     )
     return [
         OrderWarning(
@@ -51,26 +50,27 @@ async def list_statement_warnings(session: AsyncSession, order: PaymentOrder) ->
 
 async def load_payee_history(session: AsyncSession, company: Company, order: PaymentOrder) -> list[PayeePayment]:
     """Load the other orders and the bank payments to the payee of `order`, newest first. A paid order occurs once."""
-    unpaid_orders = await session.scalars(
+    payee_payments = select(BankPayment).where(
+        BankPayment.company_id == company.id, BankPayment.payee_inn == order.payee_inn
+    )
+    other_orders = await session.scalars(
         select(PaymentOrder)
         .where(
             PaymentOrder.company_id == company.id,
             PaymentOrder.payee_inn == order.payee_inn,
             PaymentOrder.id != order.id,
             PaymentOrder.state.in_([OrderState.AWAITING, OrderState.APPROVED]),
-            PaymentOrder.paid_at.is_(None),
+            ~payee_payments.where(BankPayment.order_id == PaymentOrder.id, IS_MATCHED).exists(),
         )
         .order_by(PaymentOrder.number.desc())
         .limit(MAX_HISTORY_LENGTH)
     )
     payments = await session.scalars(
-        select(BankPayment)
-        .options(raiseload(BankPayment.order))
-        .where(BankPayment.company_id == company.id, BankPayment.payee_inn == order.payee_inn)
+        payee_payments.options(raiseload(BankPayment.order))
         .order_by(BankPayment.paid_on.desc())
         .limit(MAX_HISTORY_LENGTH)
     )
-    history = [describe_order(unpaid_order, company.time_zone) for unpaid_order in unpaid_orders]
+    history = [describe_order(other_order, company.time_zone) for other_order in other_orders]
     history += map(describe_bank_payment, payments)
     return sorted(history, key=lambda payment: payment.payment_date, reverse=True)
 

@@ -43,13 +43,15 @@ async def reconcile_payments(session: AsyncSession, company: Company, now: datet
     approved_orders = select(PaymentOrder).where(
         PaymentOrder.company_id == company.id, PaymentOrder.state == OrderState.APPROVED
     )
+    orders = (await session.scalars(approved_orders)).all()
+    first_order_time = min((order.created_at for order in orders), default=now)
     candidate_payments = select(BankPayment).where(
         BankPayment.company_id == company.id,
+        BankPayment.paid_on >= get_local_date(first_order_time, company.time_zone),
         BankPayment.payee_inn.in_(approved_orders.with_only_columns(PaymentOrder.payee_inn))
         | BankPayment.payee_account.in_(approved_orders.with_only_columns(PaymentOrder.bank_account))
         | BankPayment.amount_kopecks.in_(approved_orders.with_only_columns(PaymentOrder.amount_kopecks)),
     )
-    orders = (await session.scalars(approved_orders)).all()
     payments = (await session.scalars(candidate_payments.options(raiseload(BankPayment.order)))).all()
     matches = await anyio.to_thread.run_sync(
         match_debits,

@@ -45,6 +45,12 @@ async def test_recent_order_with_the_same_amount_is_a_likely_duplicate(orders):
     assert order["warnings"] == [{"kind": "duplicate", "values": {"number": "1", "date": "2027-01-11"}}]
 
 
+async def test_order_paid_by_a_debit_without_an_inn_stays_in_the_history(orders):
+    await orders.create_approved_order()
+    await orders.import_statement(build_transaction(inn=""))
+    assert list_warning_kinds(await orders.create_order()) == ["duplicate"]
+
+
 async def test_old_payment_of_the_same_invoice_is_a_likely_duplicate(orders):
     await orders.import_statement(build_transaction(posted_on=date(2026, 10, 1), purpose="ОПЛАТА ПО СЧЕТУ №418"))
     assert list_warning_kinds(await orders.create_order()) == ["duplicate"]
