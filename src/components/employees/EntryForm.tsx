@@ -6,7 +6,7 @@ import { z } from 'zod';
 
 import { getToday } from '@/domain/dates';
 import { getMonth, listPayrollMonths } from '@/domain/payroll';
-import type { PayrollEntryRequest, PayrollEntryResponse } from '@/generated';
+import type { PaymentType, PayrollEntryRequest, PayrollEntryResponse } from '@/generated';
 import { i18n } from '@/i18n';
 import { formatAmountInput, formatMonth } from '@/i18n/format';
 import { useCurrentCompany } from '@/state/companies';
@@ -43,10 +43,10 @@ const entrySchema = z
     error: () => i18n.t('employees.errors.tax_exceeds_gross'),
   });
 
-/** Corrects `entry`, or adds a payment for the month that the route names. */
+/** Corrects `entry`, or adds a payment of the month and type that the route names. */
 export function EntryForm({ employee, entry }: EmployeeProps & { entry?: PayrollEntryResponse }) {
   const { t } = useTranslation();
-  const { month } = useLocalSearchParams<{ month?: string }>();
+  const params = useLocalSearchParams<{ month?: string; paymentType?: PaymentType }>();
   const today = getToday(useCurrentCompany().timeZone);
   const saving = useSaveEntry(employee.id, entry?.id);
   const deletion = useDeleteEntry();
@@ -54,8 +54,8 @@ export function EntryForm({ employee, entry }: EmployeeProps & { entry?: Payroll
   const form = useForm({
     resolver: zodResolver(entrySchema),
     defaultValues: {
-      paymentType: entry?.paymentType ?? 'salary',
-      accrualMonth: entry?.accrualMonth ?? month ?? getMonth(today),
+      paymentType: entry?.paymentType ?? params.paymentType ?? 'salary',
+      accrualMonth: entry?.accrualMonth ?? params.month ?? getMonth(today),
       paidOn: entry?.paidOn ?? '',
       grossKopecks: formatAmountInput(entry?.grossKopecks),
       deductionKopecks: entry?.isDeductionEntered ? formatAmountInput(entry.deductionKopecks) : '',

@@ -16,6 +16,8 @@ const ENTRY_SCREENS: Record<GapKind, string | null> = {
   insured_service: 'edit',
   prior_earnings: 'edit',
   income: 'entries/new',
+  vacation_pay: 'entries/new',
+  sick_pay: 'entries/new',
   advance_overpaid: 'income',
   absence_dates: 'absence',
   future_income: null,
@@ -28,7 +30,7 @@ export function GapNotice({ gap, isNameShown }: { gap: PayrollGap; isNameShown?:
   const { t } = useTranslation();
   const path = getEmployeePath({ id: gap.employeeId, companyId: useCurrentCompany().id });
   const entryScreen = ENTRY_SCREENS[gap.kind];
-  const monthQuery = gap.months[0] ? `?month=${gap.months[0]}` : '';
+  const params = { month: gap.months[0], paymentType: gap.kind === 'vacation_pay' || gap.kind === 'sick_pay' ? gap.kind : undefined };
   return (
     <Banner tone="warning" title={isNameShown ? `${gap.employeeName}.` : undefined} text={describeGap(gap)}>
       {entryScreen && (
@@ -39,7 +41,7 @@ export function GapNotice({ gap, isNameShown }: { gap: PayrollGap; isNameShown?:
               onPress={() => router.push(`${path}/fill?months=${gap.months.join()}`)}
             />
           )}
-          <Chip label={t('bot.missingData.enter')} onPress={() => router.push(`${path}/${entryScreen}${monthQuery}`)} />
+          <Chip label={t('bot.missingData.enter')} onPress={() => router.push({ pathname: `${path}/${entryScreen}`, params })} />
         </View>
       )}
     </Banner>

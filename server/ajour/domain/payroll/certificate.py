@@ -7,7 +7,7 @@ from datetime import date
 from ajour.domain.errors import ErrorValues, InvalidInputError
 from ajour.domain.payroll.deductions import calculate_due_deductions, list_year_entries
 from ajour.domain.payroll.documents import DeductionTotal, IncomeRow, TaxRateBlock
-from ajour.domain.payroll.gaps import find_income_gaps, require_complete_data
+from ajour.domain.payroll.gaps import find_absence_pay_gaps, find_income_gaps, require_complete_data
 from ajour.domain.payroll.history import EmployeeHistory, Entry
 from ajour.domain.payroll.income_tax import calculate_bracket_base, calculate_bracket_tax
 from ajour.domain.payroll.months import list_year_months
@@ -33,7 +33,10 @@ def validate_certificate_year(hire_date: date, year: int, today: date) -> None:
 def calculate_rate_blocks(history: EmployeeHistory, year: int, today: date) -> tuple[TaxRateBlock, ...]:
     """Summarize the income of `year` that was paid through `today`."""
     rules = get_tax_rules(year)
-    require_complete_data(find_income_gaps(history, _list_required_months(history, year, today), today))
+    gaps = find_income_gaps(history, _list_required_months(history, year, today), today)
+    for payment_type in (PaymentType.VACATION_PAY, PaymentType.SICK_PAY):
+        gaps += find_absence_pay_gaps(history, payment_type, date(year, 1, 1), min(date(year, 12, 31), today))
+    require_complete_data(gaps)
     entries = [entry for entry in list_year_entries(history, year) if entry.paid_on <= today]
     income_kopecks = sum(entry.gross_kopecks for entry in entries)
     deduction_kopecks = max(0, sum(entry.deduction_kopecks for entry in entries))

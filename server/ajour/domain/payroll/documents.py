@@ -15,7 +15,6 @@ class Employer:
     is_sole_proprietor: bool
     kpp: str | None = None
     oktmo: str | None = None
-    phone: str | None = None
     signer_name: str | None = None
 
 
@@ -62,10 +61,7 @@ class TaxRateBlock:
 
 @dataclass(frozen=True, kw_only=True)
 class IncomeCertificate(PayrollDocument):
-    """The taxpayer status is left to fill in unless `is_tax_resident` is set."""
-
     employee: EmployeeDetails
-    is_tax_resident: bool = True
     year: int
     rate_blocks: tuple[TaxRateBlock, ...]
 
@@ -193,7 +189,7 @@ class BenefitCalculation:
     service_percent: int
     periods: tuple[BenefitPeriod, ...]
     tax_kopecks: int
-    pay_by: date | None = None
+    pay_by: date
 
 
 @dataclass(frozen=True, kw_only=True)

@@ -6,7 +6,7 @@ from fractions import Fraction
 
 from ajour.domain.payroll.absences import build_absence_entry
 from ajour.domain.payroll.documents import BenefitCalculation, BenefitPeriod, EarningsYear
-from ajour.domain.payroll.gaps import DataGap, GapKind, find_income_gaps, require_complete_data
+from ajour.domain.payroll.gaps import DataGap, GapKind, find_absence_pay_gaps, find_income_gaps, require_complete_data
 from ajour.domain.payroll.history import AbsencePeriod, EmployeeHistory, Entry
 from ajour.domain.payroll.kinds import AbsenceKind
 from ajour.domain.payroll.months import count_full_months, get_month, get_month_end, list_year_months
@@ -38,8 +38,12 @@ def calculate_sick_pay(
     year_numbers = (illness.start_date.year - 2, illness.start_date.year - 1)
     service_months = (history.prior_service_months or 0) + count_full_months(history.hire_date, illness.start_date)
     income_months = [month for year in year_numbers for month in list_year_months(year)]
-    income_gaps = find_income_gaps(history, income_months + list_due_months(paid_on.year, min(paid_on, today)), today)
-    require_complete_data(income_gaps + _find_prior_employment_gaps(history, year_numbers, service_months))
+    period_start, period_end = income_months[0], get_month_end(income_months[-1])
+    require_complete_data(
+        find_income_gaps(history, income_months + list_due_months(paid_on.year, min(paid_on, today)), today)
+        + find_absence_pay_gaps(history, PaymentType.VACATION_PAY, period_start, period_end)
+        + _find_prior_employment_gaps(history, year_numbers, service_months)
+    )
 
     years = tuple(_build_year(history, year) for year in year_numbers)
     earnings_kopecks = sum(year.counted_kopecks for year in years)

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import replace
+from datetime import timedelta
 
 from ajour.domain.errors import InvalidInputError
 from ajour.domain.payroll.history import (
@@ -15,6 +16,8 @@ from ajour.domain.payroll.income_tax import withhold_tax
 from ajour.domain.payroll.kinds import EntrySource
 from ajour.domain.payroll.months import get_month
 from ajour.domain.payroll.yearly_figures import get_tax_rules
+
+MAX_VACATION_PAY_LEAD_TIME = timedelta(days=14)
 
 
 def build_payment_key(entry: Entry) -> tuple[object, ...]:
@@ -32,11 +35,18 @@ def find_replaced_entry(history: EmployeeHistory, entry: Entry) -> Entry | None:
 
 
 def find_absence_entry(history: EmployeeHistory, absence: AbsencePeriod) -> Entry | None:
-    """Find the payment for `absence`: its own entry, or else one that was entered for its month without an absence."""
+    """Find the payment for `absence`: its own entry, or else one that was entered for its dates without an absence."""
     own_entries = [entry for entry in history.entries if entry.absence_id == absence.id]
-    month_entries = history.list_entries(get_month(absence.start_date), ABSENCE_PAYMENT_TYPES[absence.kind])
-    unlinked_entries = [entry for entry in month_entries if entry.absence_id is None]
-    return min(own_entries or unlinked_entries, key=lambda entry: entry.paid_on, default=None)
+    unlinked_entries = [entry for entry in history.entries if not entry.absence_id and _is_dated_for(entry, absence)]
+    return min(own_entries or unlinked_entries, key=lambda entry: abs(entry.paid_on - absence.start_date), default=None)
+
+
+def _is_dated_for(entry: Entry, absence: AbsencePeriod) -> bool:
+    if entry.payment_type is not ABSENCE_PAYMENT_TYPES[absence.kind]:
+        return False
+    is_paid_ahead = absence.start_date - MAX_VACATION_PAY_LEAD_TIME <= entry.paid_on <= absence.start_date
+    is_vacation_prepayment = entry.payment_type is PaymentType.VACATION_PAY and is_paid_ahead
+    return is_vacation_prepayment or entry.accrual_month == get_month(absence.start_date)
 
 
 def replace_stored_entry(history: EmployeeHistory, stored_entry: Entry | None, entry: Entry) -> Entry:

@@ -1,13 +1,17 @@
 """Average earnings and vacation pay (Labour Code, article 139; government decree 540 of 24.04.2025)."""
 
-from collections.abc import Sequence
 from datetime import date
 from fractions import Fraction
 
 from ajour.domain.payroll.absences import build_absence_entry
 from ajour.domain.payroll.documents import EarningsMonth, VacationPayCalculation
-from ajour.domain.payroll.gaps import DataGap, GapKind, find_income_gaps, get_monthly_salary, require_complete_data
-from ajour.domain.payroll.history import ABSENCE_PAYMENT_TYPES, AbsencePeriod, EmployeeHistory, Entry
+from ajour.domain.payroll.gaps import (
+    find_absence_date_gaps,
+    find_income_gaps,
+    get_monthly_salary,
+    require_complete_data,
+)
+from ajour.domain.payroll.history import AbsencePeriod, EmployeeHistory, Entry
 from ajour.domain.payroll.months import add_months, count_full_months, get_month, get_month_end, list_months
 from ajour.domain.payroll.pay_days import get_vacation_pay_deadline
 from ajour.domain.payroll.payment_type import PaymentType
@@ -72,7 +76,7 @@ def _list_earnings_months(history: EmployeeHistory, start_date: date, today: dat
     for end_month in (start_month, add_months(start_month, -PERIOD_MONTH_COUNT)):
         months = list_months(max(add_months(end_month, -PERIOD_MONTH_COUNT), get_month(history.hire_date)), end_month)
         if any(map(history.has_worked_in, months)):
-            require_complete_data([*find_income_gaps(history, months, today), *_find_absence_gaps(history, months)])
+            require_complete_data(find_income_gaps(history, months, today) + find_absence_date_gaps(history, months))
             return [_build_month(history, get_month_end(month), _sum_earnings(history, month)) for month in months]
     require_complete_data(find_income_gaps(history, [], today))
     worked_day_count = history.count_worked_days(start_month, start_date - ONE_DAY)
@@ -94,24 +98,4 @@ def _build_month(history: EmployeeHistory, last_day: date, earnings_kopecks: int
         earnings_kopecks=earnings_kopecks,
         excluded_day_count=excluded_day_count,
         counted_days=calculate_counted_days(calendar_day_count, excluded_day_count),
-    )
-
-
-def _find_absence_gaps(history: EmployeeHistory, months: Sequence[date]) -> list[DataGap]:
-    """Without the dates of a paid absence its days would count as worked, which lowers the average."""
-    gap_months = {
-        entry.accrual_month
-        for month in months
-        for entry in history.list_entries(month, PaymentType.VACATION_PAY, PaymentType.SICK_PAY)
-        if not _has_absence_for(history, entry)
-    }
-    return [DataGap(GapKind.ABSENCE_DATES, tuple(sorted(gap_months)))] if gap_months else []
-
-
-def _has_absence_for(history: EmployeeHistory, entry: Entry) -> bool:
-    # Accountants may accrue vacation pay in the month before the absence, and sick pay in the month after it.
-    first_day, last_day = add_months(entry.accrual_month, -1), get_month_end(add_months(entry.accrual_month, 1))
-    return any(
-        ABSENCE_PAYMENT_TYPES.get(absence.kind) is entry.payment_type and absence.overlaps_range(first_day, last_day)
-        for absence in history.absences
     )

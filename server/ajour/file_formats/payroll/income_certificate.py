@@ -48,7 +48,7 @@ def render_income_certificate(certificate: IncomeCertificate) -> bytes:
         build_paragraph("СПРАВКА О ДОХОДАХ И СУММАХ НАЛОГА ФИЗИЧЕСКОГО ЛИЦА", TITLE_STYLE),
         build_paragraph(number_and_year, SUBTITLE_STYLE),
         *_build_tax_agent_section(certificate.employer),
-        *_build_recipient_section(certificate.employee, is_tax_resident=certificate.is_tax_resident),
+        *_build_recipient_section(certificate.employee),
     ]
     for index, block in enumerate(certificate.rate_blocks):
         if index > 0:
@@ -69,7 +69,7 @@ def _build_tax_agent_section(employer: Employer) -> list[Flowable]:
         build_paragraph("1. Сведения о налоговом агенте", HEADING_STYLE),
         build_field_line(
             Field("Код по ОКТМО", employer.oktmo, 52),
-            Field("Телефон", employer.phone, 52),
+            Field("Телефон", None, 52),
             Field("ИНН", employer.inn, 40),
             Field("КПП", NOT_APPLICABLE if employer.is_sole_proprietor else employer.kpp, 36),
         ),
@@ -81,7 +81,7 @@ def _build_tax_agent_section(employer: Employer) -> list[Flowable]:
     ]
 
 
-def _build_recipient_section(employee: EmployeeDetails, *, is_tax_resident: bool) -> list[Flowable]:
+def _build_recipient_section(employee: EmployeeDetails) -> list[Flowable]:
     surname, first_name, patronymic = [*employee.full_name.split(maxsplit=2), "", "", ""][:3]
     birth_date = format_date(employee.birth_date) if employee.birth_date else None
     return [
@@ -89,7 +89,7 @@ def _build_recipient_section(employee: EmployeeDetails, *, is_tax_resident: bool
         build_field_line(Field("ИНН", employee.inn, 70), Field("Фамилия", surname, 110)),
         build_field_line(Field("Имя", first_name, 70), Field("Отчество", patronymic, 110)),
         build_field_line(
-            Field("Статус налогоплательщика", RESIDENT_STATUS_CODE if is_tax_resident else None, 70),
+            Field("Статус налогоплательщика", RESIDENT_STATUS_CODE, 70),
             Field("Дата рождения", birth_date, 50),
             Field("Гражданство (код страны)", RUSSIA_COUNTRY_CODE if employee.passport_number else None, 60),
         ),

@@ -36,9 +36,7 @@ def build_accountant_signature() -> Flowable:
     return build_signature_line("Бухгалтер")
 
 
-def build_payable_section(
-    gross_label: str, *, gross_kopecks: int, tax_kopecks: int, pay_by: date | None
-) -> list[Flowable]:
+def build_payable_section(gross_label: str, *, gross_kopecks: int, tax_kopecks: int, pay_by: date) -> list[Flowable]:
     net_kopecks = gross_kopecks - tax_kopecks
     return [
         build_value_table(
@@ -46,5 +44,5 @@ def build_payable_section(
             total_row=("К выплате, руб.", format_amount(net_kopecks)),
         ),
         build_field_line(Field("Сумма прописью", format_amount_in_words(net_kopecks))),
-        build_field_line(Field("Выплатить не позднее", format_date(pay_by) if pay_by else None, 70)),
+        build_field_line(Field("Выплатить не позднее", format_date(pay_by), 70)),
     ]

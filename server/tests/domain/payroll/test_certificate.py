@@ -6,7 +6,7 @@ from ajour.domain.payroll.certificate import calculate_rate_blocks
 from ajour.domain.payroll.gaps import MissingDataError
 from ajour.domain.payroll.history import Child
 from ajour.domain.payroll.payment_type import PaymentType
-from tests.domain.payroll.builders import TODAY, add_monthly_income, add_payment, build_history
+from tests.domain.payroll.builders import TODAY, add_monthly_income, add_payment, build_absence, build_history
 
 DECEMBER = date(2026, 12, 1)
 
@@ -58,3 +58,10 @@ def test_december_needs_only_its_advance():
 def test_month_without_an_entry_is_missing_data():
     with pytest.raises(MissingDataError):
         calculate_rate_blocks(add_monthly_income(build_history(), 2026, [100_000_00] * 11), 2026, TODAY)
+
+
+@pytest.mark.parametrize(("kind", "expected_gap"), [("annual", "vacation_pay"), ("sick", "sick_pay")])
+def test_paid_absence_without_its_payment_is_missing_data(kind, expected_gap):
+    history = build_history(absences=(build_absence(kind, "2026-07-01", "2026-07-14"),))
+    with pytest.raises(MissingDataError, match=expected_gap):
+        calculate_rate_blocks(add_monthly_income(history, 2026, [100_000_00] * 12), 2026, TODAY)

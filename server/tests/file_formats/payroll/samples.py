@@ -13,7 +13,6 @@ LLC = documents.Employer(
     is_sole_proprietor=False,
     kpp="616401001",
     oktmo="60701000",
-    phone="+7 863 000-00-00",
     signer_name="Орлов Пётр Ильич",
 )
 SOLE_PROPRIETOR = documents.Employer(name="ИП Соколова Вера Павловна", inn="123456789047", is_sole_proprietor=True)
@@ -121,6 +120,7 @@ BENEFIT = documents.BenefitCalculation(
         for start_day, end_day, is_paid_by_employer in [(1, 3, True), (4, 10, False)]
     ),
     tax_kopecks=1_248_00,
+    pay_by=date(2027, 3, 25),
 )
 SICK_LEAVE_NOTICE = documents.SickLeaveNotice(
     **HEADER,
