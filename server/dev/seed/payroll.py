@@ -1,5 +1,6 @@
 """Sample employees with their income, and one finished vacation job. Every name and number is invented."""
 
+from dataclasses import replace
 from datetime import date, datetime, timedelta
 from functools import partial
 from typing import Any
@@ -8,16 +9,21 @@ from uuid import uuid4
 from ajour.core.bot.execution import complete_job
 from ajour.core.bot.jobs import submit_job
 from ajour.core.payroll.employees import create_employee
-from ajour.core.payroll.entries import fill_from_salary
+from ajour.core.payroll.histories import build_history, save_entries
 from ajour.db.employees import Employee
-from ajour.domain.payroll.kinds import AbsenceKind, BotJobType
+from ajour.domain.payroll.history import Entry
+from ajour.domain.payroll.income_tax import withhold_tax
+from ajour.domain.payroll.kinds import AbsenceKind, BotJobType, EntrySource
 from ajour.domain.payroll.months import add_months, get_month, list_months
+from ajour.domain.payroll.payment_type import PaymentType
+from ajour.domain.payroll.salary import calculate_missing_entries
 from ajour.domain.production_calendar import has_calendar
 from ajour.schemas.payroll.bot_jobs import VacationJobRequest, VacationParams
 from ajour.schemas.payroll.employees import CreateEmployeeRequest
 from dev.seed.context import SeedContext
 
 VACATION_EMPLOYEE_NAME = "Белова Анна Сергеевна"
+BONUSES_BY_MONTH_NUMBER = {3: 12_000_00, 6: 18_000_00, 7: 8_000_00, 9: 15_000_00, 12: 40_000_00}
 
 # Company, name, position, months since hiring, salary in rubles, ages of the children.
 EMPLOYEES = [
@@ -63,9 +69,20 @@ def build_details(today: date, index: int, salary_rubles: int, child_ages: list[
 
 
 async def add_income(context: SeedContext, employee: Employee, end_month: date) -> None:
-    all_months = list_months(date(context.today.year - 2, 1, 1), end_month)
-    months = [month for month in all_months if has_calendar(add_months(month, 1).year)]
-    await fill_from_salary(context.session, employee, months, today=context.today, is_preview=False)
+    history = build_history(employee, [], [])
+    for month in list_months(date(context.today.year - 2, 1, 1), end_month):
+        entries = calculate_missing_entries(history, [month]) if has_calendar(add_months(month, 1).year) else []
+        history = replace(history, entries=(*history.entries, *entries))
+        if entries and month.month in BONUSES_BY_MONTH_NUMBER:
+            bonus = Entry(
+                accrual_month=month,
+                payment_type=PaymentType.BONUS,
+                paid_on=entries[-1].paid_on,
+                gross_kopecks=BONUSES_BY_MONTH_NUMBER[month.month],
+                source=EntrySource.ENTERED,
+            )
+            history = history.add_entry(withhold_tax(history, bonus))
+    await save_entries(context.session, employee.company_id, {employee.id: history.entries})
 
 
 async def add_vacation(context: SeedContext, employee: Employee, start_date: date, now: datetime) -> None:

@@ -1,43 +1,39 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { BotJobPreview, BotJobType, StatementLine } from '@/generated';
 import { formatDate, formatFullDate, formatMoment, formatMoney, joinParts } from '@/i18n/format';
-import { RowCard } from '@/ui/Card';
+import { Amount } from '@/ui/Amount';
+import { Card, Divider, RowCard } from '@/ui/Card';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
+import { spacing } from '@/ui/theme';
 
 export function PreviewCards({ type, preview }: { type: BotJobType; preview: BotJobPreview }) {
   const { t } = useTranslation();
   const { paidDayCount, holidays, amounts, fundKopecks, payBy, lines } = preview;
+  const holidayList = holidays.map((date) => formatMoment(date, 'D\u00A0MMM')).join(', ');
   if (!amounts && paidDayCount === null) return null;
   return (
     <>
-      <RowCard title={t('bot.preview.title')}>
-        {paidDayCount !== null && <Row title={t('bot.preview.paidDays')} value={paidDayCount} />}
-        {holidays.length > 0 && (
-          <Row
-            title={t('bot.preview.holidays')}
-            value={holidays.map((date) => formatMoment(date, 'D MMM')).join(', ')}
-          />
-        )}
+      <Card style={styles.card}>
         {amounts && (
-          <Row
-            title={t(type === 'sick' ? 'bot.preview.employerGross' : 'bot.preview.gross')}
-            value={formatMoney(amounts.grossKopecks)}
-          />
+          <>
+            <View>
+              <Text color="textSecondary">{t(type === 'ndfl2' ? 'bot.preview.received' : 'bot.preview.net')}</Text>
+              <Amount kopecks={amounts.netKopecks} />
+            </View>
+            <Divider />
+            <FigureLine label={t(type === 'sick' ? 'bot.preview.employerGross' : 'bot.preview.gross')} value={formatMoney(amounts.grossKopecks)} />
+            <FigureLine label={t('bot.preview.tax')} value={formatMoney(amounts.taxKopecks)} />
+          </>
         )}
-        {amounts && <Row title={t('bot.preview.tax')} value={formatMoney(amounts.taxKopecks)} />}
-        {amounts && (
-          <Row
-            title={t(type === 'ndfl2' ? 'bot.preview.received' : 'bot.preview.net')}
-            trailing={<Text variant="section">{formatMoney(amounts.netKopecks)}</Text>}
-          />
+        {payBy && type !== 'payments' && <FigureLine label={t('bot.preview.payBy')} value={formatFullDate(payBy)} />}
+        {paidDayCount !== null && (
+          <FigureLine label={t('bot.preview.paidDays')} value={String(paidDayCount)} note={holidayList && t('bot.preview.holidays', { dates: holidayList })} />
         )}
-        {payBy && type !== 'payments' && <Row title={t('bot.preview.payBy')} value={formatFullDate(payBy)} />}
-        {fundKopecks ? (
-          <Row title={t('bot.preview.fund')} subtitle={t('bot.preview.fundHint')} value={formatMoney(fundKopecks)} />
-        ) : null}
-      </RowCard>
+        {fundKopecks ? <FigureLine label={t('bot.preview.fund')} value={formatMoney(fundKopecks)} note={t('bot.preview.fundHint')} /> : null}
+      </Card>
       {lines.length > 0 && (
         <RowCard title={t('bot.preview.lines')}>
           {lines.map((line, index) => (
@@ -60,3 +56,27 @@ function StatementLineRow({ line }: { line: StatementLine }) {
     />
   );
 }
+
+function FigureLine({ label, value, note }: { label: string; value: string; note?: string }) {
+  return (
+    <View accessible>
+      <View style={styles.line}>
+        <Text color="textSecondary" style={styles.label}>
+          {label}
+        </Text>
+        <Text variant="row">{value}</Text>
+      </View>
+      {note ? (
+        <Text variant="caption" color="textSecondary">
+          {note}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  line: { flexDirection: 'row', gap: spacing.md },
+  label: { flex: 1 },
+});

@@ -63,10 +63,9 @@ export const bot = {
     certificateNumber: 'A certificate number has 12 digits',
   },
   preview: {
-    title: 'Calculation',
     calculating: 'Calculating',
     paidDays: 'Paid days',
-    holidays: 'Public holidays, not counted',
+    holidays: 'Public holidays are not counted: {{dates}}',
     gross: 'Gross',
     employerGross: 'Employer’s part',
     tax: 'Income tax',

@@ -64,10 +64,9 @@ export const bot = {
     certificateNumber: 'В номере больничного 12 цифр',
   },
   preview: {
-    title: 'Расчёт',
     calculating: 'Считаем',
     paidDays: 'Оплачиваемых дней',
-    holidays: 'Праздники, не в счёт отпуска',
+    holidays: 'Праздники не входят в отпуск: {{dates}}',
     gross: 'Начислено',
     employerGross: 'За счёт работодателя',
     tax: 'НДФЛ',

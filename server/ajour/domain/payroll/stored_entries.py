@@ -15,6 +15,7 @@ from ajour.domain.payroll.history import (
 from ajour.domain.payroll.income_tax import withhold_tax
 from ajour.domain.payroll.kinds import EntrySource
 from ajour.domain.payroll.months import get_month
+from ajour.domain.payroll.payment_type import PaymentType
 from ajour.domain.payroll.yearly_figures import get_tax_rules
 
 MAX_VACATION_PAY_LEAD_TIME = timedelta(days=14)

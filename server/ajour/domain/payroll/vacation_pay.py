@@ -50,13 +50,15 @@ def calculate_vacation_pay(
     daily_kopecks = max(actual_daily_kopecks, minimum_daily_kopecks)
 
     pay_by = max(get_vacation_pay_deadline(vacation.start_date), history.hire_date)
+    # A vacation at short notice is paid today. One in the past is taken to have been paid on time.
+    usual_pay_day = today if pay_by < today <= vacation.start_date else pay_by
     stored_entry = find_absence_entry(history, vacation)
     entry = build_absence_entry(
         history,
         vacation,
         gross_kopecks=daily_kopecks * vacation.count_days(),
         paid_day_count=vacation.count_days(),
-        paid_on=paid_on or (stored_entry.paid_on if stored_entry else pay_by),
+        paid_on=paid_on or (stored_entry.paid_on if stored_entry else usual_pay_day),
     )
     return entry, VacationPayCalculation(
         months=tuple(months),

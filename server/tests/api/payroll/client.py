@@ -29,10 +29,6 @@ def read_json(response):
     return response.json()
 
 
-def get_error(response):
-    return response.status_code, response.json()["code"]
-
-
 class PayrollClient:
     """The payroll API of one company. The test transport returns only after a submitted job has run."""
 

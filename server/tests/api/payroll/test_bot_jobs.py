@@ -10,9 +10,9 @@ from tests.api.payroll.client import (
     build_payments,
     build_sick_leave,
     build_vacation,
-    get_error,
     read_json,
 )
+from tests.support.responses import get_status_and_code
 
 
 async def test_vacation_order_needs_only_the_required_fields(payroll, employee_id):
@@ -61,7 +61,7 @@ async def test_double_tap_creates_one_job(payroll, database, employee_id):
     ],
 )
 async def test_invalid_parameters_are_refused(payroll, employee_id, build_request, params, expected_code):
-    assert get_error(await payroll.post_job(build_request(employee_id, **params))) == (422, expected_code)
+    assert get_status_and_code(await payroll.post_job(build_request(employee_id, **params))) == (422, expected_code)
 
 
 async def test_vacation_of_28_days_is_accepted(payroll, employee_id):
@@ -71,7 +71,7 @@ async def test_vacation_of_28_days_is_accepted(payroll, employee_id):
 async def test_overlapping_vacation_is_refused_until_the_first_is_cancelled(payroll, employee_id):
     job = await payroll.run_job(build_vacation(employee_id))
     request = build_vacation(employee_id, startDate="2027-01-31", endDate="2027-02-02")
-    assert get_error(await payroll.post_job(request)) == (409, "absence_overlaps")
+    assert get_status_and_code(await payroll.post_job(request)) == (409, "absence_overlaps")
     await payroll.http.delete(f"/absences/{job['absenceId']}")
     assert (await payroll.run_job(request))["number"] == 2
 
@@ -79,12 +79,12 @@ async def test_overlapping_vacation_is_refused_until_the_first_is_cancelled(payr
 async def test_repeated_certificate_number_is_refused(payroll, employee_id, salaried_id):
     await payroll.run_job(build_sick_leave(employee_id))
     response = await payroll.post_job(build_sick_leave(salaried_id, certificateNumber="0101 2345 6789"))
-    assert get_error(response) == (409, "certificate_number_used")
+    assert get_status_and_code(response) == (409, "certificate_number_used")
 
 
 async def test_bot_stops_for_a_suspended_company(payroll, database, company, employee_id):
     await database.update_row(company, state=CompanyState.SUSPENDED)
-    assert get_error(await payroll.post_job(build_vacation(employee_id))) == (409, "company_suspended")
+    assert get_status_and_code(await payroll.post_job(build_vacation(employee_id))) == (409, "company_suspended")
 
 
 async def test_vacation_preview_shows_the_amounts_of_the_pay_page(payroll, salaried_id):
@@ -173,4 +173,4 @@ async def test_cancelling_removes_the_planned_payment_and_marks_the_card(payroll
 async def test_paid_absence_cannot_be_cancelled(payroll, clock, salaried_id):
     job = await payroll.run_job(build_sick_leave(salaried_id))
     clock.advance_time(days=15)
-    assert get_error(await payroll.http.delete(f"/absences/{job['absenceId']}")) == (409, "absence_paid")
+    assert get_status_and_code(await payroll.http.delete(f"/absences/{job['absenceId']}")) == (409, "absence_paid")

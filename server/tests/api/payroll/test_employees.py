@@ -1,6 +1,7 @@
 import pytest
 
-from tests.api.payroll.client import ENTRY, build_certificate, build_vacation, get_error, read_json
+from tests.api.payroll.client import ENTRY, build_certificate, build_vacation, read_json
+from tests.support.responses import get_status_and_code
 
 ABSENCE = {"kind": "unpaid", "startDate": "2026-03-01", "endDate": "2026-04-30"}
 
@@ -31,7 +32,7 @@ async def test_inn_pasted_with_spaces_keeps_its_leading_zero(payroll):
     ],
 )
 async def test_invalid_employee_is_refused(payroll, values, expected_code):
-    assert get_error(await payroll.post_employee(**values)) == (422, expected_code)
+    assert get_status_and_code(await payroll.post_employee(**values)) == (422, expected_code)
 
 
 async def test_update_keeps_the_omitted_fields(payroll, salaried_id):
@@ -41,7 +42,7 @@ async def test_update_keeps_the_omitted_fields(payroll, salaried_id):
 
 async def test_hire_date_cannot_move_past_recorded_income(payroll, salaried_id):
     response = await payroll.http.patch(f"/employees/{salaried_id}", json={"hireDate": "2026-06-01"})
-    assert get_error(response) == (409, "records_before_hire")
+    assert get_status_and_code(response) == (409, "records_before_hire")
 
 
 async def test_delete_moves_the_employee_to_the_archive(payroll, employee_id):
@@ -52,7 +53,7 @@ async def test_delete_moves_the_employee_to_the_archive(payroll, employee_id):
 async def test_archived_employee_gets_only_a_certificate(payroll, salaried_id):
     await payroll.http.delete(f"/employees/{salaried_id}")
     assert (await payroll.run_job(build_certificate(salaried_id)))["state"] == "done"
-    assert get_error(await payroll.post_job(build_vacation(salaried_id))) == (409, "employee_archived")
+    assert get_status_and_code(await payroll.post_job(build_vacation(salaried_id))) == (409, "employee_archived")
 
 
 async def test_months_of_a_recorded_absence_are_not_missing(payroll):

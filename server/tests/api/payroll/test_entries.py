@@ -1,6 +1,7 @@
 import pytest
 
-from tests.api.payroll.client import ENTRY, get_error, read_json
+from tests.api.payroll.client import ENTRY, read_json
+from tests.support.responses import get_status_and_code
 
 
 async def test_omitted_tax_is_calculated(payroll, employee_id):
@@ -20,7 +21,7 @@ async def test_entered_row_replaces_the_calculated_one(payroll, salaried_id):
 
 async def test_second_entered_salary_of_a_month_is_refused(payroll, employee_id):
     await payroll.post_entry(employee_id)
-    assert get_error(await payroll.post_entry(employee_id, paidOn="2026-02-11")) == (409, "entry_exists")
+    assert get_status_and_code(await payroll.post_entry(employee_id, paidOn="2026-02-11")) == (409, "entry_exists")
 
 
 @pytest.mark.parametrize(
@@ -34,12 +35,12 @@ async def test_second_entered_salary_of_a_month_is_refused(payroll, employee_id)
     ],
 )
 async def test_invalid_entry_is_refused(payroll, employee_id, values, expected_code):
-    assert get_error(await payroll.post_entry(employee_id, **values)) == (422, expected_code)
+    assert get_status_and_code(await payroll.post_entry(employee_id, **values)) == (422, expected_code)
 
 
 async def test_tax_of_a_non_resident_must_be_entered(payroll):
     employee_id = await payroll.create_employee(isTaxResident=False)
-    assert get_error(await payroll.post_entry(employee_id)) == (422, "tax_required")
+    assert get_status_and_code(await payroll.post_entry(employee_id)) == (422, "tax_required")
 
 
 async def test_correction_changes_no_later_entry(payroll, salaried_id):
@@ -52,7 +53,10 @@ async def test_correction_changes_no_later_entry(payroll, salaried_id):
 
 async def test_correction_cannot_duplicate_another_entry(payroll, salaried_id):
     entry_id = (await payroll.list_entries(salaried_id))[0]["id"]
-    assert get_error(await payroll.http.put(f"/payroll-entries/{entry_id}", json=ENTRY)) == (409, "entry_exists")
+    assert get_status_and_code(await payroll.http.put(f"/payroll-entries/{entry_id}", json=ENTRY)) == (
+        409,
+        "entry_exists",
+    )
 
 
 async def test_deleted_entry_leaves_the_list(payroll, employee_id):
@@ -73,4 +77,4 @@ async def test_repeated_fill_adds_nothing(payroll, salaried_id):
 
 
 async def test_fill_needs_a_salary(payroll, employee_id):
-    assert get_error(await payroll.fill_months(employee_id)) == (409, "payroll_gap_salary")
+    assert get_status_and_code(await payroll.fill_months(employee_id)) == (409, "payroll_gap_salary")

@@ -4,7 +4,8 @@ from io import BytesIO
 import pytest
 from openpyxl import Workbook
 
-from tests.api.payroll.client import get_error, read_json
+from tests.api.payroll.client import read_json
+from tests.support.responses import get_status_and_code
 
 HEADER = ["Месяц начисления", "Вид выплаты", "Дата выплаты", "Начислено"]
 ADVANCE = [date(2026, 1, 1), "Аванс", date(2026, 1, 23), 20000]
@@ -74,9 +75,9 @@ async def test_one_wrong_row_stops_the_whole_import(payroll, employee_id):
 
 
 async def test_other_file_type_is_refused(payroll, employee_id):
-    assert get_error(await post_file(payroll, employee_id, b"month;amount")) == (422, "workbook_invalid")
+    assert get_status_and_code(await post_file(payroll, employee_id, b"month;amount")) == (422, "workbook_invalid")
 
 
 async def test_template_has_the_columns_and_no_entries(payroll, employee_id):
     template = await payroll.http.get(f"{payroll.company_path}/payroll-import-template")
-    assert get_error(await post_file(payroll, employee_id, template.content)) == (422, "workbook_empty")
+    assert get_status_and_code(await post_file(payroll, employee_id, template.content)) == (422, "workbook_empty")

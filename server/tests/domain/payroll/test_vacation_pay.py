@@ -89,3 +89,9 @@ def test_pay_is_due_on_a_working_day_at_least_four_days_earlier(start_date, expe
 
 def test_work_year_starts_on_the_anniversary_of_hiring():
     assert get_work_year(date(2024, 3, 15), date(2027, 3, 14)) == (date(2026, 3, 15), date(2027, 3, 14))
+
+
+def test_vacation_at_short_notice_is_paid_today():
+    vacation = build_absence("annual", "2027-01-12", "2027-01-18")
+    entry, pay = calculate_vacation_pay(build_paid_year(), vacation, paid_on=None, today=TODAY)
+    assert (entry.paid_on, pay.pay_by) == (TODAY, date(2026, 12, 30))
