@@ -1,7 +1,7 @@
 import type { LocalFile } from '@/domain/files';
-import type { AttachmentResponse, MediaResponse } from '@/generated';
+import type { AttachmentDetails, AttachmentResponse, MediaResponse } from '@/generated';
 
-import { COMPANY_ID } from './accounts';
+import { buildUser, COMPANY_ID } from './accounts';
 
 export function buildLocalFile(overrides: Partial<LocalFile> = {}): LocalFile {
   const { name = 'receipt.jpg' } = overrides;
@@ -37,6 +37,16 @@ export function buildAttachment(overrides: Partial<AttachmentResponse> = {}): At
     isConfidential: false,
     duplicateOfId: null,
     createdAt: '2027-01-08T09:00:00Z',
+    ...overrides,
+  };
+}
+
+export function buildAttachmentDetails(overrides: Partial<AttachmentDetails> = {}): AttachmentDetails {
+  return {
+    ...buildAttachment(),
+    company: { id: COMPANY_ID, name: 'Zerno Coffee' },
+    sender: buildUser('owner'),
+    messageBody: '',
     ...overrides,
   };
 }
