@@ -54,6 +54,7 @@ test('the accountant reviews the queue and the owner resends a returned document
   await pressButton(owner, 'Resend');
   const largePhoto = buildSampleFile('scan.jpg', 'build_image(size=(4000, 3000))');
   await chooseFiles(owner, 'Gallery', [largePhoto, buildSampleFile('page 2.jpg', 'build_image()')]);
+  await pressButton(owner, 'Send');
   await expect(owner.getByRole('button', { name: /scan\.pdf.*2 pages/ })).toBeVisible();
   await expect(owner.getByRole('button', { name: /waybill\.jpg.*Replaced/ })).toBeVisible();
   await expect(accountant.getByRole('button', { name: /scan\.pdf/ })).toBeVisible();

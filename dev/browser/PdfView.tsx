@@ -6,7 +6,7 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 
 import type { PdfViewProps } from '@/adapters/PdfView';
 
-const CANVAS_WIDTH = 1200;
+const CANVAS_WIDTH = 780;
 
 /** Draws a page, and labels it with its text for the end-to-end tests. */
 async function renderPage(pdf: PDFDocumentProxy, pageNumber: number): Promise<HTMLCanvasElement> {

@@ -70,18 +70,15 @@ def build_queue_filter(user: User) -> ColumnElement[bool]:
 
 
 def select_matching_attachments(search_query: str, *extra_columns: SQLColumnExpression[str]) -> Select[Attachment]:
-    grouped_amount = func.to_char(cast(Attachment.amount_kopecks, Numeric) / KOPECKS_PER_RUBLE, "FM999,999,990.00")
+    doc_type_keywords = case(DOC_TYPE_KEYWORDS, value=Attachment.doc_type)
+    number_columns = build_number_columns() if any(map(str.isdigit, search_query)) else []
     search_filter = build_search_filter(
         search_query,
         Media.file_name,
         Attachment.counterparty,
-        case(DOC_TYPE_KEYWORDS, value=Attachment.doc_type),
-        func.to_char(Attachment.document_date, "DD.MM.YYYY"),
-        # An amount is found as 12,500.50, as 12500.50 and as 12500,50.
-        grouped_amount,
-        func.replace(grouped_amount, ",", ""),
-        func.translate(grouped_amount, ".,", ","),
         Message.body,
+        doc_type_keywords,
+        *number_columns,
         *extra_columns,
     )
     return (
@@ -89,8 +86,17 @@ def select_matching_attachments(search_query: str, *extra_columns: SQLColumnExpr
         .join(Attachment.media)
         .join(Message, Message.id == Attachment.message_id)
         .options(contains_eager(Attachment.media))
-        .where(search_filter)
+        # PostgreSQL expects LIKE to match almost nothing, and would test every row before it sorts. coalesce() hides
+        # that estimate, so it reads the index in order and stops when the page is full.
+        .where(func.coalesce(search_filter, False))
     )
+
+
+def build_number_columns() -> list[ColumnElement[str]]:
+    """Spell the date as 31.12.2026, and the amount as 12,500.50, 12500.50 and 12500,50."""
+    amount = func.to_char(cast(Attachment.amount_kopecks, Numeric) / KOPECKS_PER_RUBLE, "FM999,999,990.00")
+    document_date = func.to_char(Attachment.document_date, "DD.MM.YYYY")
+    return [document_date, amount, func.replace(amount, ",", ""), func.translate(amount, ".,", ",")]
 
 
 async def load_details(session: AsyncSession, attachments: Sequence[Attachment]) -> list[AttachmentDetails]:

@@ -68,8 +68,9 @@ async def remove_attachment(session: AsyncSession, attachment_id: UUID, user: Us
     record_document_activity(session, access, ActivityAction.DOCUMENT_REMOVED, attachment, now)
     await update_answered_request(session, attachment, now=now)
     await session.delete(attachment)
-    flag_duplicates(list(await session.scalars(select_copies([attachment]))))
-    await mark_messages_updated(session, Message.id == attachment.message_id, now=now)
+    copies = list(await session.scalars(select_copies([attachment])))
+    flag_duplicates(copies)
+    await mark_messages_updated(session, Message.id.in_({row.message_id for row in (attachment, *copies)}), now=now)
 
 
 async def lock_attachment(session: AsyncSession, attachment_id: UUID, user: User) -> tuple[Attachment, CompanyAccess]:

@@ -81,7 +81,8 @@ def encode_jpeg(image: Image.Image, max_side: int) -> bytes:
         image = image.point(lambda value: value / 256).convert("L")
     image.thumbnail((max_side, max_side))
     image = ImageOps.exif_transpose(image)
-    flattened = Image.alpha_composite(Image.new("RGBA", image.size, "white"), image.convert("RGBA"))
+    if image.has_transparency_data:
+        image = Image.alpha_composite(Image.new("RGBA", image.size, "white"), image.convert("RGBA"))
     buffer = BytesIO()
-    flattened.convert("RGB").save(buffer, "JPEG", quality=80)
+    image.convert("RGB").save(buffer, "JPEG", quality=80)
     return buffer.getvalue()

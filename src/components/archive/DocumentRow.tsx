@@ -35,7 +35,9 @@ export function DocumentRow({ attachment }: { attachment: AttachmentDetails }) {
           </Text>
         )}
       </Row>
-      {isReturned && <ResendButton attachment={attachment} variant="secondary" style={styles.resend} />}
+      {isReturned && (
+        <ResendButton  attachment={attachment} variant="secondary" style={styles.resend} />
+      )}
     </>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { AttachmentResponse } from '@/generated';
 import { Badge } from '@/ui/Badge';
 
-export const REVIEW_STATUS_STYLES = {
+const REVIEW_STATUS_STYLES = {
   received: { tone: 'neutral', icon: 'clock' },
   accepted: { tone: 'success', icon: 'check' },
   returned: { tone: 'error', icon: 'error' },

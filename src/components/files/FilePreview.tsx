@@ -6,7 +6,7 @@ import { ActivityIndicator } from 'react-native-paper';
 import { getMediaPath, isImage } from '@/domain/files';
 import type { MediaResponse } from '@/generated';
 import { formatFileSize } from '@/i18n/format';
-import { useCachedDownload } from '@/state/files';
+import { useCachedDownload, useShareMedia } from '@/state/files';
 import { ScreenNotice } from '@/ui/ScreenNotice';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
@@ -26,6 +26,7 @@ export function FilePreview({ media }: { media: MediaResponse }) {
     refetch,
     isFetchedAfterMount,
   } = useCachedDownload(getMediaPath(media.mediaId), setReceivedBytes);
+  const share = useShareMedia();
   const markUnreadable = () => setIsUnreadable(true);
 
   if (error) return <ErrorNotice error={error} onRetry={() => void refetch()} />;
@@ -41,7 +42,13 @@ export function FilePreview({ media }: { media: MediaResponse }) {
   }
   if (isUnreadable) {
     return (
-      <ScreenNotice icon="document" tone="neutral" title={t('files.unreadable')} hint={t('files.unreadableHint')} />
+      <ScreenNotice
+        icon="document"
+        tone="neutral"
+        title={t('files.unreadable')}
+        hint={t('files.unreadableHint')}
+        action={{ label: t('files.share'), onPress: () => share.mutate(media) }}
+      />
     );
   }
   if (isImage(media.mime)) return <ZoomableImage uri={uri} label={media.fileName} onError={markUnreadable} />;

@@ -65,8 +65,7 @@ export function ReviewForm({ attachment, onDone }: { attachment: AttachmentRespo
   const returnDocument = async (returnReason: string) => {
     await saveReview({ reviewState: 'returned', returnReason });
     showSuccess(t('documents.review.returned'));
-    returnSheet.close();
-    onDone();
+    returnSheet.closeThen(onDone);
   };
 
   return (

@@ -38,6 +38,7 @@ export const documents = {
     resending: 'Sending the new file',
     remove: 'Remove the file',
   },
+  resend: { title: 'Resend the document', newFile: 'New copy', submit: 'Send' },
   removal: {
     title: 'Remove this file?',
     message: 'It disappears from the chat and the archive for everyone. This cannot be undone.',

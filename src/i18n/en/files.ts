@@ -23,7 +23,7 @@ export const files = {
   downloading: '{{received}} of {{total}}',
   share: 'Share',
   unreadable: 'Cannot show this file',
-  unreadableHint: 'Tap Share to open it in another app.',
+  unreadableHint: 'Try opening it in another app.',
   password: {
     title: 'This file is protected',
     label: 'Password',

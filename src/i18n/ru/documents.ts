@@ -10,8 +10,8 @@ export const documents = {
     any: 'Любой период',
     quarter: '{{quarter}} квартал {{year}}',
     year: '{{year}} год',
-    from: 'С',
-    to: 'По',
+    from: 'Начало',
+    to: 'Конец',
     apply: 'Применить даты',
     reversed: 'Конец периода раньше начала',
   },
@@ -38,6 +38,7 @@ export const documents = {
     resending: 'Отправляем новый файл',
     remove: 'Удалить файл',
   },
+  resend: { title: 'Повторная отправка', newFile: 'Новая копия', submit: 'Отправить' },
   removal: {
     title: 'Удалить файл?',
     message: 'Он исчезнет из чата и архива у всех. Отменить это нельзя.',

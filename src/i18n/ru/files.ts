@@ -24,7 +24,7 @@ export const files = {
   downloading: '{{received}} из {{total}}',
   share: 'Поделиться',
   unreadable: 'Не удалось показать файл',
-  unreadableHint: 'Нажмите «Поделиться», чтобы открыть его в другом приложении.',
+  unreadableHint: 'Попробуйте открыть его в другом приложении.',
   password: {
     title: 'Файл защищён паролем',
     label: 'Пароль',

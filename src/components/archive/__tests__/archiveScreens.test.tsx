@@ -88,7 +88,7 @@ describe('Sent documents', () => {
 });
 
 describe('Resend', () => {
-  async function resendFrom(source: string, files: LocalFile[] | 'denied') {
+  async function pickReplacement(source: string, files: LocalFile[] | 'denied') {
     const filePicker = createFakeFilePicker(files);
     await renderArchive([RETURNED], { adapters: { filePicker } });
     await pressButton('Resend');
@@ -99,7 +99,8 @@ describe('Resend', () => {
   test('sends a photo in place of the returned document, to the same audience', async () => {
     httpMock.onPost(matchPath('/media')).reply(201, buildMedia());
     fakeSocket.emitWithAck.mockResolvedValue({ message: buildMessage(2, 'owner') });
-    await resendFrom('Camera', [buildLocalFile()]);
+    await pickReplacement('Gallery', [buildLocalFile()]);
+    await pressButton('Send');
     const expectedFields = { replacesAttachmentId: RETURNED.id, isConfidential: true, mergePhotos: true };
     await waitFor(() =>
       expect(fakeSocket.emitWithAck).toHaveBeenCalledWith('message:send', expect.objectContaining(expectedFields)),
@@ -108,28 +109,29 @@ describe('Resend', () => {
 
   test('shows why the server refused the new file', async () => {
     httpMock.onPost(matchPath('/media')).reply(422, buildErrorBody('file_damaged'));
-    await resendFrom('Files', [buildLocalFile()]);
+    await pickReplacement('Files', [buildLocalFile()]);
+    await pressButton('Send');
     expect(await screen.findByText(/damaged or incomplete/)).toBeOnTheScreen();
   });
 
   test.each([
-    ['Camera', 'No access to the camera'],
+    ['Take a photo', 'No access to the camera'],
     ['Gallery', 'No access to photos'],
-  ])('explains a denied %s and offers the file picker', async (source, expectedTitle) => {
-    const filePicker = await resendFrom(source, 'denied');
+  ])('explains why "%s" is denied and offers the file picker', async (source, expectedTitle) => {
+    const filePicker = await pickReplacement(source, 'denied');
     expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
     await pressButton('Choose a file');
     expect(filePicker.pickFiles).toHaveBeenLastCalledWith('files', expect.anything());
   });
 
   test('names the size limit before any upload', async () => {
-    await resendFrom('Files', [buildLocalFile({ name: 'scan.pdf', sizeBytes: 25 * 1024 * 1024 })]);
+    await pickReplacement('Files', [buildLocalFile({ name: 'scan.pdf', sizeBytes: 25 * 1024 * 1024 })]);
     expect(await screen.findByText('The file is too large. The limit is 20 MB.')).toBeOnTheScreen();
     expect(httpMock.history.post).toEqual([]);
   });
 
   test('refuses the eleventh file by name', async () => {
-    await resendFrom(
+    await pickReplacement(
       'Files',
       Array.from({ length: 11 }, (_, index) => buildLocalFile({ name: `${index + 1}.jpg` })),
     );

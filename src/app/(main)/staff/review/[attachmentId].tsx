@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,6 +13,9 @@ import { ReviewForm } from '@/components/review/ReviewForm';
 import { type ReviewParams, useOpenReview } from '@/components/review/useOpenReview';
 import { useAttachment, useReviewQueue } from '@/state/documents';
 import { HeaderButton } from '@/ui/Header';
+
+// Part of the document stays visible above the keyboard while its details are typed.
+const MIN_PREVIEW_HEIGHT = 100;
 
 export default function ReviewScreen() {
   const { t } = useTranslation();
@@ -47,7 +51,9 @@ export default function ReviewScreen() {
             style={{ flex: 1 }}
           >
             <ReviewBanners attachment={loadedAttachment} />
-            <FilePreview media={loadedAttachment} />
+            <View style={{ flex: 1, minHeight: MIN_PREVIEW_HEIGHT }}>
+              <FilePreview media={loadedAttachment} />
+            </View>
             <ReviewForm attachment={loadedAttachment} onDone={showNext} />
           </KeyboardAvoidingView>
         )}

@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { SentDocuments } from '@/components/archive/SentDocuments';
 import { CompanyTabScreen } from '@/components/common/CompanyTabScreen';
@@ -8,7 +9,7 @@ import { hasPermission } from '@/domain/permissions';
 import { useCurrentCompany } from '@/state/companies';
 import { HeaderButton } from '@/ui/Header';
 import { Segments } from '@/ui/Segments';
-import { Toolbar } from '@/ui/Toolbar';
+import { spacing } from '@/ui/theme';
 
 const SEGMENTS = ['sent', 'reports'] as const;
 
@@ -28,13 +29,13 @@ export default function ArchiveScreen() {
       }
     >
       {hasReports && (
-        <Toolbar>
+        <View style={{ padding: spacing.md, paddingBottom: 0 }}>
           <Segments
             options={SEGMENTS.map((value) => ({ value, label: t(`documents.archive.${value}`) }))}
             value={segment}
             onChange={(value) => router.setParams({ segment: value })}
           />
-        </Toolbar>
+        </View>
       )}
       {segment === 'sent' ? <SentDocuments /> : <FiledReports />}
     </CompanyTabScreen>

@@ -1,0 +1,44 @@
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormScreen } from '@/components/common/FormScreen';
+import { goBack } from '@/components/common/Screen';
+import { AnswerFiles } from '@/components/requests/AnswerFiles';
+import type { LocalFile } from '@/domain/files';
+import type { AttachmentResponse } from '@/generated';
+import { useSendMessage } from '@/state/chat/hooks';
+import { Banner } from '@/ui/Banner';
+import { Card } from '@/ui/Card';
+import { playTapHaptic } from '@/ui/feedback';
+
+/** Collects the pages that replace a returned document. Several photos become one PDF. */
+export function ResendForm({ attachment }: { attachment: AttachmentResponse }) {
+  const { t } = useTranslation();
+  const sendMessage = useSendMessage();
+  const form = useForm<{ files: LocalFile[] }>({ defaultValues: { files: [] } });
+  const { value: files, onChange: setFiles } = useController({ control: form.control, name: 'files' }).field;
+  const { id, companyId, isConfidential, returnReason } = attachment;
+
+  const sendFiles = async () => {
+    await sendMessage({ companyId, isConfidential, files, mergePhotos: true, replacesAttachmentId: id });
+    playTapHaptic();
+    goBack();
+  };
+
+  return (
+    <FormScreen
+      title={t('documents.resend.title')}
+      subtitle={attachment.fileName}
+      offlineText={t('requests.answer.offline')}
+      form={form}
+      submitLabel={t('documents.resend.submit')}
+      isSubmitDisabled={files.length === 0}
+      onSubmit={sendFiles}
+    >
+      {returnReason !== null && <Banner tone="error" text={t('documents.returnedWithReason', { reason: returnReason })} />}
+      <Card title={t('documents.resend.newFile')}>
+        <AnswerFiles files={files} initialSource={undefined} onChange={setFiles} />
+      </Card>
+    </FormScreen>
+  );
+}
