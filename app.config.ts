@@ -22,13 +22,28 @@ const config: ExpoConfig = {
       backgroundColor: BRAND_COLOR,
     },
   },
+  locales: {
+    ru: {
+      ios: {
+        NSCameraUsageDescription: 'Камера нужна, чтобы фотографировать документы для бухгалтера.',
+        NSPhotoLibraryUsageDescription: 'Ажур отправляет только выбранные вами фото.',
+      },
+    },
+  },
   plugins: [
     'expo-router',
     ['expo-local-authentication', { faceIDPermission: 'Face ID confirms that it is you who approves a payment.' }],
     ['expo-localization', { supportedLocales: ['ru', 'en'] }],
     ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 120, backgroundColor: BRAND_COLOR }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
-    ['expo-image-picker', { microphonePermission: false }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'The camera photographs documents for your accountant.',
+        photosPermission: 'Ajour sends only the photos that you select.',
+        microphonePermission: false,
+      },
+    ],
   ],
 };
 

@@ -86,6 +86,17 @@ test('an opened document is listed, shown and shared offline under its own name'
   expect(readFileSync(await download.path())).toEqual(file.buffer);
 });
 
+test('a double tap zooms a photo', async ({ company, openApp }) => {
+  const page = await openApp(company.identifiers.owner, `${company.path}/chat`);
+  await sendAndOpenArchive(page, [buildSampleFile('receipt.jpg', 'build_image()')]);
+  await pressButton(page, /receipt\.jpg/);
+  const photo = page.getByRole('img', { name: 'receipt.jpg' });
+
+  await photo.dblclick({ delay: 30 });
+
+  await expect.poll(async () => (await photo.boundingBox())?.width).toBeGreaterThan(2 * page.viewportSize()!.width);
+});
+
 test('a protected PDF opens with its password', async ({ company, openApp }) => {
   const page = await openApp(company.identifiers.owner, `${company.path}/chat`);
   await sendAndOpenArchive(page, [buildSampleFile('statement.pdf', 'build_pdf(password="1234")')]);

@@ -30,7 +30,7 @@ export interface FileStore {
   findFile: (path: FilePath) => Promise<string | null>;
   copyFile: (sourceUri: string, path: FilePath) => Promise<string>;
   moveFile: (sourceUri: string, path: FilePath) => Promise<string>;
-  /** Streams a response to `path`, where no partial file ever appears. A refusal rejects with HttpStatusError. */
+  /** Streams a response to `path`, never leaving a partial file. An error status rejects with HttpStatusError. */
   downloadFile: (request: DownloadRequest, path: FilePath) => Promise<string>;
   /** A missing directory has no entries. */
   listDirectory: (path: FilePath) => Promise<DirectoryEntry[]>;

@@ -8,7 +8,7 @@ import { client } from '@/generated/client.gen';
 
 import { getData, REQUEST_TIMEOUT_MS } from './http';
 
-// A native download does not expose the body of a refusal, so the status selects the code.
+// A native download does not expose the body of an error response, so the status selects the code.
 const STATUS_ERROR_CODES: Record<number, string> = {
   401: 'session_invalid',
   403: 'confidential_required',

@@ -80,7 +80,7 @@ export function useUpdateAttachment({
   return useMutation({
     mutationFn: (body) => getData(updateAttachment({ path: { attachment_id: id }, body })),
     onSuccess: () => refreshDocuments(queryClient, companyId),
-    // A refusal may mean that a colleague has reviewed the document.
+    // An error may mean that a colleague has reviewed the document.
     onError: () => void refreshDocuments(queryClient, companyId),
     meta: { isErrorHandled: true },
   });

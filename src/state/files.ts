@@ -112,47 +112,51 @@ export interface SharedDownload {
   mime: string;
 }
 
-export type ShareDownload = UseMutationResult<void, Error, SharedDownload> & {
-  receivedBytes: number;
-  cancel: () => void;
-};
+type CancellableMutation<Variables> = UseMutationResult<void, Error, Variables> & { cancel: () => void };
 
-/** Downloads a fresh copy and opens the share sheet. Leaving the screen cancels the download, which is no error. */
-export function useShareDownload(): ShareDownload {
-  const { fileStore } = useAdapters();
-  const { token } = useSession();
-  const userFiles = useUserFiles();
-  const [receivedBytes, setReceivedBytes] = useState(0);
+/** Leaving the screen or signing out cancels the mutation too. A cancellation is no error. */
+function useCancellableMutation<Variables>(
+  runMutation: (variables: Variables, signal: AbortSignal) => Promise<void>,
+): CancellableMutation<Variables> {
   const controller = useRef<AbortController>(null);
   useEffect(() => () => controller.current?.abort(), []);
-
   const mutation = useMutation({
-    mutationFn: async ({ path, fileName, mime }: SharedDownload) => {
+    mutationFn: async (variables: Variables) => {
       controller.current?.abort();
       controller.current = new AbortController();
       const { signal } = controller.current;
-      setReceivedBytes(0);
       try {
-        await userFiles.shareFile(fileName, mime, (destination) =>
-          downloadFile(fileStore, { path, token }, destination, { signal, onProgress: setReceivedBytes }),
-        );
+        await runMutation(variables, signal);
       } catch (error) {
         if (!signal.aborted) throw error;
       }
     },
   });
-  return { ...mutation, receivedBytes, cancel: () => controller.current?.abort() };
+  return { ...mutation, cancel: () => controller.current?.abort() };
+}
+
+/** Downloads a fresh copy and opens the share sheet. */
+export function useShareDownload(): CancellableMutation<SharedDownload> & { receivedBytes: number } {
+  const { fileStore } = useAdapters();
+  const { token } = useSession();
+  const userFiles = useUserFiles();
+  const [receivedBytes, setReceivedBytes] = useState(0);
+  const mutation = useCancellableMutation(({ path, fileName, mime }: SharedDownload, signal) => {
+    setReceivedBytes(0);
+    return userFiles.shareFile(fileName, mime, (destination) =>
+      downloadFile(fileStore, { path, token }, destination, { signal, onProgress: setReceivedBytes }),
+    );
+  });
+  return { ...mutation, receivedBytes };
 }
 
 /** Shares a stored file under its own name. A file that was opened before needs no connection. */
-export function useShareMedia(): UseMutationResult<void, Error, MediaResponse> {
+export function useShareMedia(): CancellableMutation<MediaResponse> {
   const { fileStore } = useAdapters();
   const userFiles = useUserFiles();
   const getCachedDownload = useCachedDownloader();
-  return useMutation({
-    mutationFn: async ({ mediaId, fileName, mime }) => {
-      const uri = await getCachedDownload(getMediaPath(mediaId));
-      await userFiles.shareFile(fileName, mime, (path) => fileStore.copyFile(uri, path));
-    },
+  return useCancellableMutation(async ({ mediaId, fileName, mime }, signal) => {
+    const uri = await getCachedDownload(getMediaPath(mediaId), { signal });
+    await userFiles.shareFile(fileName, mime, (path) => fileStore.copyFile(uri, path));
   });
 }

@@ -26,7 +26,7 @@ class Attachment(CompanyResource):
     amount_kopecks: Mapped[int | None]
     review_state: Mapped[ReviewState] = mapped_column(default=ReviewState.RECEIVED)
     return_reason: Mapped[str | None]
-    # The document was returned, and another file was sent in its place.
+    # The document was returned, and a replacement was sent.
     is_replaced: Mapped[bool] = mapped_column(default=False)
     # The first attachment with the same content, among those that this one's audience can see.
     duplicate_of_id: Mapped[UUID | None] = mapped_column(ForeignKey("attachments.id", ondelete="SET NULL"), index=True)

@@ -76,7 +76,7 @@ def inspect_image(path: Path, sha256: str) -> FileProperties:
 
 
 def encode_jpeg(image: Image.Image, max_side: int) -> bytes:
-    """Encode `image` upright and on white. It may be shrunk in place, which lets a JPEG decode at a reduced size."""
+    """Encode `image` upright and on white. It may be mutated, which lets a JPEG decode at a reduced size."""
     if image.mode == "I;16":  # convert() alone would clip a 16-bit scan to white.
         image = image.point(lambda value: value / 256).convert("L")
     image.thumbnail((max_side, max_side))

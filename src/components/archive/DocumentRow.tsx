@@ -35,9 +35,7 @@ export function DocumentRow({ attachment }: { attachment: AttachmentDetails }) {
           </Text>
         )}
       </Row>
-      {isReturned && (
-        <ResendButton  attachment={attachment} variant="secondary" style={styles.resend} />
-      )}
+      {isReturned && <ResendButton attachment={attachment} variant="secondary" style={styles.resend} />}
     </>
   );
 }

@@ -35,7 +35,9 @@ export function ResendForm({ attachment }: { attachment: AttachmentResponse }) {
       isSubmitDisabled={files.length === 0}
       onSubmit={sendFiles}
     >
-      {returnReason !== null && <Banner tone="error" text={t('documents.returnedWithReason', { reason: returnReason })} />}
+      {returnReason !== null && (
+        <Banner tone="error" text={t('documents.returnedWithReason', { reason: returnReason })} />
+      )}
       <Card title={t('documents.resend.newFile')}>
         <AnswerFiles files={files} initialSource={undefined} onChange={setFiles} />
       </Card>

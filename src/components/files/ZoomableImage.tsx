@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { fitContainer, ResumableZoom } from 'react-native-zoom-toolkit';
 
-const MAX_SCALE = 8;
+const MAX_SCALE = 5;
 
 interface ZoomableImageProps {
   uri: string;

@@ -72,14 +72,14 @@ export function useFilePicker(options: FilePickerOptions): FilePickerController 
     },
   });
 
-  const open = () => {
+  const openPicker = () => {
     if (maxCount < 1) showError(buildCountError());
     else if (accept === 'any') mutation.mutate('files');
     else sheets.source.open();
   };
 
   return {
-    open,
+    open: openPicker,
     pickFrom: mutation.mutate,
     isPreparing: mutation.isPending,
     accept,

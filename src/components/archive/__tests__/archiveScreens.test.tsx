@@ -96,7 +96,7 @@ describe('Resend', () => {
     return filePicker;
   }
 
-  test('sends a photo in place of the returned document, to the same audience', async () => {
+  test('sends a replacement for the returned document, to the same audience', async () => {
     httpMock.onPost(matchPath('/media')).reply(201, buildMedia());
     fakeSocket.emitWithAck.mockResolvedValue({ message: buildMessage(2, 'owner') });
     await pickReplacement('Gallery', [buildLocalFile()]);
