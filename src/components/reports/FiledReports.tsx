@@ -3,11 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PagedList } from '@/components/common/PagedList';
-import { NoAccessNotice } from '@/components/common/QueryView';
 import { getCreatePath } from '@/components/staff/CreateSheet';
 import { hasPermission } from '@/domain/permissions';
 import { listFilterPeriods } from '@/domain/reports';
-import type { CompanyResponse, ReportAuthority } from '@/generated';
+import type { ReportAuthority } from '@/generated';
 import { formatMonth } from '@/i18n/format';
 import { formatReportPeriod } from '@/i18n/reportPeriods';
 import { useCurrentCompany } from '@/state/companies';
@@ -24,13 +23,6 @@ import { ReportRow } from './ReportRow';
 export function FiledReports() {
   const { t } = useTranslation();
   const company = useCurrentCompany();
-  if (!hasPermission(company, 'confidential'))
-    return <NoAccessNotice hint={t('common.errors.confidential_required')} />;
-  return <ReportList company={company} />;
-}
-
-function ReportList({ company }: { company: CompanyResponse }) {
-  const { t } = useTranslation();
   const [searchQuery, setSearchQuery] = useState('');
   const [period, setPeriod] = useState<string | null>(null);
   const [authority, setAuthority] = useState<ReportAuthority | null>(null);

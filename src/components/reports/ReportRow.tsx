@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+
 import { MediaThumbnail } from '@/components/files/MediaThumbnail';
 import type { ReportResponse } from '@/generated';
 import { formatMoment, joinParts } from '@/i18n/format';
@@ -8,12 +10,16 @@ import { AuthorityBadge } from './AuthorityBadge';
 import { useOpenReport } from './useOpenReport';
 
 export function ReportRow({ report }: { report: ReportResponse }) {
+  const { t } = useTranslation();
   const openReport = useOpenReport(report);
   return (
     <Row
       leading={report.media && <MediaThumbnail media={report.media} />}
       title={report.title}
-      subtitle={joinParts(formatMoment(report.filedAt, 'D MMM'), formatReportPeriod(report.period))}
+      subtitle={joinParts(
+        formatReportPeriod(report.period),
+        t('reports.filedOnDay', { day: formatMoment(report.filedAt, 'D\u00A0MMM') }),
+      )}
       trailing={<AuthorityBadge authority={report.authority} />}
       onPress={openReport}
     />

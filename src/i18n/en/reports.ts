@@ -11,6 +11,7 @@ export const reports = {
   added: 'The report is in the archive',
   filed: 'Filed',
   filedOn: 'Filed {{filedAt, date}}',
+  filedOnDay: 'filed {{day}}',
   retracted: 'Retracted',
   retractedTitle: 'Report retracted',
   retractedHint: 'It was uploaded by mistake and has been removed.',

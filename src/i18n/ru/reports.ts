@@ -11,6 +11,7 @@ export const reports = {
   added: 'Отчёт в архиве',
   filed: 'Сдан',
   filedOn: 'Сдан {{filedAt, date}}',
+  filedOnDay: 'сдан {{day}}',
   retracted: 'Отозван',
   retractedTitle: 'Отчёт отозван',
   retractedHint: 'Его загрузили по ошибке и удалили.',
