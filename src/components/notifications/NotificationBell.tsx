@@ -1,15 +1,15 @@
-import { router, usePathname } from 'expo-router';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { isNotificationTarget } from '@/domain/notifications';
+import { useOpenChatStore } from '@/state/chat/openChat';
 import { useUnreadNotifications } from '@/state/notifications/inbox';
 import { HeaderButton } from '@/ui/Header';
 
-/** Opens the inbox. Its count leaves out what the current screen shows, which is about to be marked as read. */
+/** Opens the inbox. Its count leaves out the open chat, which shows its own unread messages. */
 export function NotificationBell() {
   const { t } = useTranslation();
-  const pathname = usePathname();
-  const unread = useUnreadNotifications().filter((notification) => !isNotificationTarget(notification, pathname));
+  const openCompanyId = useOpenChatStore((state) => state.companyId);
+  const unread = useUnreadNotifications().filter(({ company }) => company.id !== openCompanyId);
   return (
     <HeaderButton
       icon="notifications"

@@ -16,6 +16,12 @@ let inbox;
 const renderAt = (path, role = 'owner') => renderApp(path, { role, adapters: { pushGateway } });
 const listPushIds = () => pushGateway.pushes.map(({ id }) => id);
 
+/** `toBeChecked` does not recognize Android's native switch, whose prop is `on`. */
+function isSwitchOn(label) {
+  const { props } = screen.getByLabelText(label);
+  return props.on ?? props.value;
+}
+
 async function receiveMessages(...messages) {
   await waitFor(() => expect(pushGateway.keepPushes).toHaveBeenCalled());
   inbox = messages.map((message) => buildNotification(message));
@@ -97,7 +103,7 @@ test('switches one kind off', async () => {
   await waitFor(() =>
     expect(listRequestBodies('put', '/notification-settings/report')).toEqual([{ isEnabled: false }]),
   );
-  expect(screen.getByLabelText('Filed reports')).not.toBeChecked();
+  expect(isSwitchOn('Filed reports')).toBe(false);
 });
 
 test('restores a switch that the server did not save', async () => {
@@ -105,5 +111,5 @@ test('restores a switch that the server did not save', async () => {
   await renderAt('/notifications/settings');
   fireEvent(await screen.findByLabelText('Filed reports'), 'valueChange', false);
   expect(await screen.findByText('Something went wrong. Try again.')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Filed reports')).toBeChecked();
+  expect(isSwitchOn('Filed reports')).toBe(true);
 });
