@@ -22,6 +22,12 @@ class Transfer:
     amount_kopecks: int
     purpose: str
 
+    @property
+    def index_keys(self) -> list[str | int]:
+        """A debit and an order can match only if they share one of these values."""
+        keys: list[str | int | None] = [self.payee_inn, self.payee_account, self.amount_kopecks]
+        return [key for key in keys if key]
+
     @cached_property
     def purpose_words(self) -> list[str]:
         return extract_words(self.purpose)
@@ -114,15 +120,15 @@ class _Matching:
 
 def _list_candidate_pairs(debits: Sequence[Debit], orders: Sequence[ApprovedOrder]) -> list[Pair]:
     """Pair each debit, oldest first, with the orders that it could pay, newest first."""
-    orders_by_key: defaultdict[str | int | None, list[ApprovedOrder]] = defaultdict(list)
+    orders_by_key: defaultdict[str | int, list[ApprovedOrder]] = defaultdict(list)
     for order in orders:
-        for key in filter(None, (order.payee_inn, order.payee_account, order.amount_kopecks)):
+        for key in order.index_keys:
             orders_by_key[key].append(order)
     pairs = []
     for debit in sorted(debits, key=lambda debit: (debit.paid_on, len(debit.number), debit.number, debit.id)):
         candidates = {
             int(order.number): order
-            for key in (debit.payee_inn, debit.payee_account, debit.amount_kopecks)
+            for key in debit.index_keys
             for order in orders_by_key.get(key, ())
             if order.created_on <= debit.paid_on <= order.due_date + MAX_PAYMENT_DELAY
         }

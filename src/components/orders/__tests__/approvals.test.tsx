@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { COMPANY_PATH } from '@tests/builders/accounts';
 import { buildOrder } from '@tests/builders/orders';
 import { fakeSocket } from '@tests/fakes/socket';
@@ -87,6 +88,15 @@ describe('an order', () => {
     expect(await screen.findByText('Send to the bank')).toBeOnTheScreen();
     expect(adapters.deviceAuthenticator.confirmIdentity).toHaveBeenCalledTimes(1);
     expect(listRequestBodies('post', DECISION_PATH)).toEqual([{ state: 'approved' }]);
+  });
+
+  test('is approved while NetInfo reports no network but the server answers', async () => {
+    mockTransition(DECISION_PATH, 'approved');
+    await renderApp(ORDER_SCREEN);
+    const [listener] = jest.mocked(NetInfo.addEventListener).mock.lastCall!;
+    await act(async () => listener({ isConnected: false, isInternetReachable: false } as NetInfoState));
+    await approveOrder();
+    expect(await screen.findByText('Send to the bank')).toBeOnTheScreen();
   });
 
   test('is not approved when the device check is cancelled', async () => {
