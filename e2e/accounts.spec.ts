@@ -112,6 +112,32 @@ test('an invited employee joins, and loses the open company when the owner remov
   await expect(getButton(employeePage, 'Send the application')).toBeVisible();
 });
 
+test('an open chat gains and loses confidential messages with the role', async ({ openApp, connectApi, company }) => {
+  const ownerApi = await connectApi(company.identifiers.owner);
+  const teamApi = await connectApi(company.identifiers.tax);
+  const order = {
+    payee: 'Private Payee',
+    payeeInn: '7801234564',
+    amountKopecks: 100,
+    purpose: 'Bonus',
+    dueDate: '2099-01-01',
+  };
+  await teamApi.post(`${company.path}/orders`, { data: { ...order, isConfidential: true } });
+  await teamApi.post(`${company.path}/orders`, { data: { ...order, payee: 'Public Payee' } });
+  const { items } = await (await ownerApi.get(`${company.path}/memberships`)).json();
+  const membershipPath = `/memberships/${items.find(({ role }) => role === 'employee').id}`;
+  const page = await openApp(company.identifiers.employee, `${company.path}/chat`);
+  await expect(page.getByText('Public Payee').first()).toBeVisible();
+
+  await ownerApi.patch(membershipPath, { data: { role: 'owner' } });
+  await expect(page.getByText('Private Payee').first()).toBeVisible();
+
+  await ownerApi.patch(membershipPath, { data: { role: 'employee' } });
+  await expect(page.getByText('Private Payee')).toHaveCount(0);
+  await expect(page.getByText('Public Payee').first()).toBeVisible();
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain('Private Payee');
+});
+
 test('a test login picks a company, switches to another and signs out without a trace', async ({ openApp }) => {
   const page = await openApp(null);
   await getButton(page, 'Test logins').click();

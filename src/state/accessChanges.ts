@@ -12,8 +12,8 @@ import { type Session, useSession } from './session';
 const RECORD_NAME = 'grantedAccess';
 
 /**
- * Deletes the cached data of each company in which the user has lost a permission. The server reconnects the socket
- * after every access change, and a connection refreshes this query.
+ * Deletes the cached data of each company in which the user's permissions have changed. The server reconnects the
+ * socket after every access change, and a connection refreshes this query.
  */
 export function useRevokedDataCleanup(): void {
   const session = useSession();
@@ -35,7 +35,7 @@ async function deleteRevokedData(
   userFiles: UserFiles,
   access: GrantedAccess,
 ): Promise<void> {
-  const companyIds = listRestrictedCompanyIds(await storage.readRecord<GrantedAccess>(RECORD_NAME), access);
+  const companyIds = listChangedCompanyIds(await storage.readRecord<GrantedAccess>(RECORD_NAME), access);
   if (companyIds.length > 0) {
     const queries = queryClient.getQueryCache().findAll({ predicate: (query) => refersToCompany(query, companyIds) });
     void queryClient.resetQueries({ predicate: (query) => queries.includes(query) });
@@ -46,9 +46,10 @@ async function deleteRevokedData(
   await storage.writeRecord(RECORD_NAME, access);
 }
 
-function listRestrictedCompanyIds(previous: GrantedAccess | null, current: GrantedAccess): string[] {
+/** A gained permission counts too: a thread's catch-up would never fetch the earlier confidential messages. */
+function listChangedCompanyIds(previous: GrantedAccess | null, current: GrantedAccess): string[] {
   return Object.entries(previous?.permissionsByCompany ?? {})
-    .filter(([id, permissions]) => permissions.some((name) => !current.permissionsByCompany[id]?.includes(name)))
+    .filter(([id, permissions]) => permissions.join() !== current.permissionsByCompany[id]?.join())
     .map(([id]) => id);
 }
 

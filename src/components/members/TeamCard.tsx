@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { listTeamMembers } from '@/domain/memberships';
 import { getFirstName } from '@/domain/names';
@@ -19,6 +19,9 @@ import { useSheet } from '@/ui/useSheet';
 import { UserAvatar } from '../common/UserAvatar';
 import { ContactSheet } from './ContactSheet';
 import { describeMemberRole, formatMemberRole } from './memberRoles';
+
+// Below this width, or with larger text, four role names do not fit in a row.
+const MIN_FOUR_COLUMN_WIDTH = 350;
 
 export function TeamCard() {
   const { t } = useTranslation();
@@ -56,9 +59,10 @@ function TeamGrid({ companyId }: { companyId: string }) {
 function TeamMemberTile({ member }: { member: MembershipResponse }) {
   const { t } = useTranslation();
   const sheet = useSheet();
+  const { width, fontScale } = useWindowDimensions();
   const { user, role, isSubstitute } = member;
   return (
-    <View style={styles.cell}>
+    <View style={{ width: width / fontScale < MIN_FOUR_COLUMN_WIDTH ? '50%' : '25%' }}>
       <Touchable
         aria-label={`${user.displayName}, ${formatMemberRole(member)}`}
         onPress={sheet.open}
@@ -80,8 +84,6 @@ function TeamMemberTile({ member }: { member: MembershipResponse }) {
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingBottom: spacing.md },
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm, marginHorizontal: -spacing.sm },
-  // A tile grows with a long name or large text, and the row wraps.
-  cell: { minWidth: '25%', maxWidth: '50%' },
   tile: { alignItems: 'center', paddingVertical: spacing.xs, borderRadius: radius.control },
   name: { marginTop: spacing.sm },
 });

@@ -7,6 +7,7 @@ import { fakeSocket } from '@tests/fakes/socket';
 import { buildErrorBody, buildPage, httpMock, listRequestBodies } from '@tests/httpMock';
 import { fillField, pressButton, renderApp, setServerReachable } from '@tests/renderApp';
 
+import { buildThreadKey } from '@/state/chat/services';
 import { buildCompanyKey } from '@/state/companies';
 import { useSessionStore } from '@/state/session';
 
@@ -123,6 +124,13 @@ describe('access changes', () => {
     await renderWithPayrollData();
     await changeAccess(OWNER_ACCESS);
     expect(await readStoredText()).toContain(SALARY);
+  });
+
+  test('promotion drops a thread that lacks the confidential messages', async () => {
+    await renderWithPayrollData();
+    getSession().queryClient.setQueryData(buildThreadKey('company-2'), {});
+    await changeAccess({ ...OWNER_ACCESS, 'company-2': OWNER_ACCESS[COMPANY_ID] });
+    expect(getSession().queryClient.getQueryData(buildThreadKey('company-2'))).toBeUndefined();
   });
 
   test('removal deletes a cached list across companies', async () => {
