@@ -9,9 +9,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from ajour.core.access import require_manager
 from ajour.core.auth_sessions import revoke_all_auth_sessions
 from ajour.core.events import queue_reconnect
-from ajour.core.memberships.changes import lock_company_access
 from ajour.core.memberships.queries import load_user_memberships
-from ajour.core.memberships.team import remove_team_member, select_company_count
+from ajour.core.memberships.team import remove_from_all_teams, select_company_count
 from ajour.core.pagination import fetch_page
 from ajour.core.users import get_or_create_user, lock_roles
 from ajour.db.search import build_search_filter
@@ -19,7 +18,6 @@ from ajour.db.users import User
 from ajour.domain.errors import ConflictError, NotFoundError
 from ajour.domain.identifiers import normalize_identifier
 from ajour.domain.language import Language
-from ajour.domain.roles import Permission
 from ajour.schemas.base import Page
 from ajour.schemas.staff import StaffCreate, StaffQuery, StaffResponse
 from ajour.schemas.users import UserContact
@@ -68,8 +66,6 @@ async def deactivate_staff(session: AsyncSession, user_id: UUID, manager: User, 
         raise NotFoundError("not_found", f"staff user_id={user_id} not found")
     if user.id == manager.id:
         raise ConflictError("own_staff_account", "a manager cannot deactivate their own account")
-    for membership in await load_user_memberships(session, user.id):
-        access = await lock_company_access(session, membership.company_id, manager, Permission.MANAGER)
-        await remove_team_member(session, access, membership, now=now)
+    await remove_from_all_teams(session, user, manager, now=now)
     user.staff_role = None
     await revoke_all_auth_sessions(session, user)

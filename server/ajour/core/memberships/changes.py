@@ -61,7 +61,6 @@ async def revoke_membership(
 ) -> None:
     record_access_change(session, access, membership, ActivityAction.ACCESS_REVOKED, now=now)
     await session.delete(membership)
-    await session.flush()
 
 
 def record_access_change(

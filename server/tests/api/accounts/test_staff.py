@@ -80,6 +80,20 @@ async def test_clients_of_a_deactivated_colleague_pass_to_the_manager(api, datab
     assert await list_holder_ids(database, company, Role.PRIMARY) == [manager.id]
 
 
+async def test_deactivation_takes_the_same_number_of_queries_for_any_client_count(
+    api, factory, record_queries, manager
+):
+    query_counts = set()
+    for company_count in (2, 6):
+        user = await factory.create_user(staff_role=StaffRole.TAX)
+        for _ in range(company_count):
+            await factory.add_membership(await factory.create_company(), user, Role.TAX)
+        with record_queries() as statements:
+            assert (await api(manager).delete(f"/staff/{user.id}")).status_code == 204
+        query_counts.add(len(statements))
+    assert len(query_counts) == 1
+
+
 async def test_manager_cannot_deactivate_themselves(api, manager):
     assert get_status_and_code(await api(manager).delete(f"/staff/{manager.id}")) == (409, "own_staff_account")
 
