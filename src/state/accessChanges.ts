@@ -1,10 +1,11 @@
-import { type Query, useQuery } from '@tanstack/react-query';
+import { hashKey, type Query, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { getGrantedAccess, type GrantedAccess } from '@/generated';
 import { getData } from '@/net/http';
 import type { UserFiles } from '@/storage/UserFiles';
 
+import { buildCompanyKey } from './companies';
 import { useUserFiles } from './files';
 import { useProfile } from './profile';
 import { type Session, useSession } from './session';
@@ -37,7 +38,9 @@ async function deleteRevokedData(
 ): Promise<void> {
   const companyIds = listChangedCompanyIds(await storage.readRecord<GrantedAccess>(RECORD_NAME), access);
   if (companyIds.length > 0) {
-    const queries = queryClient.getQueryCache().findAll({ predicate: (query) => refersToCompany(query, companyIds) });
+    const queries = queryClient
+      .getQueryCache()
+      .findAll({ predicate: (query) => refersToCompany(query, companyIds) && !isOpenCompany(query, access) });
     void queryClient.resetQueries({ predicate: (query) => queries.includes(query) });
     await Promise.all(queries.map((query) => storage.deleteCacheEntry(query.queryHash)));
     await userFiles.clearCache();
@@ -57,4 +60,10 @@ function listChangedCompanyIds(previous: GrantedAccess | null, current: GrantedA
 function refersToCompany({ queryKey, state }: Query, companyIds: string[]): boolean {
   const json = JSON.stringify([queryKey, state.data]);
   return queryKey[0] !== RECORD_NAME && companyIds.some((id) => json.includes(id));
+}
+
+/** The details of a company that is open and still accessible are only refetched: a reset would unmount its screens. */
+function isOpenCompany(query: Query, access: GrantedAccess): boolean {
+  const companyIds = Object.keys(access.permissionsByCompany);
+  return query.isActive() && companyIds.some((id) => hashKey(buildCompanyKey(id)) === query.queryHash);
 }

@@ -7,6 +7,7 @@ import { fakeSocket } from '@tests/fakes/socket';
 import { buildErrorBody, buildPage, httpMock, listRequestBodies } from '@tests/httpMock';
 import { fillField, pressButton, renderApp, setServerReachable } from '@tests/renderApp';
 
+import { listDevices } from '@/generated';
 import { buildThreadKey } from '@/state/chat/services';
 import { buildCompanyKey } from '@/state/companies';
 import { useSessionStore } from '@/state/session';
@@ -34,6 +35,16 @@ async function signOut() {
   await pressButton('Sign out');
   await pressButton('Yes, sign out');
   await screen.findByText('Get a code');
+}
+
+async function signInAsEmployee() {
+  httpMock.onPost('/auth/verify').reply(200, { token: 'next-token', user: buildUser('employee') });
+  httpMock.onGet('/me').reply(200, buildUser('employee'));
+  httpMock.onGet('/companies').reply(200, buildPage([buildCompany('employee')]));
+  await fillField('Phone number', '+79000000002');
+  await pressButton('Get a code');
+  await fillField('Code', '012345');
+  await screen.findByRole('button', { name: 'Archive' });
 }
 
 beforeEach(() => {
@@ -67,18 +78,25 @@ describe('sign-out', () => {
     const queryFn = () => new Promise((resolve) => (deliverResponse = resolve));
     void getSession().queryClient.prefetchQuery({ queryKey: PAYROLL_KEY, queryFn });
     await signOut();
-
-    httpMock.onPost('/auth/verify').reply(200, { token: 'next-token', user: buildUser('employee') });
-    httpMock.onGet('/me').reply(200, buildUser('employee'));
-    httpMock.onGet('/companies').reply(200, buildPage([buildCompany('employee')]));
-    await fillField('Phone number', '+79000000002');
-    await pressButton('Get a code');
-    await fillField('Code', '012345');
+    await signInAsEmployee();
     await act(async () => deliverResponse(SALARY));
 
     await waitFor(async () => expect(await readStoredText()).toContain('Zerno Coffee'));
     expect(await readStoredText()).not.toMatch(/user-owner|salary/);
     expect(getSession().queryClient.getQueryData(PAYROLL_KEY)).toBeUndefined();
+  });
+
+  test('keeps the next user signed in when the old token is refused late', async () => {
+    let deliverResponse;
+    httpMock.onGet('/me/devices').reply(() => new Promise((resolve) => (deliverResponse = resolve)));
+    await renderApp('/profile');
+    await screen.findByText('Devices');
+    const request = Promise.allSettled([listDevices()]);
+    await signOut();
+    await signInAsEmployee();
+    deliverResponse([401, buildErrorBody('session_invalid')]);
+    await act(() => request);
+    expect(getSession()?.token).toBe('next-token');
   });
 
   test('names the two unsent files before it deletes them', async () => {
