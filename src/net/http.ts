@@ -33,14 +33,14 @@ function toAppError({ response, message }: AxiosError<Partial<ErrorResponse> | n
   );
 }
 
-/** Such a refusal can arrive after the next user has signed in, and must not end their session. */
-function isRefusalOfEarlierToken({ config, response }: AxiosError): boolean {
+/** A 401 for an earlier token can arrive after the next user has signed in, and must not end their session. */
+function isEarlierSessionError({ config, response }: AxiosError): boolean {
   const sentHeader = config?.headers.Authorization;
   return response?.status === 401 && Boolean(sentHeader) && sentHeader !== `Bearer ${String(client.getConfig().auth)}`;
 }
 
 client.instance.interceptors.response.use(null, (error: Error) => {
   if (isCancel(error as unknown)) throw error;
-  if (isAxiosError(error) && isRefusalOfEarlierToken(error)) throw new CanceledError('the session has been closed');
+  if (isAxiosError(error) && isEarlierSessionError(error)) throw new CanceledError('the session has been closed');
   throw isAxiosError<Partial<ErrorResponse> | null>(error) ? toAppError(error) : error;
 });

@@ -38,8 +38,10 @@ const OKTMO_PATTERN = /^(\d{8}|\d{11})$/;
 const convertEmptyToNull = (text: string) => text || null;
 
 function buildCountSchema(maxCount: number) {
-  const error = () => i18n.t('company.validation.count', { maxCount: formatInteger(maxCount) });
-  return digitsSchema.refine((text) => /^\d+$/.test(text) && Number(text) <= maxCount, { error }).transform(Number);
+  const getMessage = () => i18n.t('company.validation.count', { maxCount: formatInteger(maxCount) });
+  return digitsSchema
+    .refine((text) => /^\d+$/.test(text) && Number(text) <= maxCount, { error: getMessage })
+    .transform(Number);
 }
 
 function buildOptionalCodeSchema(pattern: RegExp, name: 'kpp' | 'oktmo' | 'bik') {
@@ -58,7 +60,7 @@ const innSchema = z.object({ legalForm, inn: digitsSchema }).superRefine((values
   }
 });
 
-const accountError = () => i18n.t('company.validation.account');
+const getAccountMessage = () => i18n.t('company.validation.account');
 const bankSchema = z
   .object({
     bankBik: buildOptionalCodeSchema(BIK_PATTERN, 'bik'),
@@ -67,11 +69,11 @@ const bankSchema = z
   })
   .refine(({ bankAccount: account, bankBik }) => !account || isValidSettlementAccount(account, bankBik ?? ''), {
     path: ['bankAccount'],
-    error: accountError,
+    error: getAccountMessage,
   })
   .refine(
     ({ bankCorrespondentAccount: account, bankBik }) => !account || isValidCorrespondentAccount(account, bankBik ?? ''),
-    { path: ['bankCorrespondentAccount'], error: accountError },
+    { path: ['bankCorrespondentAccount'], error: getAccountMessage },
   );
 
 const descriptionSchema = z.object({

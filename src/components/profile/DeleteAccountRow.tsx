@@ -8,7 +8,7 @@ import { Row } from '@/ui/Row';
 import { Sheet } from '@/ui/Sheet';
 import { useSheet } from '@/ui/useSheet';
 
-/** The sheet stays open during the request, because a refusal explains what to do first. */
+/** The sheet stays open during the request, because an error explains what to do first. */
 export function DeleteAccountRow() {
   const { t } = useTranslation();
   const sheet = useSheet();
