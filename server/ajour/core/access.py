@@ -15,6 +15,8 @@ from ajour.domain.errors import ConflictError, ForbiddenError, NotFoundError
 from ajour.domain.roles import Permission, Role, get_permissions
 
 Resource = TypeVar("Resource", bound=CompanyResource)
+# A loaded user, or the User class for the row of the enclosing query.
+UserOrRow = User | type[User]
 
 
 @dataclass(frozen=True)
@@ -53,18 +55,19 @@ def require_manager(user: User) -> None:
 
 
 def build_access_filter(
-    user: User, company_id: SQLColumnExpression[UUID], is_confidential: SQLColumnExpression[bool] | None = None
+    user: UserOrRow, company_id: SQLColumnExpression[UUID], is_confidential: SQLColumnExpression[bool] | None = None
 ) -> ColumnElement[bool]:
     """Match the rows of `user`'s companies. With `is_confidential`, hide the marked rows from a client employee."""
-    if user.is_manager:
-        return true()
     memberships = select(Membership.id).where(Membership.user_id == user.id, Membership.company_id == company_id)
     if is_confidential is not None:
         memberships = memberships.where(or_(Membership.role != Role.EMPLOYEE, ~is_confidential))
-    return memberships.correlate_except(Membership).exists()
+    is_member = memberships.correlate_except(Membership).exists()
+    if isinstance(user, User):
+        return true() if user.is_manager else is_member
+    return or_(User.is_manager, is_member)
 
 
-def build_role_column(user: User) -> ColumnElement[Role]:
+def build_role_column(user: UserOrRow) -> ColumnElement[Role]:
     """Select `user`'s role in an accessible Company row: of several, their own speciality; of none, manager."""
     membership_role = (
         select(Membership.role)

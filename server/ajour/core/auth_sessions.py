@@ -4,7 +4,7 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import delete, select
+from sqlalchemy import ColumnElement, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ajour.core.events import queue_reconnect
@@ -61,13 +61,28 @@ def encode_token(auth_session_id: UUID, secret_key: str) -> str:
     return jwt.encode({"sid": str(auth_session_id)}, jwt.Key.load(secret_key, TOKEN_ALGORITHM), TOKEN_ALGORITHM)
 
 
-async def authenticate_token(session: AsyncSession, services: Services, token: str) -> AuthSession:
-    key = jwt.Key.load(services.secret_key, TOKEN_ALGORITHM)
+def decode_token(token: str, secret_key: str) -> UUID:
+    """Return the id of the AuthSession that `token` names."""
+    key = jwt.Key.load(secret_key, TOKEN_ALGORITHM)
     try:
-        claims = jwt.decode(token, key, [TOKEN_ALGORITHM], options={"require": ["sid"]})
+        return UUID(jwt.decode(token, key, [TOKEN_ALGORITHM], options={"require": ["sid"]})["sid"])
     except (jwt.InvalidTokenError, UnicodeError):
         raise UnauthorizedError("session_invalid", "token is missing or has a wrong signature") from None
-    auth_session = await session.get(AuthSession, UUID(claims["sid"]), populate_existing=True)
-    if auth_session is None or auth_session.expires_at <= services.get_time():
+
+
+async def authenticate_token(session: AsyncSession, services: Services, token: str) -> AuthSession:
+    return await get_valid_auth_session(session, decode_token(token, services.secret_key), now=services.get_time())
+
+
+async def get_valid_auth_session(session: AsyncSession, auth_session_id: UUID, *, now: datetime) -> AuthSession:
+    statement = select(AuthSession).where(build_valid_session_filter(auth_session_id, now))
+    auth_session = await session.scalar(statement.execution_options(populate_existing=True))
+    if auth_session is None:
         raise UnauthorizedError("session_invalid", "session has expired or was revoked")
     return auth_session
+
+
+def build_valid_session_filter(
+    auth_session_id: UUID | ColumnElement[UUID], now: datetime | ColumnElement[datetime]
+) -> ColumnElement[bool]:
+    return (AuthSession.id == auth_session_id) & (AuthSession.expires_at > now)

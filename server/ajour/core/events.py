@@ -49,6 +49,10 @@ async def commit_and_publish_events(session: AsyncSession) -> None:
     await session.commit()
     if reconnect_user_ids:
         await disconnect_users(session, publisher, reconnect_user_ids)
+    await publish_committed_events(publisher, events)
+
+
+async def publish_committed_events(publisher: EventPublisher, events: list[Event]) -> None:
     try:
         for event in events:
             await publisher.publish_event(event)

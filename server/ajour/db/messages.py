@@ -24,6 +24,12 @@ class Message(CompanyResource):
         Index(None, "company_id", "created_at"),
         Index(None, "company_id", "updated_at"),
         Index(None, "task_state", "company_id", postgresql_where=text("task_state IS NOT NULL")),
+        # Partial, so that a message without a card writes to none of them.
+        Index(None, "bot_job_id", postgresql_where=text("bot_job_id IS NOT NULL")),
+        Index(None, "report_id", postgresql_where=text("report_id IS NOT NULL")),
+        Index(None, "demand_id", postgresql_where=text("demand_id IS NOT NULL")),
+        Index(None, "order_id", postgresql_where=text("order_id IS NOT NULL")),
+        Index(None, "document_request_id", unique=True, postgresql_where=text("document_request_id IS NOT NULL")),
     )
 
     kind: Mapped[MessageKind]
@@ -55,15 +61,15 @@ class Message(CompanyResource):
     attachments: Mapped[list[Attachment]] = relationship(order_by=Attachment.position, lazy="selectin")
 
     # A card: the resource that the message shows, if any.
-    bot_job_id: Mapped[UUID | None] = mapped_column(ForeignKey("bot_jobs.id"), index=True)
+    bot_job_id: Mapped[UUID | None] = mapped_column(ForeignKey("bot_jobs.id"))
     bot_job: Mapped[BotJob | None] = relationship(lazy="selectin")
-    report_id: Mapped[UUID | None] = mapped_column(ForeignKey("reports.id"), index=True)
+    report_id: Mapped[UUID | None] = mapped_column(ForeignKey("reports.id"))
     report: Mapped[Report | None] = relationship(lazy="selectin")
-    demand_id: Mapped[UUID | None] = mapped_column(ForeignKey("demands.id"), index=True)
+    demand_id: Mapped[UUID | None] = mapped_column(ForeignKey("demands.id"))
     demand: Mapped[Demand | None] = relationship(lazy="selectin")
-    order_id: Mapped[UUID | None] = mapped_column(ForeignKey("payment_orders.id"), index=True)
+    order_id: Mapped[UUID | None] = mapped_column(ForeignKey("payment_orders.id"))
     order: Mapped[PaymentOrder | None] = relationship(lazy="selectin")
-    document_request_id: Mapped[UUID | None] = mapped_column(ForeignKey("document_requests.id"), unique=True)
+    document_request_id: Mapped[UUID | None] = mapped_column(ForeignKey("document_requests.id"))
     document_request: Mapped[DocumentRequest | None] = relationship(lazy="selectin")
 
     @property

@@ -2,6 +2,7 @@ from datetime import datetime
 from uuid import UUID, uuid4
 
 from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from ajour.db.base import Base
@@ -30,9 +31,9 @@ class User(Base):
     def staff(self) -> bool:
         return self.staff_role is not None
 
-    @property
+    @hybrid_property
     def is_manager(self) -> bool:
-        return self.staff_role is StaffRole.MANAGER
+        return self.staff_role == StaffRole.MANAGER
 
 
 class AuthSession(Base):

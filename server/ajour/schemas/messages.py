@@ -25,27 +25,29 @@ class MessageResponse(ApiModel):
     body: str
     is_confidential: bool
     client_temp_id: str | None
-    attachments: list[AttachmentResponse] = Field(validation_alias=AliasChoices("visible_attachments", "attachments"))
+    attachments: list[AttachmentResponse] = Field(
+        default_factory=list, validation_alias=AliasChoices("visible_attachments", "attachments")
+    )
     created_at: datetime
     updated_at: datetime
     deleted_at: datetime | None
 
     reply_to_id: UUID | None
-    quote_author: UserSummary | None
+    quote_author: UserSummary | None = None
     quote_text: str | None
 
     system_code: str | None
     system_values: dict[str, str | int] | None
 
-    is_task: bool
+    is_task: bool = False
     task_state: TaskState | None
     task_due: date | None
     assignee_role: StaffRole | None
-    task_closed_by: UserSummary | None
+    task_closed_by: UserSummary | None = None
 
     # A card: at most one of these is set.
-    bot_job: BotJobResponse | None
-    report: ReportResponse | None
-    demand: DemandResponse | None
-    order: OrderResponse | None
-    document_request: DocumentRequestResponse | None
+    bot_job: BotJobResponse | None = None
+    report: ReportResponse | None = None
+    demand: DemandResponse | None = None
+    order: OrderResponse | None = None
+    document_request: DocumentRequestResponse | None = None

@@ -851,14 +851,44 @@ def upgrade() -> None:
         sa.UniqueConstraint(
             "company_id", "author_id", "client_temp_id", name=op.f("uq_messages_company_id_author_id_client_temp_id")
         ),
-        sa.UniqueConstraint("document_request_id", name=op.f("uq_messages_document_request_id")),
     )
-    op.create_index(op.f("ix_messages_bot_job_id"), "messages", ["bot_job_id"], unique=False)
+    op.create_index(
+        op.f("ix_messages_bot_job_id"),
+        "messages",
+        ["bot_job_id"],
+        unique=False,
+        postgresql_where=sa.text("bot_job_id IS NOT NULL"),
+    )
     op.create_index(op.f("ix_messages_company_id_created_at"), "messages", ["company_id", "created_at"], unique=False)
     op.create_index(op.f("ix_messages_company_id_updated_at"), "messages", ["company_id", "updated_at"], unique=False)
-    op.create_index(op.f("ix_messages_demand_id"), "messages", ["demand_id"], unique=False)
-    op.create_index(op.f("ix_messages_order_id"), "messages", ["order_id"], unique=False)
-    op.create_index(op.f("ix_messages_report_id"), "messages", ["report_id"], unique=False)
+    op.create_index(
+        op.f("ix_messages_demand_id"),
+        "messages",
+        ["demand_id"],
+        unique=False,
+        postgresql_where=sa.text("demand_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_messages_document_request_id"),
+        "messages",
+        ["document_request_id"],
+        unique=True,
+        postgresql_where=sa.text("document_request_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_messages_order_id"),
+        "messages",
+        ["order_id"],
+        unique=False,
+        postgresql_where=sa.text("order_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_messages_report_id"),
+        "messages",
+        ["report_id"],
+        unique=False,
+        postgresql_where=sa.text("report_id IS NOT NULL"),
+    )
     op.create_index(
         op.f("ix_messages_task_state_company_id"),
         "messages",
@@ -1026,12 +1056,23 @@ def downgrade() -> None:
         table_name="messages",
         postgresql_where=sa.text("task_state IS NOT NULL"),
     )
-    op.drop_index(op.f("ix_messages_report_id"), table_name="messages")
-    op.drop_index(op.f("ix_messages_order_id"), table_name="messages")
-    op.drop_index(op.f("ix_messages_demand_id"), table_name="messages")
+    op.drop_index(
+        op.f("ix_messages_report_id"), table_name="messages", postgresql_where=sa.text("report_id IS NOT NULL")
+    )
+    op.drop_index(op.f("ix_messages_order_id"), table_name="messages", postgresql_where=sa.text("order_id IS NOT NULL"))
+    op.drop_index(
+        op.f("ix_messages_document_request_id"),
+        table_name="messages",
+        postgresql_where=sa.text("document_request_id IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_messages_demand_id"), table_name="messages", postgresql_where=sa.text("demand_id IS NOT NULL")
+    )
     op.drop_index(op.f("ix_messages_company_id_updated_at"), table_name="messages")
     op.drop_index(op.f("ix_messages_company_id_created_at"), table_name="messages")
-    op.drop_index(op.f("ix_messages_bot_job_id"), table_name="messages")
+    op.drop_index(
+        op.f("ix_messages_bot_job_id"), table_name="messages", postgresql_where=sa.text("bot_job_id IS NOT NULL")
+    )
     op.drop_table("messages")
     op.drop_index(op.f("ix_bank_payments_order_id"), table_name="bank_payments")
     op.drop_index(op.f("ix_bank_payments_company_id_payee_inn"), table_name="bank_payments")

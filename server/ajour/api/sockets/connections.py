@@ -5,7 +5,7 @@ from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ajour.api.errors import describe_error
-from ajour.core.auth_sessions import authenticate_token
+from ajour.core.auth_sessions import authenticate_token, decode_token
 from ajour.core.events import MANAGERS_ROOM, get_company_room, get_user_room
 from ajour.core.services import Services
 from ajour.db.companies import Membership
@@ -21,7 +21,7 @@ def register_connection_handlers(server: socketio.AsyncServer, services: Service
         except Exception as error:
             _, body = describe_error(error)
             raise socketio.exceptions.ConnectionRefusedError(body.code, body.model_dump()) from error
-        await server.save_session(sid, {"token": token})
+        await server.save_session(sid, {"auth_session_id": decode_token(token, services.secret_key)})
         for room in rooms:
             await server.enter_room(sid, room)
 

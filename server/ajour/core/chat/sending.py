@@ -1,10 +1,10 @@
 from datetime import datetime
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from ajour.core.access import CompanyAccess
+from ajour.core.access import CompanyAccess, get_company_access
 from ajour.core.attachments import create_attachments
 from ajour.core.chat.access import build_thread_filter
 from ajour.core.events import get_company_audience, queue_event
@@ -25,6 +25,8 @@ async def send_message(
 ) -> Message:
     """Append the user's message. A repeated `client_temp_id` returns the stored message and changes nothing."""
     await lock_company(session, access.company)
+    # The lock's previous holder may have removed the user or changed their role.
+    access = await get_company_access(session, access.company.id, access.user, Permission.MEMBER)
     stored_message = await session.scalar(
         select(Message).where(
             Message.company_id == access.company.id,
@@ -63,7 +65,6 @@ async def send_message(
 
 def build_message(request: SendMessageRequest, access: CompanyAccess) -> Message:
     message = Message(
-        id=uuid4(),
         company_id=access.company.id,
         kind=MessageKind.FILE if request.attachments else MessageKind.TEXT,
         author_id=access.user.id,
