@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { getReplyQuote, isTypedMessage } from '@/domain/chat/messages';
 import type { RowPosition } from '@/domain/chat/rows';
 import type { MessageResponse } from '@/generated';
-import { i18n, translateCode } from '@/i18n';
+import { i18n } from '@/i18n';
 import { useColors } from '@/ui/theme';
 
 import { Attachments } from './Attachments';
@@ -15,7 +15,7 @@ import { MessageCard } from './MessageCard';
 import { type DeliveryStatus, MessageFooter } from './MessageFooter';
 import { MessageText } from './MessageText';
 import { QuoteBox } from './QuoteBox';
-import { DaySeparator, ThreadLabel, UnreadDivider } from './Separators';
+import { DaySeparator, SystemEvent, UnreadDivider } from './Separators';
 import { SwipeToReply } from './SwipeToReply';
 import { TaskLine } from './TaskLine';
 
@@ -36,7 +36,7 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps) {
       {startsUnread && <UnreadDivider />}
       <View style={isHighlighted && { backgroundColor: colors.highlight }}>
         {message.systemCode ? (
-          <ThreadLabel text={translateCode('system', message.systemCode, message.systemValues)} />
+          <SystemEvent code={message.systemCode} values={message.systemValues} />
         ) : (
           <MessageBubble {...props} />
         )}
