@@ -42,7 +42,7 @@ export interface OutboxState {
 
 /**
  * One user's unsent messages. Each is stored before it is sent, and stays until the server has it. The messages of a
- * company go out one at a time in order; a refused one steps aside and waits for the user.
+ * company go out one at a time in order; a rejected one steps aside and waits for the user.
  */
 export class Outbox {
   readonly store = createStore<OutboxState>(() => ({ entries: [], uploadProgress: {} }));
@@ -105,8 +105,8 @@ export class Outbox {
     this.resumeSending();
   }
 
-  /** Sends the text and the other files of an entry, one of whose files was refused. */
-  async retryWithoutRefusedFile({ request, files, error }: OutboxEntry): Promise<void> {
+  /** Sends the text and the other files of an entry, one of whose files was rejected. */
+  async retryWithoutRejectedFile({ request, files, error }: OutboxEntry): Promise<void> {
     const keptFiles = files.filter((_, index) => index !== error?.fileIndex);
     await this.updateEntry(request.clientTempId, { files: keptFiles, error: null });
     this.resumeSending();
@@ -172,7 +172,7 @@ export class Outbox {
     }
   }
 
-  /** Leaves `entry` either sent or refused. Rejects if the attempt has to be repeated. */
+  /** Leaves `entry` either sent or rejected. Rejects if the attempt has to be repeated. */
   private async settleEntry(entry: OutboxEntry, signal: AbortSignal): Promise<void> {
     const { request, docType } = entry;
     let message: MessageResponse;
@@ -182,7 +182,7 @@ export class Outbox {
       ({ message } = await this.dependencies.socket.sendEvent('message:send', { ...request, attachments }));
     } catch (error) {
       if (signal.aborted || isTransientError(error)) throw error;
-      if (getErrorCode(error) !== 'upload_not_found') return this.recordRefusal(request.clientTempId, error);
+      if (getErrorCode(error) !== 'upload_not_found') return this.recordRejection(request.clientTempId, error);
       // The server removes uploads that stay unattached for long, so the next attempt uploads the files again.
       await this.updateEntry(request.clientTempId, { files: entry.files.map((file) => ({ ...file, mediaId: null })) });
       throw error;
@@ -217,7 +217,7 @@ export class Outbox {
     }
   }
 
-  private recordRefusal(clientTempId: string, error: unknown): Promise<void> {
+  private recordRejection(clientTempId: string, error: unknown): Promise<void> {
     // Files are uploaded in order, so the first one without a mediaId is the one that failed.
     const fileIndex = this.findEntry(clientTempId)?.files.findIndex((file) => !file.mediaId) ?? -1;
     const values = error instanceof AppError ? error.values : {};

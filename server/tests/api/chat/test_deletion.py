@@ -12,7 +12,7 @@ async def message(factory, company, owner):
 
 
 @pytest.fixture
-def assert_refusal(api, database):
+def assert_rejection(api, database):
     async def request_deletion(user, message, expected_status, expected_code):
         response = await api(user).delete(f"/messages/{message.id}")
         assert (response.status_code, response.json()["code"]) == (expected_status, expected_code)
@@ -34,30 +34,30 @@ async def test_repeated_deletion_returns_the_same_result(api, owner, message, cl
     assert (await api(owner).delete(f"/messages/{message.id}")).json() == first_response.json()
 
 
-async def test_deletion_is_refused_after_ten_minutes(assert_refusal, owner, message, clock):
+async def test_deletion_is_rejected_after_ten_minutes(assert_rejection, owner, message, clock):
     clock.advance_time(minutes=10, seconds=1)
-    await assert_refusal(owner, message, 409, "message_too_old")
+    await assert_rejection(owner, message, 409, "message_too_old")
 
 
-async def test_deletion_is_refused_after_another_person_writes(
-    assert_refusal, company, owner, accountant, message, factory
+async def test_deletion_is_rejected_after_another_person_writes(
+    assert_rejection, company, owner, accountant, message, factory
 ):
     await factory.create_message(company, accountant)
-    await assert_refusal(owner, message, 409, "message_replied")
+    await assert_rejection(owner, message, 409, "message_replied")
 
 
-async def test_only_the_author_deletes_a_message(assert_refusal, manager, message):
-    await assert_refusal(manager, message, 403, "message_not_own")
+async def test_only_the_author_deletes_a_message(assert_rejection, manager, message):
+    await assert_rejection(manager, message, 403, "message_not_own")
 
 
-async def test_card_cannot_be_deleted(assert_refusal, company, accountant, factory):
+async def test_card_cannot_be_deleted(assert_rejection, company, accountant, factory):
     card = await factory.create_message(company, accountant, kind=MessageKind.SYSTEM)
-    await assert_refusal(accountant, card, 403, "message_not_own")
+    await assert_rejection(accountant, card, 403, "message_not_own")
 
 
-async def test_deletion_is_refused_in_a_suspended_company(assert_refusal, company, owner, message, database):
+async def test_deletion_is_rejected_in_a_suspended_company(assert_rejection, company, owner, message, database):
     await database.update_row(company, state=CompanyState.SUSPENDED)
-    await assert_refusal(owner, message, 409, "company_suspended")
+    await assert_rejection(owner, message, 409, "company_suspended")
 
 
 async def test_deletion_clears_the_quotes_of_the_message(api, connect_socket, company, owner, message):

@@ -73,7 +73,7 @@ async def test_catch_up_returns_a_deletion_a_decision_and_a_closed_task(
 
 
 @pytest.mark.parametrize("timestamp", ["2027-01-11T09:00:00", "0001-01-01T00:00:00+14:00", "yesterday"])
-async def test_invalid_timestamp_is_refused(api, company, owner, timestamp):
+async def test_invalid_timestamp_is_rejected(api, company, owner, timestamp):
     response = await api(owner).get(f"/companies/{company.id}/messages", params={"updatedAfter": timestamp})
     assert response.status_code == 422
 

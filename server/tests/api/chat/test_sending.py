@@ -40,7 +40,7 @@ async def test_client_temp_id_is_scoped_to_its_author(socket, connect_socket, co
     assert ack["message"]["body"] == "From accountant"
 
 
-async def test_suspended_company_refuses_a_message(socket, company, database):
+async def test_suspended_company_rejects_a_message(socket, company, database):
     await database.update_row(company, state=CompanyState.SUSPENDED)
     assert (await send_message(socket, company))["error"]["code"] == "company_suspended"
     assert await database.list_rows(Message) == []
@@ -52,12 +52,12 @@ async def test_resend_is_acknowledged_after_a_suspension(socket, company, databa
     assert await send_message(socket, company, clientTempId="t1") == first_ack
 
 
-async def test_expired_session_is_refused_on_an_open_socket(socket, company, clock):
+async def test_expired_session_is_rejected_on_an_open_socket(socket, company, clock):
     clock.advance_time(days=SESSION_LIFETIME.days)
     assert (await send_message(socket, company))["error"]["code"] == "session_invalid"
 
 
-async def test_removed_member_is_refused_on_an_open_socket(socket, company, services):
+async def test_removed_member_is_rejected_on_an_open_socket(socket, company, services):
     async with services.engine.begin() as connection:
         await connection.execute(delete(Membership))
     assert (await send_message(socket, company))["error"]["code"] == "not_found"

@@ -43,28 +43,28 @@ export const UnsentRow = memo(function UnsentRow({ entry, startsDay, startsGroup
           onOpenMenu={openMenu}
         />
       </Bubble>
-      {error && <Refusal entry={entry} error={error} onDelete={() => actions.confirmEntryDeletion(entry)} />}
+      {error && <Rejection entry={entry} error={error} onDelete={() => actions.confirmEntryDeletion(entry)} />}
     </>
   );
 });
 
-function Refusal({ entry, error, onDelete }: { entry: OutboxEntry; error: SendError; onDelete: () => void }) {
+function Rejection({ entry, error, onDelete }: { entry: OutboxEntry; error: SendError; onDelete: () => void }) {
   const { t } = useTranslation();
   const { outbox } = useChatServices();
-  const refusedFile = error.fileIndex === null ? undefined : entry.files[error.fileIndex];
+  const rejectedFile = error.fileIndex === null ? undefined : entry.files[error.fileIndex];
   const hasOtherContent = entry.files.length > 1 || Boolean(entry.request.body);
   return (
-    <View style={styles.refusal}>
+    <View style={styles.rejection}>
       <Banner
         tone="error"
-        title={`${refusedFile?.name ?? t('chat.status.failed')}:`}
+        title={`${rejectedFile?.name ?? t('chat.status.failed')}:`}
         text={translateCode('errors', error.code, error.values)}
       >
         <View style={styles.actions}>
-          {refusedFile && hasOtherContent && (
+          {rejectedFile && hasOtherContent && (
             <Chip
               label={t('chat.menu.sendWithoutFile')}
-              onPress={() => void outbox.retryWithoutRefusedFile(entry).catch(showError)}
+              onPress={() => void outbox.retryWithoutRejectedFile(entry).catch(showError)}
             />
           )}
           <Chip
@@ -79,6 +79,6 @@ function Refusal({ entry, error, onDelete }: { entry: OutboxEntry; error: SendEr
 }
 
 const styles = StyleSheet.create({
-  refusal: { paddingTop: spacing.xs, paddingHorizontal: spacing.md },
+  rejection: { paddingTop: spacing.xs, paddingHorizontal: spacing.md },
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });
