@@ -1,13 +1,11 @@
 """Text search that ignores case, ё and Russian word endings under any database locale."""
 
+import re
 import unicodedata
 
 import snowballstemmer
 from sqlalchemy import ColumnElement, SQLColumnExpression, and_, func, true
 
-# lower() changes only ASCII letters under the C locale, so translate() folds the Cyrillic ones.
-UNFOLDED_LETTERS = "АБВГДЕЁЖЗИЙКЛМНОПРСТУФХЦЧШЩЪЫЬЭЮЯё"
-FOLDED_LETTERS = "абвгдеежзийклмнопрстуфхцчшщъыьэюяе"
 MIN_STEM_LENGTH = 3
 
 
@@ -19,5 +17,13 @@ def extract_search_terms(query: str) -> list[str]:
 
 def build_search_filter(query: str, *columns: SQLColumnExpression[str | None]) -> ColumnElement[bool]:
     """Match the rows in which every word of `query` occurs in one of `columns`. An empty `query` matches all."""
-    text = func.translate(func.lower(func.concat_ws(" ", *columns)), UNFOLDED_LETTERS, FOLDED_LETTERS)
-    return and_(true(), *(text.contains(term, autoescape=True) for term in extract_search_terms(query)))
+    text = func.concat_ws(" ", *columns)
+    return and_(true(), *(text.regexp_match(build_term_pattern(term)) for term in extract_search_terms(query)))
+
+
+def build_term_pattern(term: str) -> str:
+    """List both cases of each letter: under the C locale PostgreSQL folds only ASCII, and translate() is slow."""
+    pattern = "".join(
+        f"[{character}{character.upper()}]" if character.isalpha() else re.escape(character) for character in term
+    )
+    return pattern.replace("еЕ", "еЕёЁ")

@@ -99,7 +99,9 @@ async def test_non_member_cannot_read_the_thread(api, company, non_member):
     assert (await api(non_member).get(f"/companies/{company.id}/messages")).status_code == 404
 
 
-@pytest.mark.parametrize(("query", "expected"), [("СЧЕТА", ["Счёт за кофе"]), ("%", ["Скидка 5%"]), ("акт", [])])
+@pytest.mark.parametrize(
+    ("query", "expected"), [("СЧЕТА", ["Счёт за кофе"]), ("%", ["Скидка 5%"]), ("акт", []), (".*", []), ("[(\\", [])]
+)
 async def test_search_matches_word_forms_and_plain_symbols(api, company, owner, create_messages, query, expected):
     await create_messages("Счёт за кофе", "Скидка 5%")
     assert list_bodies(await fetch_messages(api(owner), company, query=query)) == expected
