@@ -6,7 +6,7 @@ from datetime import datetime, timedelta
 from heapq import nsmallest
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import JSON, aggregate_order_by, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ajour.core.access import build_access_filter
@@ -21,7 +21,7 @@ from ajour.domain.dates import get_local_date
 from ajour.domain.periods import normalize_period
 from ajour.domain.report_forms import ReportForm
 from ajour.domain.tax_calendar.deadlines import Deadline, DeadlineState, list_deadlines
-from ajour.domain.tax_calendar.rules import Obligation, TaxPayment
+from ajour.domain.tax_calendar.rules import TaxPayment
 from ajour.schemas.base import Page
 from ajour.schemas.tax_calendar import DeadlineListQuery, DeadlineResponse
 
@@ -35,7 +35,7 @@ class CalendarEntry:
     company: Company
     deadline: Deadline
     state: DeadlineState
-    report_media_id: UUID | None
+    report_media_id: str | None
 
     @property
     def id(self) -> str:
@@ -77,8 +77,9 @@ async def list_calendar_entries(
     entries = []
     for company in clients:
         today = get_local_date(now, company.time_zone)
+        company_media_ids = media_ids.get(company.id, {})
         for deadline in list_deadlines(profiles[company.id], today - OVERDUE_LOOKBACK, today + lookahead):
-            media_id = media_ids.get((company.id, deadline.obligation, normalize_period(deadline.period)))
+            media_id = company_media_ids.get((deadline.obligation, normalize_period(deadline.period)))
             if state := deadline.get_state(today, is_filed=media_id is not None):
                 entries.append(CalendarEntry(company, deadline, state, media_id))
     return entries
@@ -86,19 +87,24 @@ async def list_calendar_entries(
 
 async def load_report_media_ids(
     session: AsyncSession, company_ids: list[UUID], *, first_year: int
-) -> dict[tuple[UUID, Obligation, str], UUID]:
-    """Map company, form and normalized period to the file of the latest such report."""
-    reports = await session.execute(
-        select(Report.company_id, Report.form, Report.period, Report.media_id)
+) -> dict[UUID, dict[tuple[str, str], str]]:
+    """For each company, map a form and a normalized period to the media id of the latest such report."""
+    # One JSON row for each company decodes several times faster than a typed row for each report.
+    report = func.json_build_array(Report.form, Report.period, Report.media_id)
+    rows = await session.execute(
+        select(Report.company_id, func.json_agg(aggregate_order_by(report, Report.created_at), type_=JSON))
         .where(Report.company_id.in_(company_ids), Report.period >= str(first_year), Report.retracted_at.is_(None))
-        .order_by(Report.created_at)
+        .group_by(Report.company_id)
     )
-    return {(row.company_id, row.form, normalize_period(row.period)): row.media_id for row in reports}
+    return {
+        company_id: {(form, normalize_period(period)): media_id for form, period, media_id in reports}
+        for company_id, reports in rows
+    }
 
 
 async def build_deadline_responses(session: AsyncSession, entries: list[CalendarEntry]) -> list[DeadlineResponse]:
     files = await session.scalars(select(Media).where(Media.id.in_({entry.report_media_id for entry in entries})))
-    files_by_id: dict[UUID | None, Media] = {media.id: media for media in files}
+    files_by_id: dict[str | None, Media] = {str(media.id): media for media in files}
     return [build_deadline_response(entry, files_by_id.get(entry.report_media_id)) for entry in entries]
 
 

@@ -43,21 +43,23 @@ class Deadline:
 
 def list_deadlines(profile: TaxProfile, first_day: date, last_day: date) -> list[Deadline]:
     """List the deadlines of `profile` from `first_day` through `last_day`, the earliest first."""
+    latest_start = max(profile.values())
     return [
         deadline
         for year in range(first_day.year, last_day.year + 1)
-        for deadline in list_year_deadlines(year)
+        for deadline in list_year_deadlines(frozenset(profile), year)
         if first_day <= deadline.due_date <= last_day
-        and all(profile.get(status, date.max) <= deadline.due_date for status in deadline.statuses)
+        and (latest_start <= deadline.due_date or max(profile[key] for key in deadline.statuses) <= deadline.due_date)
     ]
 
 
 @cache
-def list_year_deadlines(year: int) -> tuple[Deadline, ...]:
-    """List the deadlines of every rule that fall in `year`."""
+def list_year_deadlines(statuses: frozenset[TaxStatus], year: int) -> tuple[Deadline, ...]:
+    """List the deadlines that fall in `year` for a company with `statuses`."""
     deadlines = (
         build_deadline(rule, f"{period_year}{suffix}")
         for rule in RULES
+        if rule.statuses <= statuses
         for period_year in (year - 1, year)
         for suffix in rule.period_suffixes
     )
