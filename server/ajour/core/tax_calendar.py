@@ -6,7 +6,7 @@ from datetime import datetime, timedelta
 from heapq import nsmallest
 from uuid import UUID
 
-from sqlalchemy import JSON, aggregate_order_by, func, select
+from sqlalchemy import JSON, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ajour.core.access import build_access_filter
@@ -92,7 +92,7 @@ async def load_report_media_ids(
     # One JSON row for each company decodes several times faster than a typed row for each report.
     report = func.json_build_array(Report.form, Report.period, Report.media_id)
     rows = await session.execute(
-        select(Report.company_id, func.json_agg(aggregate_order_by(report, Report.created_at), type_=JSON))
+        select(Report.company_id, func.json_agg(report, type_=JSON).aggregate_order_by(Report.created_at))
         .where(Report.company_id.in_(company_ids), Report.period >= str(first_year), Report.retracted_at.is_(None))
         .group_by(Report.company_id)
     )

@@ -106,7 +106,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.pill,
   },
-  removeIcon: { padding: spacing.xs, borderRadius: radius.pill },
+  removeIcon: { width: 26, height: 26, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
   sources: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   cameraSource: { width: '100%' },
   source: { flexGrow: 1, flexBasis: '40%', paddingHorizontal: spacing.sm },
