@@ -26,6 +26,7 @@ const config: ExpoConfig = {
     ru: {
       ios: {
         NSCameraUsageDescription: 'Камера нужна, чтобы фотографировать документы для бухгалтера.',
+        NSFaceIDUsageDescription: 'Face ID подтверждает, что платёж согласовываете именно вы.',
         NSPhotoLibraryUsageDescription: 'Ажур отправляет только выбранные вами фото.',
       },
     },
