@@ -1,10 +1,10 @@
 import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type NativeScrollEvent, type NativeSyntheticEvent, StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
-import Animated, { FadeIn, FadeOut, useReducedMotion } from 'react-native-reanimated';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { isOwnMessage, isReadByRecipient } from '@/domain/chat/messages';
 import type { OutboxEntry } from '@/domain/chat/outbox';
@@ -15,18 +15,17 @@ import { useChatServices } from '@/state/chat/services';
 import { useCurrentCompany } from '@/state/companies';
 import { useSession } from '@/state/session';
 import { Button } from '@/ui/Button';
-import { IconButton } from '@/ui/IconButton';
-import { radius, spacing, useColors } from '@/ui/theme';
 
+import { JumpButton } from './JumpButton';
 import type { MessageActions } from './message/MessageActions';
 import { MessageRow } from './message/MessageRow';
 import { UnsentRow } from './message/UnsentRow';
+import { END_PADDING, useScrollTarget } from './useScrollTarget';
 import type { ThreadNavigation } from './useThreadNavigation';
 
 /** Within this fraction of the list's height from the end, the list follows new messages. */
 const FOLLOW_THRESHOLD = 0.2;
 const PAGE_LOAD_THRESHOLD = 1;
-const END_PADDING = spacing.md;
 
 interface MessageListProps {
   window: MessageWindow;
@@ -50,18 +49,7 @@ export function MessageList({ window, entries, navigation, actions }: MessageLis
   const olderPage = usePageRequest(() => threadSync.loadOlderMessages(companyId));
   const newerPage = usePageRequest(() => threadSync.loadNewerMessages(companyId));
 
-  const [isLaidOut, setIsLaidOut] = useState(false);
-  const targetIndex = rows.findIndex(({ message }) => message && message.id === scrollTarget.messageId);
-  const [initialIndex] = useState(targetIndex === -1 ? undefined : targetIndex);
-  const scrollToTarget = useEffectEvent(() => {
-    const { messageId, viewPosition } = scrollTarget;
-    // FlashList's scrollToEnd throws from a timer if the list unmounts first.
-    const position = messageId ? { index: targetIndex } : { index: rows.length - 1, viewOffset: END_PADDING };
-    void listRef.current?.scrollToIndex({ ...position, viewPosition, animated: false });
-  });
-  useEffect(() => {
-    if (isLaidOut) scrollToTarget();
-  }, [isLaidOut, scrollTarget]);
+  const { initialIndex, isSettled, handleLoad } = useScrollTarget(listRef, rows, scrollTarget);
 
   const [isNearEnd, setIsNearEnd] = useState(true);
   const handleScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
@@ -104,11 +92,11 @@ export function MessageList({ window, entries, navigation, actions }: MessageLis
         }}
         ListHeaderComponent={window.hasOlder ? <PageStatus request={olderPage} /> : <View style={styles.pageStatus} />}
         ListFooterComponent={window.hasNewer ? <PageStatus request={newerPage} /> : <View style={styles.end} />}
-        onStartReached={() => window.hasOlder && !olderPage.isPending && olderPage.mutate()}
+        onStartReached={isSettled ? () => window.hasOlder && !olderPage.isPending && olderPage.mutate() : undefined}
         onStartReachedThreshold={PAGE_LOAD_THRESHOLD}
-        onEndReached={() => window.hasNewer && !newerPage.isPending && newerPage.mutate()}
+        onEndReached={isSettled ? () => window.hasNewer && !newerPage.isPending && newerPage.mutate() : undefined}
         onEndReachedThreshold={PAGE_LOAD_THRESHOLD}
-        onLoad={() => setIsLaidOut(true)}
+        onLoad={handleLoad}
         onScroll={handleScroll}
         onViewableItemsChanged={handleViewableRows}
         keyboardDismissMode="on-drag"
@@ -144,32 +132,9 @@ function PageStatus({ request }: { request: PageRequest }) {
   );
 }
 
-function JumpButton({ unreadCount, onPress }: { unreadCount: number; onPress: () => void }) {
-  const { t } = useTranslation();
-  const colors = useColors();
-  return (
-    <Animated.View entering={FadeIn} exiting={FadeOut} style={[styles.jumpButton, { borderColor: colors.outline }]}>
-      <IconButton
-        icon="expand"
-        label={t('chat.jumpToLatest')}
-        background="surface"
-        badgeCount={unreadCount}
-        onPress={onPress}
-      />
-    </Animated.View>
-  );
-}
-
 const styles = StyleSheet.create({
   container: { flex: 1 },
   // The header keeps its height at the start of the thread, or the rows would shift when the last page arrives.
   pageStatus: { minHeight: 50, justifyContent: 'center' },
   end: { height: END_PADDING },
-  jumpButton: {
-    position: 'absolute',
-    right: spacing.md,
-    bottom: spacing.md,
-    borderWidth: 1,
-    borderRadius: radius.pill,
-  },
 });

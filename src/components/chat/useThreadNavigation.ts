@@ -10,14 +10,10 @@ import { useReadState } from '@/state/chat/readState';
 import { useChatServices } from '@/state/chat/services';
 import { useSession } from '@/state/session';
 
+import type { ScrollTarget } from './useScrollTarget';
+
 const HIGHLIGHT_DURATION_MS = 2000;
 const VIEW_POSITIONS = { top: 0, center: 0.5, bottom: 1 };
-
-/** Where the list should scroll: to a message, or without one to the end. Each new object scrolls once. */
-interface ScrollTarget {
-  messageId: string | null;
-  viewPosition: number;
-}
 
 interface Divider {
   /** The read state from before the chat came into view at `visibleSince`. */
