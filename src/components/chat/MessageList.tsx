@@ -15,12 +15,13 @@ import { useChatServices } from '@/state/chat/services';
 import { useCurrentCompany } from '@/state/companies';
 import { useSession } from '@/state/session';
 import { Button } from '@/ui/Button';
+import { spacing } from '@/ui/theme';
 
 import { JumpButton } from './JumpButton';
 import type { MessageActions } from './message/MessageActions';
 import { MessageRow } from './message/MessageRow';
 import { UnsentRow } from './message/UnsentRow';
-import { END_PADDING, useScrollTarget } from './useScrollTarget';
+import { useScrollTarget } from './useScrollTarget';
 import type { ThreadNavigation } from './useThreadNavigation';
 
 /** Within this fraction of the list's height from the end, the list follows new messages. */
@@ -62,7 +63,7 @@ export function MessageList({ window, entries, navigation, actions }: MessageLis
   const handleViewableRows = ({ viewableItems }: { viewableItems: ViewToken<ChatRow | undefined>[] }) =>
     setSeenUntil(viewableItems.flatMap(({ item }) => item?.message?.createdAt ?? []).at(-1) ?? null);
 
-  const renderRow = ({ item: { message, entry, position } }: { item: ChatRow }) => {
+  const renderRow = ({ message, entry, position }: ChatRow) => {
     if (entry) return <UnsentRow {...position} entry={entry} actions={actions} />;
     const status = readState && isReadByRecipient(message, readState) ? 'read' : 'sent';
     return (
@@ -81,7 +82,9 @@ export function MessageList({ window, entries, navigation, actions }: MessageLis
       <FlashList
         ref={listRef}
         data={rows}
-        renderItem={renderRow}
+        renderItem={({ item, index }) => (
+          <View style={index === rows.length - 1 && styles.lastRow}>{renderRow(item)}</View>
+        )}
         keyExtractor={(row) => row.key}
         getItemType={({ message }) => message?.kind ?? 'unsent'}
         initialScrollIndex={initialIndex}
@@ -91,7 +94,7 @@ export function MessageList({ window, entries, navigation, actions }: MessageLis
           animateAutoScrollToBottom: isAnimated,
         }}
         ListHeaderComponent={window.hasOlder ? <PageStatus request={olderPage} /> : <View style={styles.pageStatus} />}
-        ListFooterComponent={window.hasNewer ? <PageStatus request={newerPage} /> : <View style={styles.end} />}
+        ListFooterComponent={window.hasNewer ? <PageStatus request={newerPage} /> : null}
         onStartReached={isSettled ? () => window.hasOlder && !olderPage.isPending && olderPage.mutate() : undefined}
         onStartReachedThreshold={PAGE_LOAD_THRESHOLD}
         onEndReached={isSettled ? () => window.hasNewer && !newerPage.isPending && newerPage.mutate() : undefined}
@@ -136,5 +139,6 @@ const styles = StyleSheet.create({
   container: { flex: 1 },
   // The header keeps its height at the start of the thread, or the rows would shift when the last page arrives.
   pageStatus: { minHeight: 50, justifyContent: 'center' },
-  end: { height: END_PADDING },
+  // Part of the row, because scrollToIndex stops short of a footer.
+  lastRow: { paddingBottom: spacing.md },
 });

@@ -2,9 +2,6 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { type RefObject, useEffect, useState } from 'react';
 
 import type { ChatRow } from '@/domain/chat/rows';
-import { spacing } from '@/ui/theme';
-
-export const END_PADDING = spacing.md;
 
 /** Where the list should scroll: to a message, or without one to the end. Each new object scrolls once. */
 export interface ScrollTarget {
@@ -34,12 +31,7 @@ export function useScrollTarget(
     if (!isLoaded || isSettled) return;
     let isCurrent = true;
     // The end is reached by index too, because scrollToEnd throws from a timer if the list unmounts first.
-    const position = {
-      index,
-      viewPosition: target.viewPosition,
-      viewOffset: target.messageId ? 0 : END_PADDING,
-      animated: false,
-    };
+    const position = { index, viewPosition: target.viewPosition, animated: false };
     const scrollToTarget = async () => {
       await listRef.current?.scrollToIndex(position);
       // The first scroll relies on estimated row heights and competes with the list's own initial scroll.
