@@ -3,6 +3,7 @@ from fastapi import FastAPI
 from starlette.types import Lifespan
 
 from ajour.api.body_limit import JsonBodyLimitMiddleware
+from ajour.api.cache_control import NoStoreMiddleware
 from ajour.api.errors import register_error_handlers
 from ajour.api.routes import ROUTERS
 from ajour.api.sockets.client_events import register_event_handler
@@ -25,6 +26,7 @@ def build_api(services: Services, lifespan: Lifespan[FastAPI]) -> FastAPI:
     )
     app.state.services = services
     app.add_middleware(JsonBodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

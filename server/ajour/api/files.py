@@ -72,7 +72,6 @@ def validate_file_size(size_bytes: int) -> None:
 def build_download_response(content: bytes | AsyncIterable[bytes], *, mime: str, file_name: str) -> Response:
     headers = {
         "Content-Disposition": f"attachment; filename*=UTF-8''{quote(file_name, safe='')}",
-        "Cache-Control": "no-store",
         "X-Content-Type-Options": "nosniff",
     }
     if isinstance(content, bytes):

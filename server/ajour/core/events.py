@@ -3,10 +3,9 @@
 from uuid import UUID
 
 import structlog
-from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from ajour.db.users import SocketConnection
+from ajour.core.socket_connections import delete_user_connections
 from ajour.gateways.publisher import Event, EventPublisher
 from ajour.schemas.events import SERVER_EVENTS
 
@@ -46,9 +45,10 @@ async def commit_and_publish_events(session: AsyncSession) -> None:
     publisher: EventPublisher = session.info["publisher"]
     events: list[Event] = session.info.pop("events", [])
     reconnect_user_ids: set[UUID] = session.info.pop("reconnect_user_ids", set())
+    revoked_sids = await delete_user_connections(session, reconnect_user_ids) if reconnect_user_ids else []
     await session.commit()
-    if reconnect_user_ids:
-        await disconnect_users(session, publisher, reconnect_user_ids)
+    for sid in revoked_sids:
+        await publisher.disconnect_socket(sid)
     await publish_committed_events(publisher, events)
 
 
@@ -59,12 +59,3 @@ async def publish_committed_events(publisher: EventPublisher, events: list[Event
     except Exception:
         # The write is durable, so the caller still succeeds. The app's catch-up delivers what the event carried.
         logger.exception("event_publication_failed")
-
-
-async def disconnect_users(session: AsyncSession, publisher: EventPublisher, user_ids: set[UUID]) -> None:
-    sids = await session.scalars(
-        delete(SocketConnection).where(SocketConnection.user_id.in_(user_ids)).returning(SocketConnection.sid)
-    )
-    await session.commit()
-    for sid in sids:
-        await publisher.disconnect_socket(sid)

@@ -58,6 +58,7 @@ class SocketConnection(Base):
 
     sid: Mapped[str] = mapped_column(primary_key=True)
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    expires_at: Mapped[datetime]
 
 
 class SignInCode(Base):

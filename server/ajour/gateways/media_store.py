@@ -12,6 +12,8 @@ CHUNK_SIZE_BYTES = 256 * 1024
 
 
 class MediaStore(Protocol):
+    """Every method raises OSError when the store fails."""
+
     async def save_file(self, key: str, source: BinaryIO) -> None:
         """Store the content of `source` under `key`. The file is durable when this returns."""
 
@@ -19,6 +21,8 @@ class MediaStore(Protocol):
 
     async def delete_file(self, key: str) -> None:
         """Delete the file under `key`, if there is one."""
+
+    async def check_availability(self) -> None: ...
 
 
 @dataclass(frozen=True)
@@ -36,12 +40,21 @@ class DirectoryMediaStore:
     async def delete_file(self, key: str) -> None:
         await anyio.Path(self.directory / key).unlink(missing_ok=True)
 
+    async def check_availability(self) -> None:
+        await anyio.Path(self.directory).mkdir(parents=True, exist_ok=True)
+        async with anyio.TemporaryFile("wb", buffering=0, dir=str(self.directory)) as file:
+            await file.write(b"\0")
+
     def write_durably(self, path: Path, source: BinaryIO) -> None:
         path.parent.mkdir(parents=True, exist_ok=True)
-        with path.open("wb") as file:
-            shutil.copyfileobj(source, file)
-            file.flush()
-            os.fsync(file.fileno())
+        try:
+            with path.open("wb") as file:
+                shutil.copyfileobj(source, file)
+                file.flush()
+                os.fsync(file.fileno())
+        except OSError:
+            path.unlink(missing_ok=True)
+            raise
         sync_directory(path.parent)
         sync_directory(self.directory)
 

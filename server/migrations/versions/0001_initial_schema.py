@@ -385,6 +385,7 @@ def upgrade() -> None:
         "socket_connections",
         sa.Column("sid", sa.Text(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_socket_connections_user_id")),
         sa.PrimaryKeyConstraint("sid", name=op.f("pk_socket_connections")),
     )

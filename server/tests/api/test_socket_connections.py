@@ -1,8 +1,18 @@
+import asyncio
+from unittest.mock import AsyncMock
+
 import pytest
 import socketio
 
+from ajour.api.sockets import connections
+from ajour.core.auth_sessions import revoke_all_auth_sessions
 from ajour.core.events import commit_and_publish_events
+from ajour.core.socket_connections import CONNECTION_LIFETIME, delete_user_connections
 from ajour.core.thread import append_message, build_system_message
+from ajour.db.users import AuthSession, SocketConnection
+from ajour.jobs.cleanup import delete_expired_rows
+from ajour.jobs.socket_revocation import disconnect_revoked_sockets
+from tests.support.memberships import get_membership_path
 from tests.support.network import wait_until
 
 
@@ -45,3 +55,65 @@ async def test_revoked_session_cannot_connect(connect_socket, api, owner):
     await api(owner).post("/auth/sign-out")
     with pytest.raises(socketio.exceptions.ConnectionError):
         await connect_socket(owner)
+
+
+async def test_removal_during_the_connect_handler_refuses_the_socket(
+    connect_socket, api, database, monkeypatch, owner, client_employee
+):
+    record_connection = connections.record_connection
+
+    async def record_connection_and_remove_member(*arguments):
+        rooms = await record_connection(*arguments)
+        await api(owner).delete(await get_membership_path(database, client_employee))
+        return rooms
+
+    monkeypatch.setattr(connections, "record_connection", record_connection_and_remove_member)
+    with pytest.raises(socketio.exceptions.ConnectionError):
+        await connect_socket(client_employee)
+
+
+async def test_connect_handler_waits_for_an_uncommitted_revocation(connect_socket, services, database, owner):
+    async with services.open_session() as session:
+        await revoke_all_auth_sessions(session, owner)
+        await delete_user_connections(session, {owner.id})
+        connection_attempt = asyncio.create_task(connect_socket(owner))
+        await database.wait_for_blocked_query()
+        await session.commit()
+    with pytest.raises(socketio.exceptions.ConnectionError):
+        await connection_attempt
+
+
+async def test_check_closes_only_the_socket_whose_disconnect_command_was_lost(
+    connect_socket, api, services, publisher, monkeypatch, owner, accountant
+):
+    await connect_socket(owner)
+    valid_socket = await connect_socket(accountant)
+    monkeypatch.setattr(publisher, "disconnect_socket", AsyncMock())
+    await api(owner).post("/auth/sign-out")
+    await disconnect_revoked_sockets(services)
+    assert publisher.list_local_sids() == [valid_socket.get_sid()]
+
+
+async def test_check_closes_the_socket_of_an_expired_session(connect_socket, services, database, clock, owner):
+    clock.now = (await database.get_row(AuthSession, owner.id)).expires_at
+    clock.advance_time(seconds=-1)
+    await connect_socket(owner)
+    clock.advance_time(seconds=1)
+    await disconnect_revoked_sockets(services)
+    assert services.publisher.list_local_sids() == []
+
+
+async def test_closed_socket_leaves_its_rooms_when_the_database_fails(connect_socket, publisher, monkeypatch, owner):
+    socket = await connect_socket(owner)
+    sid = socket.get_sid()
+    monkeypatch.setattr(connections, "delete_connection", AsyncMock(side_effect=ConnectionResetError))
+    await socket.disconnect()
+    await wait_until(lambda: sid not in publisher.list_local_sids())
+    assert publisher.socket_server.rooms(sid) == []
+
+
+async def test_cleanup_deletes_only_expired_connections(services, database, clock, owner):
+    await database.add_row(SocketConnection(sid="crashed", user_id=owner.id, expires_at=clock.now))
+    await database.add_row(SocketConnection(sid="open", user_id=owner.id, expires_at=clock.now + CONNECTION_LIFETIME))
+    await delete_expired_rows(services)
+    assert [row.sid for row in await database.list_rows(SocketConnection)] == ["open"]

@@ -1,4 +1,8 @@
-from sqlalchemy import select
+import asyncio
+
+from sqlalchemy import select, text
+
+TIMEOUT_SECONDS = 90
 
 
 class Database:
@@ -28,3 +32,16 @@ class Database:
                 setattr(stored_row, name, value)
             await session.commit()
         return stored_row
+
+    async def wait_for_row(self, query):
+        async with asyncio.timeout(TIMEOUT_SECONDS):
+            while True:
+                async with self.services.open_session() as session:
+                    if await session.scalar(text(query)):
+                        return
+                await asyncio.sleep(0.05)
+
+    async def wait_for_blocked_query(self):
+        await self.wait_for_row(
+            "SELECT 1 FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
+        )
