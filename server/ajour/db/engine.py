@@ -1,9 +1,20 @@
 from sqlalchemy import make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 
+STATEMENT_CACHE_SIZE = 1000
+# Compiling a query takes longer than running it. The default page cost, for rotating disks, favors whole-table scans.
+PLANNER_SETTINGS = {"jit": "off", "random_page_cost": "1.1"}
+
 
 def create_engine(database_url: str) -> AsyncEngine:
     """Create an asyncpg engine from a plain postgresql:// `database_url`."""
     url = make_url(database_url).set(drivername="postgresql+asyncpg")
-    # hide_parameters keeps personal data out of logged exceptions.
-    return create_async_engine(url, pool_size=10, max_overflow=5, hide_parameters=True)
+    return create_async_engine(
+        url,
+        pool_size=10,
+        max_overflow=5,
+        pool_use_lifo=True,  # The last used connection has the most statements prepared.
+        hide_parameters=True,  # Keeps personal data out of logged exceptions.
+        query_cache_size=STATEMENT_CACHE_SIZE,
+        connect_args={"prepared_statement_cache_size": STATEMENT_CACHE_SIZE, "server_settings": PLANNER_SETTINGS},
+    )

@@ -16,6 +16,8 @@ from ajour.schemas.users import UserSummary
 
 
 class MessageResponse(ApiModel):
+    """A default is the value that the field has in every plain text message; see ajour.core.chat.responses."""
+
     id: UUID
     company_id: UUID
     kind: MessageKind
@@ -32,17 +34,17 @@ class MessageResponse(ApiModel):
     updated_at: datetime
     deleted_at: datetime | None
 
-    reply_to_id: UUID | None
+    reply_to_id: UUID | None = None
     quote_author: UserSummary | None = None
-    quote_text: str | None
+    quote_text: str | None = None
 
-    system_code: str | None
-    system_values: dict[str, str | int] | None
+    system_code: str | None = None
+    system_values: dict[str, str | int] | None = None
 
     is_task: bool = False
-    task_state: TaskState | None
-    task_due: date | None
-    assignee_role: StaffRole | None
+    task_state: TaskState | None = None
+    task_due: date | None = None
+    assignee_role: StaffRole | None = None
     task_closed_by: UserSummary | None = None
 
     # A card: at most one of these is set.

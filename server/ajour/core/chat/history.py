@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from ajour.core.access import CompanyAccess
 from ajour.core.chat.access import build_thread_filter, get_message
+from ajour.core.chat.responses import MESSAGE_ROW, MessageRow, load_responses
 from ajour.core.pagination import RowPage, fetch_page
 from ajour.db.attachments import Attachment
 from ajour.db.media import Media
@@ -15,6 +16,7 @@ from ajour.db.messages import Message
 from ajour.db.search import build_search_filter
 from ajour.db.users import User
 from ajour.schemas.chat import MessageContext, MessageListQuery, MessagePage
+from ajour.schemas.messages import MessageResponse
 
 EMPTY_THREAD_CURSOR = datetime.fromtimestamp(0, UTC)
 CONTEXT_NEIGHBOR_COUNT = 25
@@ -31,7 +33,9 @@ async def list_messages(
     else:
         page = await fetch_messages(session, query, access)
         sync_cursor = page.items[-1].updated_at if page.items else query.updated_after
-    return MessagePage(items=page.items, next_cursor=page.next_cursor, sync_cursor=sync_cursor, server_time=now)
+    # The cursor comes from the rows, because a message can change again before its response is loaded.
+    items = await load_responses(session, page.items)
+    return MessagePage(items=items, next_cursor=page.next_cursor, sync_cursor=sync_cursor, server_time=now)
 
 
 async def get_message_context(session: AsyncSession, message_id: UUID, user: User) -> MessageContext:
@@ -40,15 +44,17 @@ async def get_message_context(session: AsyncSession, message_id: UUID, user: Use
     newer_query = MessageListQuery(created_after=message.created_at, limit=CONTEXT_NEIGHBOR_COUNT)
     older_page = await fetch_messages(session, older_query, access)
     newer_page = await fetch_messages(session, newer_query, access)
+    items = await load_responses(session, [*reversed(older_page.items), *newer_page.items])
+    items.insert(len(older_page.items), MessageResponse.model_validate(message))
     return MessageContext(
-        items=[*reversed(older_page.items), message, *newer_page.items],
+        items=items,
         has_older=older_page.next_cursor is not None,
         has_newer=newer_page.next_cursor is not None,
     )
 
 
-async def fetch_messages(session: AsyncSession, query: MessageListQuery, access: CompanyAccess) -> RowPage[Message]:
-    statement = select(Message).where(build_thread_filter(access))
+async def fetch_messages(session: AsyncSession, query: MessageListQuery, access: CompanyAccess) -> RowPage[MessageRow]:
+    statement = select(MESSAGE_ROW).where(build_thread_filter(access))
     if query.query:
         statement = statement.where(build_message_search_filter(query.query, access.company.id))
     if query.created_before:

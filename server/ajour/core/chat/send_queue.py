@@ -11,11 +11,12 @@ from uuid import UUID
 from weakref import WeakValueDictionary
 
 import structlog
-from sqlalchemy import ARRAY, Boolean, RowMapping, Select, Text, Uuid, bindparam, exists, func, literal, select, true
+from sqlalchemy import ARRAY, Boolean, Select, Text, Uuid, bindparam, exists, func, literal, select, true
 from sqlalchemy.types import TypeEngine
 
 from ajour.core.access import build_access_filter, build_role_column, get_company_access
 from ajour.core.auth_sessions import build_valid_session_filter, get_valid_auth_session
+from ajour.core.chat.responses import TEXT_COLUMNS, MessageRow, build_text_response
 from ajour.core.chat.sending import send_message
 from ajour.core.events import commit_and_publish_events, get_company_audience, publish_committed_events
 from ajour.core.services import Services
@@ -68,7 +69,7 @@ def build_batch_statement() -> Select[*tuple[Any, ...]]:
     )
     accepted = select(*sends.c[*BATCHED_FIELDS], author).join_from(sends, author, true()).cte("accepted")
     values = {**accepted.c, "id": func.gen_random_uuid(), "kind": literal(MessageKind.TEXT, Message.kind.type)}
-    stored = build_append_statement(values).returning(*Message.__table__.c).cte("stored")
+    stored = build_append_statement(values).returning(*TEXT_COLUMNS).cte("stored")
     return select(stored, User.display_name, User.photo_media_id).join_from(stored, User, User.id == stored.c.author_id)
 
 
@@ -79,7 +80,7 @@ BATCH_STATEMENT = build_batch_statement()
 class QueuedSend:
     auth_session_id: UUID
     request: SendMessageRequest
-    stored_row: asyncio.Future[RowMapping | None] = field(default_factory=asyncio.Future)
+    stored_row: asyncio.Future[MessageRow | None] = field(default_factory=asyncio.Future)
 
 
 class SendQueue:
@@ -99,11 +100,11 @@ class SendQueue:
                 return await self.publish_row(row)
             return await self.send_in_transaction(auth_session_id, request)
 
-    async def enqueue_send(self, send: QueuedSend) -> RowMapping | None:
+    async def enqueue_send(self, send: QueuedSend) -> MessageRow | None:
         self.queued_sends.append(send)
         if self.writer is None or self.writer.done():
             self.writer = asyncio.create_task(self.write_batches())
-        return await asyncio.shield(send.stored_row)
+        return await send.stored_row
 
     async def write_batches(self) -> None:
         while batch := self.queued_sends[:MAX_BATCH_SIZE]:
@@ -114,19 +115,20 @@ class SendQueue:
                 logger.warning("send_batch_failed", error_type=type(error).__name__, batch_size=len(batch))
                 rows = {}
             for send in batch:
-                send.stored_row.set_result(rows.get(send.request.company_id))
+                if not send.stored_row.cancelled():
+                    send.stored_row.set_result(rows.get(send.request.company_id))
 
-    async def insert_batch(self, batch: list[QueuedSend]) -> dict[UUID, RowMapping]:
+    async def insert_batch(self, batch: list[QueuedSend]) -> dict[UUID, MessageRow]:
         arrays = {f"{name}_array": [getattr(send.request, name) for send in batch] for name in BATCHED_FIELDS}
         arrays["auth_session_id_array"] = [send.auth_session_id for send in batch]
         async with self.autocommit_engine.connect() as connection:
             result = await connection.execute(BATCH_STATEMENT, {**arrays, NOW.key: self.services.get_time()})
-        return {row["company_id"]: row for row in result.mappings()}
+        return {row.company_id: row for row in result}
 
-    async def publish_row(self, row: RowMapping) -> dict[str, Any]:
-        author = {"id": row["author_id"], "display_name": row["display_name"], "photo_media_id": row["photo_media_id"]}
-        payload = MessageResponse.model_validate({**row, "author": author}).model_dump(mode="json")
-        audience = get_company_audience(row["company_id"], is_confidential=row["is_confidential"])
+    async def publish_row(self, row: MessageRow) -> dict[str, Any]:
+        author = {"id": row.author_id, "display_name": row.display_name, "photo_media_id": row.photo_media_id}
+        payload = build_text_response(row, author).model_dump(mode="json")
+        audience = get_company_audience(row.company_id, is_confidential=row.is_confidential)
         await publish_committed_events(self.services.publisher, [Event("message:new", payload, audience)])
         return payload
 
