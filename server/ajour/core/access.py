@@ -59,9 +59,11 @@ def build_access_filter(
 ) -> ColumnElement[bool]:
     """Match the rows of `user`'s companies. With `is_confidential`, hide the marked rows from a client employee."""
     memberships = select(Membership.id).where(Membership.user_id == user.id, Membership.company_id == company_id)
+    memberships = memberships.correlate_except(Membership)
+    is_member: ColumnElement[bool] = memberships.exists()
     if is_confidential is not None:
-        memberships = memberships.where(or_(Membership.role != Role.EMPLOYEE, ~is_confidential))
-    is_member = memberships.correlate_except(Membership).exists()
+        # A second subquery, because PostgreSQL starts from the memberships only if the first has just equalities.
+        is_member &= ~is_confidential | memberships.where(Membership.role != Role.EMPLOYEE).exists()
     if isinstance(user, User):
         return true() if user.is_manager else is_member
     return or_(User.is_manager, is_member)

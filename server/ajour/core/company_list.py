@@ -17,7 +17,7 @@ from ajour.db.search import build_search_filter
 from ajour.db.users import User
 from ajour.domain.companies import CompanyState
 from ajour.domain.demands import DemandState
-from ajour.domain.messages import MessageKind, TaskState
+from ajour.domain.messages import MAX_UNREAD_COUNT, MessageKind, TaskState
 from ajour.domain.roles import CLIENT_ROLES, TEAM_ROLES
 from ajour.schemas.base import Page
 from ajour.schemas.company_list import CompanyCounts, CompanyListItem, CompanyListQuery
@@ -109,13 +109,14 @@ def select_unread_count(user: User) -> ScalarSelect[int]:
         .correlate(Company)
         .scalar_subquery()
     )
-    statement = select(func.count(Message.id)).where(
+    unread_ids = select(Message.id).where(
         build_message_filter(user),
         Message.created_at > func.coalesce(read_until, EPOCH),
         Message.author_id.is_distinct_from(user.id),
         Message.system_code.is_(None),
     )
-    return statement.scalar_subquery()
+    counted_ids = unread_ids.correlate(Company).order_by(Message.created_at.desc()).limit(MAX_UNREAD_COUNT)
+    return select(func.count()).select_from(counted_ids.subquery()).scalar_subquery()
 
 
 def select_open_task_count(user: User) -> ScalarSelect[int]:

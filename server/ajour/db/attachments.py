@@ -15,6 +15,7 @@ class Attachment(CompanyResource):
     __table_args__ = (
         Index(None, "company_id", "document_date", "created_at"),
         Index(None, "created_at", postgresql_where=text("review_state = 'received'")),
+        Index(None, "company_id", postgresql_where=text("review_state = 'received'")),
     )
 
     message_id: Mapped[UUID] = mapped_column(ForeignKey("messages.id"), index=True)

@@ -24,6 +24,7 @@ class Message(CompanyResource):
         Index(None, "company_id", "created_at"),
         Index(None, "company_id", "updated_at"),
         Index(None, "task_state", "company_id", postgresql_where=text("task_state IS NOT NULL")),
+        Index(None, "updated_at", postgresql_where=text("task_state = 'done'")),
         # Partial, so that a message without a card writes to none of them.
         Index(None, "bot_job_id", postgresql_where=text("bot_job_id IS NOT NULL")),
         Index(None, "report_id", postgresql_where=text("report_id IS NOT NULL")),

@@ -1,6 +1,9 @@
 from datetime import datetime
 
+from pydantic import Field
+
 from ajour.domain.companies import CompanyState
+from ajour.domain.messages import MAX_UNREAD_COUNT
 from ajour.schemas.base import ApiModel, PageQuery, SearchQuery
 from ajour.schemas.companies import CompanyResponse
 from ajour.schemas.messages import MessageResponse
@@ -13,7 +16,7 @@ class CompanyListQuery(PageQuery):
 
 
 class CompanyListItem(CompanyResponse):
-    unread_count: int
+    unread_count: int = Field(le=MAX_UNREAD_COUNT, description="The maximum stands for that many or more.")
     open_task_count: int
     waiting_since: datetime | None
     has_open_demand: bool

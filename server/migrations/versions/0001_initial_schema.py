@@ -897,6 +897,13 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("task_state IS NOT NULL"),
     )
+    op.create_index(
+        op.f("ix_messages_updated_at"),
+        "messages",
+        ["updated_at"],
+        unique=False,
+        postgresql_where=sa.text("task_state = 'done'"),
+    )
     op.create_table(
         "queued_bot_jobs",
         sa.Column("position", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -944,6 +951,13 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["message_id"], ["messages.id"], name=op.f("fk_attachments_message_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_attachments")),
         sa.UniqueConstraint("media_id", name=op.f("uq_attachments_media_id")),
+    )
+    op.create_index(
+        op.f("ix_attachments_company_id"),
+        "attachments",
+        ["company_id"],
+        unique=False,
+        postgresql_where=sa.text("review_state = 'received'"),
     )
     op.create_index(
         op.f("ix_attachments_company_id_document_date_created_at"),
@@ -1049,9 +1063,17 @@ def downgrade() -> None:
         postgresql_where=sa.text("review_state = 'received'"),
     )
     op.drop_index(op.f("ix_attachments_company_id_document_date_created_at"), table_name="attachments")
+    op.drop_index(
+        op.f("ix_attachments_company_id"),
+        table_name="attachments",
+        postgresql_where=sa.text("review_state = 'received'"),
+    )
     op.drop_table("attachments")
     op.drop_index(op.f("ix_queued_bot_jobs_company_id_position"), table_name="queued_bot_jobs")
     op.drop_table("queued_bot_jobs")
+    op.drop_index(
+        op.f("ix_messages_updated_at"), table_name="messages", postgresql_where=sa.text("task_state = 'done'")
+    )
     op.drop_index(
         op.f("ix_messages_task_state_company_id"),
         table_name="messages",

@@ -3,7 +3,7 @@ import pytest
 from ajour.db.companies import Membership
 from ajour.db.messages import Message, ReadMarker
 from ajour.domain.companies import CompanyState
-from ajour.domain.messages import MessageKind, TaskState
+from ajour.domain.messages import MAX_UNREAD_COUNT, MessageKind, TaskState
 from ajour.domain.roles import Role, StaffRole
 from dev.seed.accounts import build_sample_company
 
@@ -138,3 +138,10 @@ async def test_query_count_is_the_same_for_5_and_500_companies(api, services, fa
             await list_companies(api(accountant), limit=250)
         query_counts.append(len(statements))
     assert query_counts[0] == query_counts[1]
+
+
+async def test_unread_count_stops_at_its_maximum(api, factory, company, owner, accountant):
+    for _ in range(MAX_UNREAD_COUNT + 1):
+        await factory.create_message(company, owner)
+    [item] = await list_companies(api(accountant))
+    assert item["unreadCount"] == MAX_UNREAD_COUNT

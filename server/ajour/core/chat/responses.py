@@ -34,7 +34,8 @@ async def load_responses(session: AsyncSession, rows: Sequence[MessageRow]) -> l
         return []
     users = await session.execute(select(*AUTHOR_COLUMNS).where(User.id.in_({row.author_id for row in rows})))
     authors = {user.id: UserSummary.model_validate(user) for user in users}
-    other_ids = [row.id for row in rows if not row.is_plain_text]
-    messages = await session.scalars(select(Message).where(Message.id.in_(other_ids))) if other_ids else []
-    responses = {message.id: MessageResponse.model_validate(message) for message in messages}
+    responses = {}
+    if other_ids := [row.id for row in rows if not row.is_plain_text]:
+        messages = await session.scalars(select(Message).where(Message.id.in_(other_ids)))
+        responses = {message.id: MessageResponse.model_validate(message) for message in messages}
     return [responses.get(row.id) or build_text_response(row, authors.get(row.author_id)) for row in rows]
