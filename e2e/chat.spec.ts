@@ -126,7 +126,7 @@ test('the chat opens at the first unread message', async ({ company, openApp }) 
   await expect(page.getByRole('button', { name: 'Chat', exact: true })).toBeVisible();
 });
 
-test('a search result opens in place, and the history pages in both directions', async ({ company, openApp }) => {
+test('a search result opens in its context, which pages in both directions', async ({ company, openApp }) => {
   await sendNotes(company.identifiers.owner, company.id, 140);
   const page = await openApp(company.identifiers.owner, `${company.path}/chat`);
   await expect(page.getByText('Note 140.')).toBeInViewport();
