@@ -1,5 +1,9 @@
-"""Runs PDF, image and workbook work in another process, where a crash or a hang fails only that call."""
+"""Runs PDF, image and workbook work in another process, where a crash or an exceeded limit fails only that call."""
 
+import ctypes
+import resource
+import signal
+import sys
 from collections.abc import Callable
 from typing import TypeVar, TypeVarTuple
 
@@ -10,8 +14,10 @@ from tenacity import retry, retry_if_exception_type, stop_after_attempt
 from ajour.domain.errors import InvalidInputError
 
 MAX_WORKER_COUNT = 2
+MAX_MEMORY_BYTES = 768 * 1024 * 1024
 START_TIMEOUT_SECONDS = 120
 TIMEOUT_SECONDS = 15
+PR_SET_PDEATHSIG = 1
 
 Arguments = TypeVarTuple("Arguments")
 Result = TypeVar("Result")
@@ -25,7 +31,7 @@ async def run_in_worker(function: Callable[[*Arguments], Result], *arguments: *A
         await prepare_worker(function)
         try:
             with anyio.fail_after(TIMEOUT_SECONDS):
-                return await anyio.to_process.run_sync(function, *arguments, cancellable=True)
+                return await anyio.to_process.run_sync(call_with_limits, function, arguments, cancellable=True)
         except (TimeoutError, MemoryError, anyio.BrokenWorkerProcess) as error:
             message = f"{function.__name__} failed with {type(error).__name__}"
             raise InvalidInputError("file_processing_failed", message) from error
@@ -37,3 +43,13 @@ async def prepare_worker(function: object) -> None:
     """Start a worker if none is idle. Unpickling `function` there imports its module."""
     with anyio.fail_after(START_TIMEOUT_SECONDS):
         await anyio.to_process.run_sync(callable, function, cancellable=True)
+
+
+def call_with_limits(function: Callable[[*Arguments], Result], arguments: tuple[*Arguments]) -> Result:
+    """In the worker: cap its memory, have the kernel kill it when the server dies, and call `function`."""
+    if sys.platform == "linux":
+        resource.setrlimit(resource.RLIMIT_DATA, (MAX_MEMORY_BYTES, MAX_MEMORY_BYTES))
+        # PDFium aborts when an allocation fails, and a core dump would hold a client's document.
+        resource.setrlimit(resource.RLIMIT_CORE, (0, 0))
+        ctypes.CDLL(None).prctl(PR_SET_PDEATHSIG, signal.SIGKILL)
+    return function(*arguments)
