@@ -12,6 +12,7 @@ from pydantic import SecretStr, ValidationError
 
 from ajour.api.application import build_api
 from ajour.api.request_log import RequestLogMiddleware
+from ajour.api.sockets.packets import ValidatedPacket
 from ajour.config import Settings
 from ajour.core.bundled_articles import install_articles, read_bundled_articles
 from ajour.core.services import Services
@@ -92,7 +93,11 @@ def build_socket_server(redis_url: str | None) -> socketio.AsyncServer:
     manager = socketio.AsyncRedisManager(redis_url, channel="ajour") if redis_url else None
     # A socket authenticates with a token, never a cookie, so a foreign origin gains nothing and Origin is not checked.
     return socketio.AsyncServer(
-        client_manager=manager, async_mode="asgi", transports=["websocket"], cors_allowed_origins=[]
+        client_manager=manager,
+        async_mode="asgi",
+        transports=["websocket"],
+        cors_allowed_origins=[],
+        serializer=ValidatedPacket,
     )
 
 
