@@ -111,3 +111,14 @@ test('a statement started from the employee arrives in the chat', async ({ compa
   await pressButton(page, 'Prepare documents');
   await expect(page.getByText('To pay: 87,000 ₽')).toBeVisible();
 });
+
+test('the accountant imports a workbook after its preview', async ({ company, openApp, createEmployee }) => {
+  const employeeId = await createEmployee({ hireDate: '2026-01-01' });
+  const page = await openApp(company.identifiers.payroll, `${company.path}/employees/${employeeId}/income?month=2026-01`);
+  await pressButton(page, 'Import from Excel');
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Choose a file');
+  await (await fileChooser).setFiles('e2e/support/income2026.xlsx');
+  await pressButton(page, 'Import 3 payments');
+  await expect(page.getByRole('img', { name: /January 2026, 50,500.50/ })).toBeVisible();
+});

@@ -13,6 +13,8 @@ export function PreviewCards({ type, preview }: { type: BotJobType; preview: Bot
   const { t } = useTranslation();
   const { paidDayCount, holidays, amounts, fundKopecks, payBy, lines } = preview;
   const holidayList = holidays.map((date) => formatMoment(date, 'D\u00A0MMM')).join(', ');
+  const netLabel = t(type === 'ndfl2' ? 'bot.preview.received' : 'bot.preview.net');
+  const isReprint = lines.length > 0 && lines.every((line) => line.isRecorded);
   if (!amounts && paidDayCount === null) return null;
   return (
     <>
@@ -20,7 +22,7 @@ export function PreviewCards({ type, preview }: { type: BotJobType; preview: Bot
         {amounts && (
           <>
             <View>
-              <Text color="textSecondary">{t(type === 'ndfl2' ? 'bot.preview.received' : 'bot.preview.net')}</Text>
+              <Text color="textSecondary">{isReprint ? t('bot.preview.allRecorded') : netLabel}</Text>
               <Amount kopecks={amounts.netKopecks} />
             </View>
             <Divider />

@@ -1,13 +1,15 @@
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
-import { FIRST_PAYROLL_YEAR, listYears, MONTHS_PER_YEAR } from '@/domain/payroll';
+import { listYears, MONTHS_PER_YEAR } from '@/domain/payroll';
 import type { CreateEmployeeRequest, EmployeeResponse } from '@/generated';
 import { i18n } from '@/i18n';
 import { formatAmountInput } from '@/i18n/format';
 import { buildTextSchema, dateSchema, digitsSchema, optionalAmountSchema } from '@/ui/form/schemas';
 
 const MAX_SERVICE_YEARS = 69;
+// Enough for an illness that began last year.
+const PAST_EARNINGS_YEAR_COUNT = 3;
 
 const replaceEmptyWithNull = (text: string) => text || null;
 
@@ -58,7 +60,7 @@ export interface EmployeeSectionProps {
 export function buildEmployeeValues(employee: Partial<EmployeeResponse>, currentYear: number): EmployeeValues {
   const serviceMonths = employee.priorServiceMonths ?? null;
   const earningsByYear = new Map<number, number | null>(
-    listYears(FIRST_PAYROLL_YEAR, currentYear).map((year) => [year, null]),
+    listYears(currentYear - PAST_EARNINGS_YEAR_COUNT, currentYear).map((year) => [year, null]),
   );
   employee.priorEarnings?.forEach(({ year, amountKopecks }) => earningsByYear.set(year, amountKopecks));
   return {

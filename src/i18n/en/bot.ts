@@ -75,7 +75,8 @@ export const bot = {
     fundHint: 'Before tax, directly to the employee',
     payBy: 'Pay by',
     lines: 'By employee',
-    recorded: 'Already recorded, not paid again',
+    recorded: 'already recorded',
+    allRecorded: 'Already recorded, not accrued again',
   },
   missingData: {
     title: 'Data is missing',

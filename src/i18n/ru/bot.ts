@@ -8,7 +8,8 @@ export const bot = {
   employeeCount_many: '{{count}} сотрудников',
   types: {
     ndfl2: {
-      title: 'Справка 2-НДФЛ',
+      // U+2060 prevents a line break after the hyphen.
+      title: 'Справка 2-\u2060НДФЛ',
       subtitle: 'Доходы за год',
       cardTitle: 'Справка 2-НДФЛ',
       fileTitle: 'Справка № {{number}}',
@@ -76,7 +77,8 @@ export const bot = {
     fundHint: 'До вычета налога, напрямую сотруднику',
     payBy: 'Выплатить не позднее',
     lines: 'По сотрудникам',
-    recorded: 'Уже учтено, повторно не начисляется',
+    recorded: 'уже учтено',
+    allRecorded: 'Уже учтено, повторно не начисляется',
   },
   missingData: {
     title: 'Не хватает данных',
