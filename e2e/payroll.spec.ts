@@ -20,7 +20,10 @@ const test = base.extend<{ createEmployee: (details?: object) => Promise<string>
 });
 
 async function pressButton(page: Page, name: string) {
-  await page.getByRole('button', { name: new RegExp(`^${name}`) }).last().click();
+  await page
+    .getByRole('button', { name: new RegExp(`^${name}`) })
+    .last()
+    .click();
 }
 
 async function openBotForm(page: Page, title: string) {
@@ -55,13 +58,19 @@ test('the vacation form without employees leads to the employee editor', async (
 });
 
 for (const timezoneId of ['Europe/Moscow', 'Asia/Vladivostok', 'America/Los_Angeles']) {
-  test(`a 14-day vacation becomes a PDF with the chosen dates in ${timezoneId}`, async ({ company, openApp, createEmployee }) => {
+  test(`a 14-day vacation becomes a PDF with the chosen dates in ${timezoneId}`, async ({
+    company,
+    openApp,
+    createEmployee,
+  }) => {
     await createEmployee();
     const page = await openApp(company.identifiers.owner, '/', { timezoneId });
     await openBotForm(page, 'Vacation');
     await pickDateRange(page, 14);
 
-    const submission = page.waitForResponse((response) => response.url().endsWith('/bot-jobs') && response.status() === 201);
+    const submission = page.waitForResponse(
+      (response) => response.url().endsWith('/bot-jobs') && response.status() === 201,
+    );
     await page.getByRole('button', { name: 'Prepare documents' }).dblclick();
     expect(await (await submission).json()).toMatchObject({ state: 'queued', params: { startDate: VACATION_START } });
     await expect(page.getByText('Done', { exact: true })).toHaveCount(1);
@@ -103,7 +112,10 @@ test('missing data becomes a task for the payroll accountant', async ({ company,
 });
 
 test('a statement started from the employee arrives in the chat', async ({ company, openApp, createEmployee }) => {
-  const employeeId = await createEmployee({ monthlySalaryKopecks: 100_000_00, hireDate: `${getUpcomingPayment(TODAY).period}-01` });
+  const employeeId = await createEmployee({
+    monthlySalaryKopecks: 100_000_00,
+    hireDate: `${getUpcomingPayment(TODAY).period}-01`,
+  });
   const page = await openApp(company.identifiers.payroll, `${company.path}/employees/${employeeId}`);
   await pressButton(page, 'Prepare a document');
   await pressButton(page, 'Employee payment documents');
@@ -114,7 +126,10 @@ test('a statement started from the employee arrives in the chat', async ({ compa
 
 test('the accountant imports a workbook after its preview', async ({ company, openApp, createEmployee }) => {
   const employeeId = await createEmployee({ hireDate: '2026-01-01' });
-  const page = await openApp(company.identifiers.payroll, `${company.path}/employees/${employeeId}/income?month=2026-01`);
+  const page = await openApp(
+    company.identifiers.payroll,
+    `${company.path}/employees/${employeeId}/income?month=2026-01`,
+  );
   await pressButton(page, 'Import from Excel');
   const fileChooser = page.waitForEvent('filechooser');
   await pressButton(page, 'Choose a file');

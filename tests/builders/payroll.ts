@@ -44,7 +44,16 @@ export function buildPayrollEntry(overrides: Partial<PayrollEntryResponse> = {})
 }
 
 export function buildBotJobPreview(overrides: Partial<BotJobPreview> = {}): BotJobPreview {
-  return { gaps: [], paidDayCount: null, holidays: [], amounts: null, fundKopecks: null, payBy: null, lines: [], ...overrides };
+  return {
+    gaps: [],
+    paidDayCount: null,
+    holidays: [],
+    amounts: null,
+    fundKopecks: null,
+    payBy: null,
+    lines: [],
+    ...overrides,
+  };
 }
 
 export function buildBotJob(overrides: Partial<BotJobResponse> = {}): BotJobResponse {

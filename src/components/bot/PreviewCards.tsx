@@ -26,15 +26,24 @@ export function PreviewCards({ type, preview }: { type: BotJobType; preview: Bot
               <Amount kopecks={amounts.netKopecks} />
             </View>
             <Divider />
-            <FigureLine label={t(type === 'sick' ? 'bot.preview.employerGross' : 'bot.preview.gross')} value={formatMoney(amounts.grossKopecks)} />
+            <FigureLine
+              label={t(type === 'sick' ? 'bot.preview.employerGross' : 'bot.preview.gross')}
+              value={formatMoney(amounts.grossKopecks)}
+            />
             <FigureLine label={t('bot.preview.tax')} value={formatMoney(amounts.taxKopecks)} />
           </>
         )}
         {payBy && type !== 'payments' && <FigureLine label={t('bot.preview.payBy')} value={formatFullDate(payBy)} />}
         {paidDayCount !== null && (
-          <FigureLine label={t('bot.preview.paidDays')} value={String(paidDayCount)} note={holidayList && t('bot.preview.holidays', { dates: holidayList })} />
+          <FigureLine
+            label={t('bot.preview.paidDays')}
+            value={String(paidDayCount)}
+            note={holidayList && t('bot.preview.holidays', { dates: holidayList })}
+          />
         )}
-        {fundKopecks ? <FigureLine label={t('bot.preview.fund')} value={formatMoney(fundKopecks)} note={t('bot.preview.fundHint')} /> : null}
+        {fundKopecks ? (
+          <FigureLine label={t('bot.preview.fund')} value={formatMoney(fundKopecks)} note={t('bot.preview.fundHint')} />
+        ) : null}
       </Card>
       {lines.length > 0 && (
         <RowCard title={t('bot.preview.lines')}>

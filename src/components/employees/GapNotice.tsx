@@ -30,7 +30,10 @@ export function GapNotice({ gap, isNameShown }: { gap: PayrollGap; isNameShown?:
   const { t } = useTranslation();
   const path = getEmployeePath({ id: gap.employeeId, companyId: useCurrentCompany().id });
   const entryScreen = ENTRY_SCREENS[gap.kind];
-  const params = { month: gap.months[0], paymentType: gap.kind === 'vacation_pay' || gap.kind === 'sick_pay' ? gap.kind : undefined };
+  const params = {
+    month: gap.months[0],
+    paymentType: gap.kind === 'vacation_pay' || gap.kind === 'sick_pay' ? gap.kind : undefined,
+  };
   return (
     <Banner tone="warning" title={isNameShown ? `${gap.employeeName}.` : undefined} text={describeGap(gap)}>
       {entryScreen && (
@@ -41,7 +44,10 @@ export function GapNotice({ gap, isNameShown }: { gap: PayrollGap; isNameShown?:
               onPress={() => router.push(`${path}/fill?months=${gap.months.join()}`)}
             />
           )}
-          <Chip label={t('bot.missingData.enter')} onPress={() => router.push({ pathname: `${path}/${entryScreen}`, params })} />
+          <Chip
+            label={t('bot.missingData.enter')}
+            onPress={() => router.push({ pathname: `${path}/${entryScreen}`, params })}
+          />
         </View>
       )}
     </Banner>

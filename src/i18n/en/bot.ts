@@ -96,7 +96,8 @@ export const bot = {
     income: 'No salary is recorded for {{months}}.',
     future_income: 'The calculation needs the salary for {{months}}, so it becomes possible closer to the date.',
     absence_dates: 'There is vacation or sick pay for {{months}}, but the dates of the absence are not recorded.',
-    vacation_pay: 'No vacation pay is recorded for {{months}}. Enter it, or have the bot calculate it under Employee payment documents.',
+    vacation_pay:
+      'No vacation pay is recorded for {{months}}. Enter it, or have the bot calculate it under Employee payment documents.',
     sick_pay: 'No sick pay is recorded for {{months}}. Enter it, or prepare the documents of that sick leave again.',
     insured_service: 'The insured service before this job is not set.',
     prior_earnings: 'The earnings at earlier employers are not set for {{years}}. Enter 0 if there were none.',

@@ -13,7 +13,13 @@ const MESSAGES_PATH = matchPath(`${COMPANY_PATH}/messages`);
 const PREVIEWS_PATH = `${COMPANY_PATH}/bot-job-previews`;
 const JOBS_PATH = `${COMPANY_PATH}/bot-jobs`;
 const AMOUNTS = { grossKopecks: 47_781_58, taxKopecks: 6_212_00, netKopecks: 41_569_58 };
-const SALARY_GAP: PayrollGap = { kind: 'salary', employeeId: EMPLOYEE_ID, employeeName: 'Belova Anna', months: [], years: [] };
+const SALARY_GAP: PayrollGap = {
+  kind: 'salary',
+  employeeId: EMPLOYEE_ID,
+  employeeName: 'Belova Anna',
+  months: [],
+  years: [],
+};
 
 const getSubmitButton = () => screen.getByRole('button', { name: 'Prepare documents' });
 
@@ -26,7 +32,9 @@ async function fillDates(type: 'vacation' | 'sick', endDate = '2027-03-14') {
 beforeEach(() => {
   defaultHttpMock.onGet(/employees.*archived=true/).reply(200, buildPage([]));
   defaultHttpMock.onGet(EMPLOYEES_PATH).reply(200, buildPage([buildEmployee()]));
-  defaultHttpMock.onPost(PREVIEWS_PATH).reply(200, buildBotJobPreview({ amounts: AMOUNTS, holidays: ['2027-03-08'], payBy: '2027-02-25' }));
+  defaultHttpMock
+    .onPost(PREVIEWS_PATH)
+    .reply(200, buildBotJobPreview({ amounts: AMOUNTS, holidays: ['2027-03-08'], payBy: '2027-02-25' }));
 });
 
 test('asks for an employee first', async () => {
@@ -37,7 +45,8 @@ test('asks for an employee first', async () => {
 
 test('shows the holidays, the net pay and the pay day before submitting', async () => {
   await fillDates('vacation');
-  for (const text of ['8 Mar', '41,569.58 ₽', '25 Feb 2027']) expect(await screen.findByText(text)).toBeOnTheScreen();
+  for (const text of [/not counted: 8\sMar/, '41,569.58 ₽', '25 Feb 2027'])
+    expect(await screen.findByText(text)).toBeOnTheScreen();
 });
 
 test('refuses 29 days of vacation until the first day moves', async () => {
@@ -62,7 +71,9 @@ test('repeats a submission under the same idempotency key after a lost response'
   await pressButton('Prepare documents');
   await screen.findByText(/Check the internet/);
   await pressButton('Prepare documents');
-  const keys = httpMock.history.post.filter(({ url }) => url === JOBS_PATH).map(({ headers }) => headers?.['Idempotency-Key']);
+  const keys = httpMock.history.post
+    .filter(({ url }) => url === JOBS_PATH)
+    .map(({ headers }) => headers?.['Idempotency-Key']);
   expect(keys).toEqual([expect.any(String), keys[0]]);
 });
 
@@ -92,7 +103,9 @@ test('prefills the payment date from the preview', async () => {
 });
 
 test('leaves a deselected employee out of the statement', async () => {
-  httpMock.onGet(EMPLOYEES_PATH).reply(200, buildPage([buildEmployee(), buildEmployee({ id: 'employee-2', fullName: 'Fomin' })]));
+  httpMock
+    .onGet(EMPLOYEES_PATH)
+    .reply(200, buildPage([buildEmployee(), buildEmployee({ id: 'employee-2', fullName: 'Fomin' })]));
   await renderApp(`${COMPANY_PATH}/bot/payments`);
   await pressButton('Employees, 2 employees');
   await userEvent.press(screen.getByRole('checkbox', { name: /Fomin/ }));
@@ -108,7 +121,9 @@ test('blocks a statement that lacks data', async () => {
 
 test('asks the accountant in a confidential payroll task', async () => {
   httpMock.onPost(PREVIEWS_PATH).reply(200, buildBotJobPreview({ gaps: [SALARY_GAP] }));
-  fakeSocket.emitWithAck.mockImplementation(async (_name, { clientTempId }) => ({ message: buildMessage(1, 'owner', { clientTempId }) }));
+  fakeSocket.emitWithAck.mockImplementation(async (_name, { clientTempId }) => ({
+    message: buildMessage(1, 'owner', { clientTempId }),
+  }));
   await renderApp(`${COMPANY_PATH}/bot/payments`);
   await pressButton('Ask the accountant');
   await pressButton('Send the task');
@@ -127,7 +142,11 @@ test('moves the card from queued to done', async () => {
 });
 
 test('words the error of a failed job and retries it', async () => {
-  const botJob = buildBotJob({ state: 'failed', error: 'payroll_gap_income', errorValues: { employeeName: 'Belova Anna', count: 3 } });
+  const botJob = buildBotJob({
+    state: 'failed',
+    error: 'payroll_gap_income',
+    errorValues: { employeeName: 'Belova Anna', count: 3 },
+  });
   httpMock.onGet(MESSAGES_PATH).reply(200, buildMessagePage([buildMessage(1, 'owner', { kind: 'bot', botJob })]));
   httpMock.onPost('/bot-jobs/job-1/retry').reply(200, buildBotJob());
   await renderApp(`${COMPANY_PATH}/chat`);

@@ -11,7 +11,9 @@ const SCREEN_PATH = COMPANY_PATH + API_PATH;
 
 async function chooseWorkbook(result: object) {
   httpMock.onPost(matchPath(`${API_PATH}/payroll-imports`)).reply(200, { rows: [], errors: [], ...result });
-  const filePicker = createFakeFilePicker([{ uri: 'file:///income.xlsx', name: 'income.xlsx', mime: 'application/zip', sizeBytes: 9000 }]);
+  const filePicker = createFakeFilePicker([
+    { uri: 'file:///income.xlsx', name: 'income.xlsx', mime: 'application/zip', sizeBytes: 9000 },
+  ]);
   await renderApp(`${SCREEN_PATH}/import`, { role: 'payroll', adapters: { filePicker } });
   await pressButton('Choose a file');
 }
@@ -20,7 +22,9 @@ beforeEach(() => {
   defaultHttpMock.onGet(API_PATH).reply(200, buildEmployee());
   defaultHttpMock.onGet(matchPath(`${API_PATH}/absences`)).reply(200, buildPage([]));
   defaultHttpMock.onGet(matchPath(`${API_PATH}/payroll-entries`)).reply(200, buildPage([buildPayrollEntry()]));
-  defaultHttpMock.onGet(matchPath(`${API_PATH}/missing-months`)).reply(200, { months: ['2026-02', '2026-03', '2026-05'] });
+  defaultHttpMock
+    .onGet(matchPath(`${API_PATH}/missing-months`))
+    .reply(200, { months: ['2026-02', '2026-03', '2026-05'] });
 });
 
 test('closes the employee list to a client employee', async () => {
@@ -35,7 +39,13 @@ test('creates an employee from the required fields alone', async () => {
   await pickDate('Hire date', '2024-03-01');
   await pressButton('Save');
   expect(listRequestBodies('post', LIST_PATH)).toMatchObject([
-    { fullName: 'Belova Anna', hireDate: '2024-03-01', inn: null, monthlySalaryKopecks: null, priorServiceMonths: null },
+    {
+      fullName: 'Belova Anna',
+      hireDate: '2024-03-01',
+      inn: null,
+      monthlySalaryKopecks: null,
+      priorServiceMonths: null,
+    },
   ]);
 });
 
@@ -55,7 +65,12 @@ test('saves the payroll details as kopecks and months', async () => {
   await pickDate('Birth date of child 1', '2020-05-17');
   await pressButton('Save');
   expect(listRequestBodies('patch', API_PATH)).toMatchObject([
-    { monthlySalaryKopecks: 62_500_50, priorServiceMonths: 24, priorEarnings: [{ year: 2023, amountKopecks: 0 }], children: [{ birthDate: '2020-05-17' }] },
+    {
+      monthlySalaryKopecks: 62_500_50,
+      priorServiceMonths: 24,
+      priorEarnings: [{ year: 2023, amountKopecks: 0 }],
+      children: [{ birthDate: '2020-05-17' }],
+    },
   ]);
 });
 
@@ -78,7 +93,9 @@ test('keeps the withheld tax when a paid amount is corrected', async () => {
   await renderApp(`${SCREEN_PATH}/entries/entry-1`);
   await fillField('Gross amount, ₽', '55000');
   await pressButton('Save');
-  expect(listRequestBodies('put', '/payroll-entries/entry-1')).toMatchObject([{ grossKopecks: 55_000_00, taxKopecks: 6_500_00 }]);
+  expect(listRequestBodies('put', '/payroll-entries/entry-1')).toMatchObject([
+    { grossKopecks: 55_000_00, taxKopecks: 6_500_00 },
+  ]);
 });
 
 test('imports a workbook after its preview is confirmed', async () => {

@@ -17,7 +17,12 @@ function VacationForm({ employees, initialEmployee }: BotFormProps) {
   const { t } = useTranslation();
   const form = useForm({
     resolver: zodResolver(vacationSchema),
-    defaultValues: { employeeId: initialEmployee?.id ?? '', vacationType: 'annual' as const, startDate: '', endDate: '' },
+    defaultValues: {
+      employeeId: initialEmployee?.id ?? '',
+      vacationType: 'annual' as const,
+      startDate: '',
+      endDate: '',
+    },
   });
   const typeOptions = VACATION_TYPES.map((value) => ({ value, label: t(`bot.vacationTypes.${value}`) }));
   return (
