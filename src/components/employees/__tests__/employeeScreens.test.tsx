@@ -57,10 +57,12 @@ test('refuses a 10-digit personal INN', async () => {
 });
 
 test('saves the payroll details as kopecks and months', async () => {
+  const year = new Date().getFullYear() - 1;
+  httpMock.onGet(API_PATH).reply(200, buildEmployee({ hireDate: `${year}-03-01` }));
   await renderApp(`${SCREEN_PATH}/edit`);
   await fillField('Monthly salary, ₽', '62 500,50');
   await fillField('Years of service', '2');
-  await fillField('Earnings in 2023, ₽', '0');
+  await fillField(`Earnings in ${year}, ₽`, '0');
   await pressButton('Add a child');
   await pickDate('Birth date of child 1', '2020-05-17');
   await pressButton('Save');
@@ -68,7 +70,7 @@ test('saves the payroll details as kopecks and months', async () => {
     {
       monthlySalaryKopecks: 62_500_50,
       priorServiceMonths: 24,
-      priorEarnings: [{ year: 2023, amountKopecks: 0 }],
+      priorEarnings: [{ year, amountKopecks: 0 }],
       children: [{ birthDate: '2020-05-17' }],
     },
   ]);
