@@ -1,22 +1,23 @@
 from contextlib import contextmanager
 from dataclasses import replace
+from functools import partial
 from uuid import uuid4
 
-import httpx
 import pytest
-from sqlalchemy import delete, event, select, text
+from sqlalchemy import event
 
 from ajour.core.auth_sessions import encode_token
-from ajour.db.base import Base
 from ajour.domain.roles import Role, StaffRole
 from ajour.main import build_app
 from dev.app import build_dev_services
 from dev.databases import create_database, drop_database, get_database_url
 from dev.gateways import ConsoleGateway
+from tests.support.clients import create_api_client
 from tests.support.database import Database
 from tests.support.doubles import START_TIME, Clock, RecordingPublisher
 from tests.support.factory import Factory
 from tests.support.network import TIMEOUT_SECONDS, RecordingSocket, serve_app
+from tests.support.snapshots import delete_all_rows
 
 
 @pytest.fixture(scope="session")
@@ -54,11 +55,7 @@ async def services(app, clock, gateway):
     clock.now = START_TIME
     gateway.texts.clear()
     services.publisher.events.clear()
-    async with services.engine.begin() as connection:
-        await connection.execute(text("ALTER TABLE activity_entries DISABLE TRIGGER append_only"))
-        # One statement, so that foreign keys are checked after every table is empty.
-        await connection.execute(select(1).add_cte(*(delete(table).cte() for table in Base.metadata.tables.values())))
-        await connection.execute(text("ALTER TABLE activity_entries ENABLE TRIGGER append_only"))
+    await delete_all_rows(services.engine)
     return services
 
 
@@ -80,12 +77,7 @@ def factory(services, database):
 @pytest.fixture
 def api(app, services):
     """`api(user)` is an HTTP client that is signed in as `user`; `api()` is anonymous."""
-
-    def create_client(user=None):
-        headers = {"Authorization": f"Bearer {encode_token(user.id, services.secret_key)}"} if user else {}
-        return httpx.AsyncClient(transport=httpx.ASGITransport(app), base_url="http://test", headers=headers)
-
-    return create_client
+    return partial(create_api_client, app)
 
 
 @pytest.fixture(scope="session")

@@ -11,7 +11,7 @@ from ajour.file_formats.pdf_layout import (
     build_table,
     render_pdf,
 )
-from tests.file_formats.pdf_text import extract_page_texts
+from tests.support.pdf_text import extract_page_texts
 
 
 def render_table_pages(row_count):

@@ -4,8 +4,8 @@ import pytest
 import zxingcpp
 from PIL import Image
 
-from tests.file_formats.pdf_text import extract_page_texts
 from tests.support.orders import NO_BANK_DETAILS, OWN_ACCOUNT, PAYEE_ACCOUNT, TRANSACTION
+from tests.support.pdf_text import extract_page_texts
 
 SPECIAL_PURPOSE = "=1+2 <b>5 ₽</b>\r\nСумма=1.00|Sum=1"
 

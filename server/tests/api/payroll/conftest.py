@@ -1,6 +1,6 @@
 import pytest
 
-from tests.api.payroll.client import PayrollClient
+from tests.support.payroll import PayrollClient
 
 
 @pytest.fixture

@@ -5,7 +5,7 @@ import pytest
 from ajour.db.messages import Message
 from ajour.db.notifications import Notification
 from ajour.domain.companies import CompanyState
-from tests.api.payroll.client import (
+from tests.support.payroll import (
     build_certificate,
     build_payments,
     build_sick_leave,

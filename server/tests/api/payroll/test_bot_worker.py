@@ -18,7 +18,7 @@ from ajour.domain.roles import Permission
 from ajour.gateways.media_store import DirectoryMediaStore
 from ajour.jobs.bot_worker import MAX_ATTEMPT_COUNT, run_queued_bot_jobs
 from dev.databases import SERVER_DIRECTORY
-from tests.api.payroll.client import build_payments
+from tests.support.payroll import build_payments
 
 SERVER_TIMEOUT_SECONDS = 90
 

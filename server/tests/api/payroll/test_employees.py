@@ -1,6 +1,6 @@
 import pytest
 
-from tests.api.payroll.client import ENTRY, build_certificate, build_vacation, read_json
+from tests.support.payroll import ENTRY, build_certificate, build_vacation, read_json
 from tests.support.responses import get_status_and_code
 
 ABSENCE = {"kind": "unpaid", "startDate": "2026-03-01", "endDate": "2026-04-30"}

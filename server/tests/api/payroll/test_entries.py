@@ -1,6 +1,6 @@
 import pytest
 
-from tests.api.payroll.client import ENTRY, read_json
+from tests.support.payroll import ENTRY, read_json
 from tests.support.responses import get_status_and_code
 
 

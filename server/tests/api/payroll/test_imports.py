@@ -1,24 +1,15 @@
 from datetime import date
-from io import BytesIO
 
 import pytest
-from openpyxl import Workbook
 
-from tests.api.payroll.client import read_json
+from tests.support.payroll import read_json
 from tests.support.responses import get_status_and_code
+from tests.support.sample_files import build_workbook
 
 HEADER = ["Месяц начисления", "Вид выплаты", "Дата выплаты", "Начислено"]
 ADVANCE = [date(2026, 1, 1), "Аванс", date(2026, 1, 23), 20000]
 SALARY = [date(2026, 1, 1), "Зарплата", date(2026, 2, 10), 30500.5]
 EXPECTED_ROWS = [("salary", "2026-02-10", 30_500_50, 3_965_00), ("advance", "2026-01-23", 20_000_00, 2_600_00)]
-
-
-def build_workbook(rows):
-    workbook, buffer = Workbook(), BytesIO()
-    for row in rows:
-        workbook.active.append(row)
-    workbook.save(buffer)
-    return buffer.getvalue()
 
 
 async def post_file(payroll, employee_id, content, **params):

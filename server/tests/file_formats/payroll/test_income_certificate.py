@@ -2,7 +2,7 @@ from dataclasses import replace
 
 from ajour.file_formats.payroll.income_certificate import render_income_certificate
 from tests.file_formats.payroll.samples import CERTIFICATE, MINIMAL_EMPLOYEE, RATE_BLOCK, SOLE_PROPRIETOR
-from tests.file_formats.pdf_text import extract_page_texts
+from tests.support.pdf_text import extract_page_texts
 
 
 def render_pages(**changes):

@@ -2,7 +2,7 @@ from dataclasses import replace
 
 from ajour.file_formats.payroll.sick_leave import render_sick_leave_notice
 from tests.file_formats.payroll.samples import BENEFIT, MINIMAL_EMPLOYEE, SICK_LEAVE_NOTICE
-from tests.file_formats.pdf_text import extract_page_texts
+from tests.support.pdf_text import extract_page_texts
 
 
 def render_pages(**changes):

@@ -5,7 +5,7 @@ from ajour.domain.payroll.documents import Accrual
 from ajour.domain.payroll.payment_type import PaymentType
 from ajour.file_formats.payroll.statement import render_payroll_statement
 from tests.file_formats.payroll.samples import PAYSLIP, SOLE_PROPRIETOR, STATEMENT
-from tests.file_formats.pdf_text import extract_page_texts
+from tests.support.pdf_text import extract_page_texts
 
 
 def render_pages(**changes):

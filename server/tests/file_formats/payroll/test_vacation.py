@@ -5,7 +5,7 @@ import pytest
 from ajour.domain.payroll.kinds import AbsenceKind
 from ajour.file_formats.payroll.vacation import render_vacation_order
 from tests.file_formats.payroll.samples import MINIMAL_EMPLOYEE, VACATION_ORDER, VACATION_PAY
-from tests.file_formats.pdf_text import extract_page_texts
+from tests.support.pdf_text import extract_page_texts
 
 
 def render_pages(**changes):

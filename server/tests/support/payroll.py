@@ -1,4 +1,4 @@
-from tests.file_formats.pdf_text import extract_page_texts
+from tests.support.pdf_text import extract_page_texts
 
 EMPLOYEE = {"fullName": "Белова Анна Сергеевна", "position": "Бариста", "hireDate": "2026-01-01"}
 ENTRY = {"accrualMonth": "2026-01", "paymentType": "salary", "paidOn": "2026-02-10", "grossKopecks": 50_000_00}
