@@ -96,6 +96,12 @@ async def get_company_access(
     return access
 
 
+async def reload_company_access(session: AsyncSession, access: CompanyAccess, permission: Permission) -> CompanyAccess:
+    """Check `access` again after a long wait, such as an upload, during which the user may have been removed."""
+    await session.refresh(access.user)
+    return await get_company_access(session, access.company.id, access.user, permission)
+
+
 async def get_company_resource(
     session: AsyncSession, model: type[Resource], resource_id: UUID, user: User, permission: Permission
 ) -> tuple[Resource, CompanyAccess]:

@@ -8,8 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from ajour.core.access import CompanyAccess, get_company_resource
 from ajour.core.activity import record_activity
-from ajour.core.media import claim_upload, merge_photos
-from ajour.core.services import Services
+from ajour.core.media import claim_upload
 from ajour.core.thread import mark_messages_updated
 from ajour.db.attachments import Attachment
 from ajour.db.media import Media
@@ -17,7 +16,7 @@ from ajour.db.messages import Message
 from ajour.db.users import User
 from ajour.domain.activity import ActivityAction
 from ajour.domain.dates import get_local_date
-from ajour.domain.documents import PDF_MIME, ReviewState
+from ajour.domain.documents import ReviewState
 from ajour.domain.roles import Permission
 from ajour.schemas.attachments import MessageFiles
 
@@ -32,13 +31,7 @@ async def get_attachment(
 
 
 async def create_attachments(
-    session: AsyncSession,
-    services: Services,
-    access: CompanyAccess,
-    files: MessageFiles,
-    *,
-    is_confidential: bool,
-    now: datetime,
+    session: AsyncSession, access: CompanyAccess, files: MessageFiles, *, is_confidential: bool, now: datetime
 ) -> list[Attachment]:
     """Return the rows for `Message.attachments` of a new message. The caller holds the company's lock."""
     attachments = [
@@ -57,10 +50,6 @@ async def create_attachments(
     ]
     if not attachments:
         return []
-    photos = [attachment for attachment in attachments if attachment.mime != PDF_MIME]
-    if files.merge_photos and len(photos) > 1:
-        photos[0].media = await merge_photos(services, [photo.media for photo in photos])
-        attachments = [attachment for attachment in attachments if attachment not in photos[1:]]
     if files.replaces_attachment_id is not None:
         await replace_returned_attachment(session, files.replaces_attachment_id, attachments[0], access, now=now)
     originals = await session.scalars(select_copies(attachments).where(Attachment.duplicate_of_id.is_(None)))

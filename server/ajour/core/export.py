@@ -13,6 +13,7 @@ from ajour.core.access import CompanyAccess
 from ajour.core.activity import record_activity
 from ajour.db.attachments import Attachment
 from ajour.db.companies import Company
+from ajour.db.engine import release_connection
 from ajour.db.media import Media
 from ajour.db.messages import Message
 from ajour.db.reports import Report
@@ -87,6 +88,7 @@ async def create_export(
     manifest = Manifest()
     documents = await add_documents(session, manifest, access.company, period)
     reports = await add_reports(session, manifest, access.company, period)
+    await release_connection(session)
     index = await run_in_worker(render_export_index, documents, reports)
     subject = f"{format_date(period.date_from)} – {format_date(period.date_to)}"
     record_activity(session, access, ActivityAction.ARCHIVE_EXPORTED, now=now, subject=subject)

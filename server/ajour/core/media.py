@@ -5,12 +5,12 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from io import BytesIO
 from pathlib import Path
-from tempfile import NamedTemporaryFile, TemporaryDirectory
+from tempfile import NamedTemporaryFile
 from typing import BinaryIO
 from uuid import UUID, uuid4
 
 import anyio.to_thread
-from sqlalchemy import select
+from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ajour.core.access import CompanyAccess, build_not_found_error, get_company_resource
@@ -21,7 +21,6 @@ from ajour.domain.documents import MediaVisibility, correct_file_extension
 from ajour.domain.errors import InvalidInputError
 from ajour.domain.roles import Permission
 from ajour.file_formats.inspection import inspect_file
-from ajour.file_formats.photo_pdf import render_photo_pdf
 from ajour.gateways.worker_process import run_in_worker
 
 
@@ -61,45 +60,21 @@ async def store_media(
     return media
 
 
+def select_own_uploads(access: CompanyAccess) -> Select[Media]:
+    return select(Media).where(
+        Media.company_id == access.company.id,
+        Media.uploader_id == access.user.id,
+        Media.visibility == MediaVisibility.UPLOADER,
+    )
+
+
 async def claim_upload(session: AsyncSession, media_id: UUID, access: CompanyAccess, *, is_confidential: bool) -> Media:
     """Show one of the user's own unattached uploads to the audience of the resource that it is attached to."""
-    media = await session.scalar(
-        select(Media)
-        .where(
-            Media.id == media_id,
-            Media.company_id == access.company.id,
-            Media.uploader_id == access.user.id,
-            Media.visibility == MediaVisibility.UPLOADER,
-        )
-        .with_for_update()
-    )
+    media = await session.scalar(select_own_uploads(access).where(Media.id == media_id).with_for_update())
     if media is None:
         raise InvalidInputError("upload_not_found", f"media_id={media_id} is not an unattached upload of this user")
     media.visibility = MediaVisibility.CONFIDENTIAL if is_confidential else MediaVisibility.COMPANY
     return media
-
-
-async def merge_photos(services: Services, photos: list[Media]) -> Media:
-    """Replace `photos` with one PDF, which takes the name and the visibility of the first."""
-    first_photo = photos[0]
-    with TemporaryDirectory() as directory:
-        photo_paths = [Path(directory, str(photo.id)) for photo in photos]
-        for photo, path in zip(photos, photo_paths, strict=True):
-            async with await anyio.open_file(path, "wb") as file:
-                async for chunk in services.media_store.read_chunks(photo.content_key):
-                    await file.write(chunk)
-        pdf = await run_in_worker(render_photo_pdf, photo_paths)
-    document = await store_media(
-        services,
-        BytesIO(pdf),
-        file_name=first_photo.file_name,
-        company_id=first_photo.company_id,
-        uploader_id=first_photo.uploader_id,
-    )
-    document.visibility = first_photo.visibility
-    for photo in photos:
-        photo.visibility = MediaVisibility.REMOVED
-    return document
 
 
 async def get_media(session: AsyncSession, media_id: UUID, user: User) -> Media:

@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from ajour.core.access import build_access_filter, build_not_found_error, get_company_resource
+from ajour.core.access import build_access_filter, build_not_found_error, get_company_access, get_company_resource
 from ajour.core.locks import lock_company
 from ajour.core.pagination import SortColumn, fetch_page
 from ajour.core.thread import mark_messages_updated
@@ -35,6 +35,7 @@ async def list_tasks(session: AsyncSession, query: TaskListQuery, user: User) ->
         build_access_filter(user, Message.company_id, Message.is_confidential),
     )
     if query.company_id is not None:
+        await get_company_access(session, query.company_id, user, Permission.MEMBER)
         statement = statement.where(Message.company_id == query.company_id)
     if query.is_mine:
         statement = statement.where(build_assignee_filter(user))

@@ -1,5 +1,5 @@
 from sqlalchemy import make_url
-from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 
 STATEMENT_CACHE_SIZE = 1000
 # Compiling a query takes longer than running it. The default page cost, for rotating disks, favors whole-table scans.
@@ -18,3 +18,8 @@ def create_engine(database_url: str) -> AsyncEngine:
         query_cache_size=STATEMENT_CACHE_SIZE,
         connect_args={"prepared_statement_cache_size": STATEMENT_CACHE_SIZE, "server_settings": PLANNER_SETTINGS},
     )
+
+
+async def release_connection(session: AsyncSession) -> None:
+    """End a read-only transaction before an upload or a worker call, so that the wait occupies no connection."""
+    await session.commit()

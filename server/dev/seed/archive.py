@@ -95,7 +95,7 @@ def schedule_document(context: SeedContext, sent: SentDocument) -> None:
             body=sent.body,
             attachments=[AttachmentInput(media_id=media.id)],
         )
-        message = await send_message(context.session, context.services, access, request, now=moment)
+        message = await send_message(context.session, access, request, now=moment)
         attachment_ids.append(message.attachments[0].id)
 
     async def review_document(moment: datetime) -> None:

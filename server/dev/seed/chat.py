@@ -46,7 +46,7 @@ def schedule_exchange(context: SeedContext, company_key: str, exchange: Exchange
         # A company that is suspended now was active at `moment`.
         current_state, access.company.state = access.company.state, CompanyState.ACTIVE
         await context.session.flush()
-        messages.append(await send_message(context.session, context.services, access, request, now=moment))
+        messages.append(await send_message(context.session, access, request, now=moment))
         access.company.state = current_state
         await advance_read_marker(context.session, messages[-1].created_at, access)
 

@@ -94,7 +94,7 @@ async def answer_request(context: SeedContext, sample: SampleRequest, request_id
         attachments=[AttachmentInput(media_id=media.id)],
         document_request_id=request_id,
     )
-    message = await send_message(context.session, context.services, access, answer, now=moment)
+    message = await send_message(context.session, access, answer, now=moment)
     if review := REVIEWS.get(sample.state):
         await update_attachment(
             context.session, message.attachments[0].id, review, context.users["primary"], now=moment

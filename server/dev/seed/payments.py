@@ -160,5 +160,10 @@ async def upload_statement(context: SeedContext, orders: list[PaymentOrder], mom
     access = await context.get_access("coffee", "primary")
     text = format_statement(access.company.bank_account or "", [*debits, repeated_debit, unapproved_debit, *revenue])
     await import_statement(
-        context.session, access, parse_statement(text.encode()), file_name="kl_to_1c.txt", now=moment
+        context.session,
+        access,
+        parse_statement(text.encode()),
+        statement_id=uuid4(),
+        file_name="kl_to_1c.txt",
+        now=moment,
     )

@@ -38,9 +38,12 @@ async def scenario_snapshot(scenario):
     return await take_snapshot(scenario.services.engine)
 
 
-@pytest.fixture(autouse=True)
-async def restore_scenario(services, scenario_snapshot):
-    await restore_snapshot(services.engine, scenario_snapshot)
+@pytest.fixture
+async def services(scenario, scenario_snapshot):
+    """The application's services, with the scenario's rows instead of an empty database."""
+    await restore_snapshot(scenario.services.engine, scenario_snapshot)
+    scenario.services.publisher.events.clear()
+    return scenario.services
 
 
 @pytest.fixture

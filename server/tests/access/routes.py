@@ -32,6 +32,7 @@ class Route(NamedTuple):
 ROUTES = [
     # Accounts
     Route(PUBLIC, "GET /health"),
+    Route(PUBLIC, "GET /ready"),
     Route(PUBLIC, "POST /auth/code", {"identifier": "other@example.com"}),
     Route(PUBLIC, "POST /auth/verify", payloads.CODE),
     Route(ANY_USER, "POST /auth/sign-out"),
@@ -44,7 +45,7 @@ ROUTES = [
     Route(PERSONAL, "DELETE /me/devices/{owner_device}"),
     Route(ANY_USER, "POST /me/photo", payloads.PHOTO_FILE),
     Route(ANY_USER, "DELETE /me/photo"),
-    Route(MEMBERS, "GET /users/{second_owner}/photos/{photo}"),
+    Route(ANY_USER, "GET /users/{second_owner}/photos/{photo}"),  # Only responses that name the user carry the id.
     Route(ANY_MANAGER, "GET /staff"),
     Route(ANY_MANAGER, "POST /staff", payloads.STAFF),
     Route(ANY_MANAGER, "DELETE /staff/{team_member}"),

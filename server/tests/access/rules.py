@@ -41,3 +41,7 @@ ANY_MANAGER  = Rule(403,   403,      403,    OK,      403,   403,    403,     40
 
 def list_allowed_callers(rule):
     return [caller for caller, status in rule._asdict().items() if status == OK]
+
+
+def list_denied_callers(rule):
+    return [caller for caller, status in rule._asdict().items() if status != OK]

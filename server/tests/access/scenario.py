@@ -84,6 +84,7 @@ class Scenario:
         factory = self.factory
         self.company = company = await factory.create_company(name=COMPANY_TEXT)
         other_company = await factory.create_company()
+        await factory.create_member(other_company, Role.OWNER)  # A company's last owner cannot delete their account.
         self.users = users = {
             "owner": await factory.create_member(company, Role.OWNER),
             "client_employee": await factory.create_member(company, Role.EMPLOYEE),

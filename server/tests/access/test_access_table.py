@@ -8,7 +8,7 @@ from ajour.schemas.events import CLIENT_EVENTS, SERVER_EVENTS
 from dev.databases import SERVER_DIRECTORY
 from tests.access.events import CLIENT_EVENT_ROWS, SERVER_EVENT_ROWS
 from tests.access.routes import ROUTES
-from tests.access.rules import CALLERS, OK, list_allowed_callers
+from tests.access.rules import OK, list_allowed_callers, list_denied_callers
 from tests.access.scenario import list_leaked_texts
 from tests.support.chat import emit_event
 from tests.support.network import TIMEOUT_SECONDS, RecordingSocket
@@ -20,6 +20,13 @@ ERROR_CODES = {OK: None, 403: "confidential_required", 404: "not_found"}
 def normalize_request_line(request_line):
     """Drop the query and the names of the path parameters."""
     return re.sub(r"\{\w+\}", "{}", request_line.partition("?")[0])
+
+
+async def check_response(scenario, route, caller):
+    response = await scenario.send_request(caller, route.request_line, route.body)
+    status = OK if response.is_success else response.status_code
+    assert status == getattr(route.rule, caller), f"{caller}: {response.text}"
+    assert list_leaked_texts(caller, response.text) == [], caller
 
 
 async def flush_sockets(publisher, sockets):
@@ -45,17 +52,12 @@ def test_every_server_event_has_a_row():
 
 @pytest.mark.parametrize("route", ROUTES, ids=lambda route: route.request_line)
 async def test_route_follows_its_rule(scenario, scenario_snapshot, services, publisher, route):
-    for caller in CALLERS:
-        publisher.events.clear()
-        response = await scenario.send_request(caller, route.request_line, route.body)
-        status = OK if response.is_success else response.status_code
-        assert status == getattr(route.rule, caller), f"{caller}: {response.text}"
-        assert list_leaked_texts(caller, response.text) == [], caller
-        snapshot = await take_snapshot(services.engine)
-        if status != OK:
-            assert (snapshot, publisher.events) == (scenario_snapshot, []), caller
-        elif snapshot != scenario_snapshot:
-            await restore_snapshot(services.engine, scenario_snapshot)
+    for caller in list_denied_callers(route.rule):
+        await check_response(scenario, route, caller)
+    assert (await take_snapshot(services.engine), publisher.events) == (scenario_snapshot, [])
+    for caller in list_allowed_callers(route.rule):
+        await restore_snapshot(services.engine, scenario_snapshot)
+        await check_response(scenario, route, caller)
 
 
 @pytest.mark.parametrize("event", CLIENT_EVENT_ROWS, ids=lambda event: event.name)

@@ -23,6 +23,8 @@ async def take_snapshot(engine):
 
 
 async def restore_snapshot(engine, snapshot):
+    if await take_snapshot(engine) == snapshot:
+        return
     await delete_all_rows(engine)
     inserts = (
         f"new_{name} AS (INSERT INTO {name} OVERRIDING SYSTEM VALUE"

@@ -8,6 +8,7 @@ from ajour.api.files import DOWNLOAD_ROUTE, UPLOAD_BODY, build_download_response
 from ajour.core.access import get_company_access
 from ajour.core.events import commit_and_publish_events
 from ajour.core.media import get_media, store_media
+from ajour.db.engine import release_connection
 from ajour.domain.documents import normalize_file_name
 from ajour.domain.errors import NotFoundError
 from ajour.domain.roles import Permission
@@ -28,7 +29,7 @@ async def upload_media(
     # Anyone can register a pending company, which must not give them free storage.
     if not access.has_permission(Permission.TEAM):
         access.require_active_company()
-    await session.commit()  # Releases the connection for the duration of the upload.
+    await release_connection(session)
     async with read_upload(request) as upload:
         file_name = normalize_file_name(upload.filename or "")
         media = await store_media(

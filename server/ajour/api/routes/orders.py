@@ -17,6 +17,7 @@ from ajour.api.dependencies import (
 from ajour.api.files import DOWNLOAD_ROUTE, build_download_response
 from ajour.core.events import commit_and_publish_events
 from ajour.core.orders import creation, decisions, instructions, queries
+from ajour.db.engine import release_connection
 from ajour.domain.orders import SINGLE_TAX_PAYEE, SINGLE_TAX_PURPOSE
 from ajour.domain.roles import Permission
 from ajour.file_formats.bank.exchange_writer import render_exchange_file
@@ -99,6 +100,7 @@ async def cancel_order(order_id: UUID, user: CurrentUser, session: DatabaseSessi
 @router.get("/orders/{order_id}/pdf", **DOWNLOAD_ROUTE)
 async def download_order_pdf(order_id: UUID, user: CurrentUser, session: DatabaseSession, now: CurrentTime) -> Response:
     order, access = await queries.get_order(session, order_id, user, Permission.MEMBER)
+    await release_connection(session)
     content = await run_in_worker(render_order_form, instructions.build_instruction(access.company, order, now))
     file_name = f"Платёжное поручение № {order.number}.pdf"
     return build_download_response(content, mime="application/pdf", file_name=file_name)
@@ -118,5 +120,6 @@ async def download_order_bank_file(
 @router.get("/orders/{order_id}/qr", **DOWNLOAD_ROUTE)
 async def download_order_qr(order_id: UUID, user: CurrentUser, session: DatabaseSession, now: CurrentTime) -> Response:
     order, access = await queries.get_order(session, order_id, user, Permission.MEMBER)
+    await release_connection(session)
     content = await run_in_worker(render_payment_qr, instructions.build_payable_instruction(access.company, order, now))
     return build_download_response(content, mime="image/png", file_name=f"QR {order.number}.png")

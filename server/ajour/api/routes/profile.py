@@ -8,6 +8,7 @@ from ajour.api.files import DOWNLOAD_ROUTE, UPLOAD_BODY, build_download_response
 from ajour.core import accounts, auth_sessions, profile, sign_in_codes
 from ajour.core.events import commit_and_publish_events
 from ajour.core.memberships import queries
+from ajour.db.engine import release_connection
 from ajour.domain.identifiers import normalize_identifier
 from ajour.schemas.base import Page, PageQuery
 from ajour.schemas.memberships import GrantedAccess
@@ -72,7 +73,7 @@ async def sign_out_device(device_id: UUID, user: CurrentUser, session: DatabaseS
 async def upload_profile_photo(
     request: Request, user: CurrentUser, session: DatabaseSession, services: AppServices
 ) -> UserResponse:
-    await session.commit()  # Releases the connection for the duration of the upload.
+    await release_connection(session)
     async with read_upload(request) as upload:
         photo_id = await profile.store_photo(services, upload.file)
     previous_photo_id, user.photo_media_id = user.photo_media_id, photo_id

@@ -77,6 +77,7 @@ async def reissue_documents(
     if stored_job := await session.get(BotJob, job_id):
         return stored_job
     await lock_company(session, access.company)
+    await session.refresh(absence)
     if absence.cancelled_at:
         raise ConflictError("absence_cancelled", f"absence_id={absence.id} is cancelled")
     original = await session.scalar(select(BotJob).where(BotJob.absence_id == absence.id).limit(1))

@@ -10,7 +10,6 @@ from ajour.core.chat.access import build_thread_filter
 from ajour.core.events import get_company_audience, queue_event
 from ajour.core.locks import lock_company
 from ajour.core.request_answers import answer_document_request, find_answered_request
-from ajour.core.services import Services
 from ajour.core.thread import append_message
 from ajour.db.messages import Message
 from ajour.domain.errors import InvalidInputError
@@ -21,20 +20,13 @@ from ajour.schemas.chat import SendMessageRequest, TypingEvent
 
 
 async def send_message(
-    session: AsyncSession, services: Services, access: CompanyAccess, request: SendMessageRequest, *, now: datetime
+    session: AsyncSession, access: CompanyAccess, request: SendMessageRequest, *, now: datetime
 ) -> Message:
     """Append the user's message. A repeated `client_temp_id` returns the stored message and changes nothing."""
     await lock_company(session, access.company)
     # The lock's previous holder may have removed the user or changed their role.
     access = await get_company_access(session, access.company.id, access.user, Permission.MEMBER)
-    stored_message = await session.scalar(
-        select(Message).where(
-            Message.company_id == access.company.id,
-            Message.author_id == access.user.id,
-            Message.client_temp_id == request.client_temp_id,
-        )
-    )
-    if stored_message is not None:
+    if stored_message := await find_sent_message(session, access, request.client_temp_id):
         return stored_message
     access.require_active_company()
     if request.is_confidential:
@@ -53,7 +45,7 @@ async def send_message(
     if document_request is not None and document_request.is_confidential:
         message.is_confidential = True
     message.attachments = await create_attachments(
-        session, services, access, request, is_confidential=message.is_confidential, now=now
+        session, access, request, is_confidential=message.is_confidential, now=now
     )
     await append_message(session, message, now=now)
     if document_request is not None:
@@ -61,6 +53,13 @@ async def send_message(
             session, document_request, message, replaces_attachment_id=request.replaces_attachment_id, now=now
         )
     return message
+
+
+async def find_sent_message(session: AsyncSession, access: CompanyAccess, client_temp_id: str) -> Message | None:
+    statement = select(Message).filter_by(
+        company_id=access.company.id, author_id=access.user.id, client_temp_id=client_temp_id
+    )
+    return (await session.scalars(statement)).one_or_none()
 
 
 def build_message(request: SendMessageRequest, access: CompanyAccess) -> Message:
@@ -93,6 +92,8 @@ async def add_quote(session: AsyncSession, message: Message, reply_to_id: UUID, 
 
 def announce_typing(session: AsyncSession, access: CompanyAccess, *, is_confidential: bool) -> None:
     access.require_active_company()
+    if is_confidential:
+        access.require_permission(Permission.CONFIDENTIAL)
     event = TypingEvent(company_id=access.company.id, user=access.user)
     audience = get_company_audience(access.company.id, is_confidential=is_confidential)
     queue_event(session, "typing:update", event, audience=audience)

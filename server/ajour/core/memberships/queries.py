@@ -8,14 +8,17 @@ from ajour.core.pagination import fetch_page
 from ajour.db.companies import Membership
 from ajour.db.users import User
 from ajour.domain.identifiers import is_email
-from ajour.domain.roles import get_permissions
+from ajour.domain.roles import TEAM_ROLES, Permission, get_permissions
 from ajour.schemas.base import Page, PageQuery
 from ajour.schemas.memberships import GrantedAccess, MembershipResponse
 from ajour.schemas.users import UserContact
 
 
 async def list_memberships(session: AsyncSession, query: PageQuery, access: CompanyAccess) -> Page[MembershipResponse]:
+    """A client employee sees only the team, not the other users with access."""
     statement = select(Membership).where(Membership.company_id == access.company.id)
+    if not access.has_permission(Permission.CONFIDENTIAL):
+        statement = statement.where(Membership.role.in_(TEAM_ROLES))
     sort_columns = (Membership.created_at, Membership.id)
     page = await fetch_page(session, statement, query, sort_columns=sort_columns, is_descending=False)
     return Page(items=list(map(build_membership_response, page.items)), next_cursor=page.next_cursor)

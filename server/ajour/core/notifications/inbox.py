@@ -58,7 +58,9 @@ async def list_notifications(
 
 
 async def mark_notification_read(session: AsyncSession, notification_id: UUID, *, user: User, now: datetime) -> None:
-    notification = await session.get(Notification, {"message_id": notification_id, "user_id": user.id})
+    notification = await session.scalar(
+        select(Notification).join(Message).where(Message.id == notification_id, build_recipient_filter(user))
+    )
     if notification is None:
         raise NotFoundError("not_found", f"notification_id={notification_id} not found")
     notification.read_at = notification.read_at or now
@@ -88,13 +90,17 @@ def build_read_filter() -> ColumnElement[bool]:
     return Notification.read_at.is_not(None) | is_seen_in_chat.correlate_except(ReadMarker)
 
 
+def build_recipient_filter(user: User) -> ColumnElement[bool]:
+    """Match `user`'s Notification, joined to its Message. A removed or demoted member loses it at once."""
+    return (Notification.user_id == user.id) & build_access_filter(user, Message.company_id, Message.is_confidential)
+
+
 def select_card_entries(user: User) -> EntrySelect:
-    """Access is checked on every read, so a removed or demoted member loses the entries at once."""
     is_read = build_read_filter().label("is_read")
     return (
         select(Notification.message_id, Message.company_id, Notification.kind, Notification.created_at, is_read)
         .join_from(Notification, Message)
-        .where(Notification.user_id == user.id, build_access_filter(user, Message.company_id, Message.is_confidential))
+        .where(build_recipient_filter(user))
     )
 
 

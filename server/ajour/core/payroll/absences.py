@@ -8,7 +8,7 @@ from ajour.core.access import CompanyAccess, get_company_resource
 from ajour.core.bot.cards import publish_job_update
 from ajour.core.locks import lock_company
 from ajour.core.pagination import RowPage, fetch_page
-from ajour.core.payroll.histories import load_history, lock_payroll, queue_payroll_update
+from ajour.core.payroll.histories import load_history, lock_employee, lock_payroll, queue_payroll_update
 from ajour.db.bot_jobs import BotJob
 from ajour.db.companies import Company
 from ajour.db.employees import Absence, Employee, PayrollEntry
@@ -35,7 +35,7 @@ async def create_absence(
     session: AsyncSession, employee: Employee, request: CreateAbsenceRequest, *, absence_id: UUID
 ) -> Absence:
     """Record an absence whose documents were made elsewhere."""
-    await lock_payroll(session, employee.company_id)
+    await lock_employee(session, employee)
     if stored_absence := await session.get(Absence, absence_id):
         return stored_absence
     absence = Absence(id=absence_id, company_id=employee.company_id, employee_id=employee.id, **dict(request))

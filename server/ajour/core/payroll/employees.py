@@ -5,7 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from ajour.core.access import CompanyAccess, get_company_resource
 from ajour.core.pagination import RowPage, fetch_page
-from ajour.core.payroll.histories import lock_payroll, queue_payroll_update
+from ajour.core.payroll.histories import lock_employee, queue_payroll_update
 from ajour.db.employees import Absence, Employee, PayrollEntry
 from ajour.db.search import build_search_filter
 from ajour.db.users import User
@@ -45,8 +45,7 @@ async def create_employee(
 
 
 async def update_employee(session: AsyncSession, employee: Employee, request: UpdateEmployeeRequest) -> None:
-    await lock_payroll(session, employee.company_id)
-    await session.refresh(employee)
+    await lock_employee(session, employee)
     null_names = {name for name in REQUIRED_FIELD_NAMES if getattr(request, name) is None}
     assign_fields(employee, request, request.model_fields_set - null_names)
     await require_no_records_before_hire(session, employee)

@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from ajour.core.access import get_company_resource
 from ajour.core.pagination import RowPage, fetch_page
-from ajour.core.payroll.histories import load_history, lock_payroll, queue_payroll_update, save_entries
+from ajour.core.payroll.histories import load_history, lock_employee, lock_payroll, queue_payroll_update, save_entries
 from ajour.db.employees import Employee, PayrollEntry
 from ajour.db.users import User
 from ajour.domain.errors import ConflictError, InvalidInputError, NotFoundError
@@ -60,7 +60,7 @@ async def create_entry(
     session: AsyncSession, employee: Employee, request: PayrollEntryRequest, *, entry_id: UUID
 ) -> PayrollEntry:
     """Add an entry. It replaces a calculated entry of the same payment, and never an entered one."""
-    await lock_payroll(session, employee.company_id)
+    await lock_employee(session, employee)
     if stored_row := await session.get(PayrollEntry, entry_id):
         return stored_row
     history = await load_history(session, employee)
@@ -113,7 +113,7 @@ async def fill_from_salary(
     """Calculate the entries that `months` lack and, unless `is_preview`, store them."""
     if any(month > today for month in months):
         raise InvalidInputError("invalid_input", f"months includes a month after today={today}")
-    await lock_payroll(session, employee.company_id)
+    await lock_employee(session, employee)
     try:
         entries = calculate_missing_entries(await load_history(session, employee), months)
     except MissingDataError as error:

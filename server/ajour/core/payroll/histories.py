@@ -24,6 +24,12 @@ async def lock_payroll(session: AsyncSession, company_id: UUID) -> None:
     await lock_key(session, f"payroll:{company_id}")
 
 
+async def lock_employee(session: AsyncSession, employee: Employee) -> None:
+    """Take the payroll lock and reload `employee`, whose dates or salary its previous holder may have changed."""
+    await lock_payroll(session, employee.company_id)
+    await session.refresh(employee)
+
+
 def queue_payroll_update(session: AsyncSession, company_id: UUID) -> None:
     audience = get_company_audience(company_id, is_confidential=True)
     queue_event(session, "payroll:update", {"company_id": company_id}, audience=audience)

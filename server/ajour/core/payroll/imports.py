@@ -1,29 +1,25 @@
 """Imports one employee's entries from a workbook: every row, or none."""
 
 from collections.abc import Sequence
-from typing import BinaryIO
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from ajour.core.media import copy_to_temporary_file
 from ajour.core.payroll.entries import build_entered_entry
-from ajour.core.payroll.histories import load_history, lock_payroll, save_entries
+from ajour.core.payroll.histories import load_history, lock_employee, save_entries
 from ajour.db.employees import Employee
 from ajour.domain.errors import InvalidInputError
 from ajour.domain.payroll.history import EmployeeHistory
 from ajour.domain.payroll.stored_entries import build_payment_key, merge_entered_entries, validate_entered_entry
-from ajour.file_formats.payroll.entry_workbook import EntryRow, RowError, read_entry_workbook
+from ajour.file_formats.payroll.entry_workbook import EntryRow, EntryWorkbook, RowError
 from ajour.gateways.worker_process import run_in_worker
 from ajour.schemas.payroll.entries import ImportRow, PayrollImportResponse
 
 
 async def import_workbook(
-    session: AsyncSession, employee: Employee, source: BinaryIO, *, is_preview: bool
+    session: AsyncSession, employee: Employee, workbook: EntryWorkbook, *, is_preview: bool
 ) -> PayrollImportResponse:
     """A preview lists every error. An import raises on the first one."""
-    async with copy_to_temporary_file(source) as path:
-        workbook = await run_in_worker(read_entry_workbook, path)
-    await lock_payroll(session, employee.company_id)
+    await lock_employee(session, employee)
     history = await load_history(session, employee)
     errors = sorted([*workbook.errors, *list_row_errors(history, workbook.rows)], key=lambda error: error.row_number)
     if errors and is_preview:

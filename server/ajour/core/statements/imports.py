@@ -1,33 +1,43 @@
 from datetime import datetime
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy import insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from ajour.core.access import CompanyAccess
+from ajour.core.access import CompanyAccess, get_company_resource
 from ajour.core.activity import record_activity
 from ajour.core.locks import lock_company
 from ajour.core.pagination import RowPage, fetch_page
 from ajour.core.statements.reconciliation import reconcile_payments
 from ajour.db.bank_statements import BankPayment, BankStatement
 from ajour.db.companies import Company
+from ajour.db.users import User
 from ajour.domain.activity import ActivityAction
 from ajour.domain.bank_payments import get_unmatched_status, is_supplier_payment
 from ajour.domain.errors import InvalidInputError
+from ajour.domain.roles import Permission
 from ajour.file_formats.bank.statement_reader import Statement
 from ajour.schemas.base import PageQuery
 
 
 async def import_statement(
-    session: AsyncSession, access: CompanyAccess, statement: Statement, *, file_name: str, now: datetime
+    session: AsyncSession,
+    access: CompanyAccess,
+    statement: Statement,
+    *,
+    statement_id: UUID,
+    file_name: str,
+    now: datetime,
 ) -> BankStatement:
     """Store the debits that no earlier statement listed, and reconcile. Importing a file again changes nothing."""
     company = access.company
     await lock_company(session, company)
+    if stored_row := await session.get(BankStatement, statement_id):
+        return stored_row
     access.require_active_company()
     validate_account(company, statement)
     row = BankStatement(
-        id=uuid4(),
+        id=statement_id,
         company_id=company.id,
         uploader_id=access.user.id,
         file_name=file_name,
@@ -80,6 +90,11 @@ async def insert_new_payments(session: AsyncSession, company: Company, statement
     if rows:
         await session.execute(insert(BankPayment), rows)
     return len(rows)
+
+
+async def get_statement(session: AsyncSession, statement_id: UUID, user: User) -> BankStatement:
+    row, _ = await get_company_resource(session, BankStatement, statement_id, user, Permission.CONFIDENTIAL)
+    return row
 
 
 async def list_statements(session: AsyncSession, access: CompanyAccess, query: PageQuery) -> RowPage[BankStatement]:

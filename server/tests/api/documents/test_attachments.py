@@ -1,11 +1,16 @@
+import asyncio
+
 import pypdfium2
 import pytest
 
 from ajour.db.attachments import Attachment
+from ajour.db.media import Media
 from ajour.domain.documents import DocType, ReviewState
 from ajour.domain.errors import AppError
 from ajour.jobs.media_cleanup import delete_unused_media
+from tests.support.chat import send_message
 from tests.support.sample_files import build_image, build_pdf
+from tests.support.workers import occupy_workers, wait_for_queued_worker_call
 
 PDF = build_pdf()
 
@@ -64,6 +69,24 @@ async def test_merging_leaves_a_pdf_separate(factory, send_uploads, photos, comp
 async def test_merged_pdf_of_a_confidential_message_is_confidential(api, send_uploads, photos, client_employee):
     [attachment] = await send_uploads(photos, merge_photos=True, is_confidential=True)
     assert (await api(client_employee).get(f"/media/{attachment.media_id}")).status_code == 403
+
+
+async def test_company_accepts_messages_while_photos_are_merged(connect_socket, company, owner, photos):
+    socket = await connect_socket(owner)
+    files = [{"mediaId": photo.id} for photo in photos]
+    async with occupy_workers():
+        merged_send = asyncio.create_task(send_message(socket, company, attachments=files, mergePhotos=True))
+        await wait_for_queued_worker_call()
+        assert "message" in await send_message(socket, company)
+    assert len((await merged_send)["message"]["attachments"]) == 1
+
+
+async def test_repeated_send_does_not_merge_the_photos_again(connect_socket, database, company, owner, photos):
+    socket = await connect_socket(owner)
+    files = [{"mediaId": photo.id} for photo in photos]
+    for _ in range(2):
+        await send_message(socket, company, clientTempId="t1", attachments=files, mergePhotos=True)
+    assert len(await database.list_rows(Media, Media.mime == "application/pdf")) == 1
 
 
 async def test_identical_file_is_flagged_as_a_duplicate(send_file):

@@ -1,11 +1,14 @@
+import asyncio
 from io import BytesIO
 
 import pytest
 import zxingcpp
 from PIL import Image
 
+from tests.support.network import wait_until
 from tests.support.orders import NO_BANK_DETAILS, OWN_ACCOUNT, PAYEE_ACCOUNT, TRANSACTION
 from tests.support.pdf_text import extract_page_texts
+from tests.support.workers import occupy_workers, wait_for_queued_worker_call
 
 SPECIAL_PURPOSE = "=1+2 <b>5 ₽</b>\r\nСумма=1.00|Sum=1"
 
@@ -141,3 +144,12 @@ async def test_bank_file_requires_the_company_account(orders, database, company)
 async def test_bank_file_is_refused_as_a_statement(orders):
     bank_file = await download_file(orders, await orders.create_approved_order(), "bank-file")
     assert (await orders.post_statement_file(bank_file.content)).json()["code"] == "statement_not_from_bank"
+
+
+async def test_download_holds_no_connection_while_it_waits_for_a_worker(orders, services):
+    order = await orders.create_approved_order()
+    async with occupy_workers():
+        download = asyncio.create_task(orders.owner.get(f"/orders/{order['id']}/pdf"))
+        await wait_for_queued_worker_call()
+        await wait_until(lambda: services.engine.pool.checkedout() == 0)
+    assert (await download).is_success

@@ -3,7 +3,10 @@ from datetime import date
 
 import pytest
 
+from ajour.db.companies import Membership
+from ajour.domain.roles import Role
 from tests.support.orders import NO_BANK_DETAILS, OWN_ACCOUNT, TRANSACTION, build_transaction
+from tests.support.workers import occupy_workers, wait_for_queued_worker_call
 
 OTHER_ACCOUNT = "40703810438040104602"
 UNRELATED_TRANSACTION = build_transaction(
@@ -153,3 +156,20 @@ async def test_only_the_owner_dismisses_a_finding(orders):
     assert (await orders.owner.post(path, json=body)).status_code == 204
     await orders.import_statement(TRANSACTION)
     assert await orders.count_findings() == {}
+
+
+async def test_repeated_idempotency_key_stores_one_statement(orders):
+    orders.owner.headers["Idempotency-Key"] = "upload-1"
+    for _ in range(2):
+        await orders.import_statement(TRANSACTION)
+    assert len(await orders.list_items("bank-statements")) == 1
+
+
+async def test_owner_who_is_demoted_during_the_upload_imports_nothing(orders, database, owner):
+    [membership] = await database.list_rows(Membership, Membership.user_id == owner.id)
+    async with occupy_workers():
+        upload = asyncio.create_task(orders.post_statement(TRANSACTION))
+        await wait_for_queued_worker_call()
+        await database.update_row(membership, role=Role.EMPLOYEE)
+    assert (await upload).status_code == 403
+    assert await orders.list_items("bank-statements") == []
