@@ -1,9 +1,8 @@
 import { type ActivityEntryResponse, listActivity, type ListActivityData } from '@/generated';
-
 import { buildAgendaKey } from './agenda';
-import { type PagedQuery, usePagedQuery } from './usePagedQuery';
+import { type ListFilter, type PagedQuery, usePagedQuery } from './usePagedQuery';
 
-export type ActivityFilter = Omit<NonNullable<ListActivityData['query']>, 'cursor' | 'limit'>;
+export type ActivityFilter = ListFilter<ListActivityData>;
 
 export function useActivity(companyId: string, filter: ActivityFilter): PagedQuery<ActivityEntryResponse> {
   return usePagedQuery({

@@ -1,7 +1,6 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import debounce from 'lodash.debounce';
 import { createContext, use, useEffect, useMemo } from 'react';
-
 import {
   type CompanyCounts,
   type CompanyListItem,
@@ -12,13 +11,12 @@ import {
   type ListCompaniesData,
 } from '@/generated';
 import { getData } from '@/net/http';
-
-import { type PagedQuery, usePagedQuery } from './usePagedQuery';
+import { type ListFilter, type PagedQuery, usePagedQuery } from './usePagedQuery';
 import { useServerEvent } from './useServerEvent';
 
 const LIST_REFRESH_DELAY_MS = 500;
 
-export type CompanyFilter = Omit<NonNullable<ListCompaniesData['query']>, 'cursor' | 'limit'>;
+export type CompanyFilter = ListFilter<ListCompaniesData>;
 
 export const COMPANY_LIST_KEY = ['companyList'] as const;
 /** The prefix of every query about one company. */

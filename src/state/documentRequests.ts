@@ -6,7 +6,6 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-
 import {
   cancelDocumentRequest,
   createDocumentRequest,
@@ -20,13 +19,12 @@ import {
   type NewRequestBatch,
 } from '@/generated';
 import { getData } from '@/net/http';
-
 import { buildAgendaKey } from './agenda';
 import { useOutboxEntries } from './chat/hooks';
 import { useIdempotencyHeaders } from './useIdempotencyHeaders';
-import { type PagedQuery, usePagedQuery } from './usePagedQuery';
+import { type ListFilter, type PagedQuery, usePagedQuery } from './usePagedQuery';
 
-export type RequestFilter = Omit<NonNullable<ListDocumentRequestsData['query']>, 'cursor' | 'limit'>;
+export type RequestFilter = ListFilter<ListDocumentRequestsData>;
 
 // Under the agenda's key, whose live updates cover requests too.
 const buildRequestsKey = (companyId: string) => [...buildAgendaKey(companyId), 'requests'] as const;

@@ -6,7 +6,6 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-
 import {
   type AttachmentDetails,
   type AttachmentResponse,
@@ -21,12 +20,11 @@ import {
   updateAttachment,
 } from '@/generated';
 import { getData } from '@/net/http';
-
 import { buildCompanyKey } from './companies';
-import { type PagedQuery, usePagedQuery } from './usePagedQuery';
+import { type ListFilter, type PagedQuery, usePagedQuery } from './usePagedQuery';
 import { useServerEvent } from './useServerEvent';
 
-export type ArchiveFilter = Omit<NonNullable<ListAttachmentsData['query']>, 'cursor' | 'limit'>;
+export type ArchiveFilter = ListFilter<ListAttachmentsData>;
 
 /** An attachment that was opened from the chat lacks the details until they are fetched. */
 export type OpenedAttachment = AttachmentResponse & Partial<AttachmentDetails>;

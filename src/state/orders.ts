@@ -9,7 +9,7 @@ import {
 } from '@tanstack/react-query';
 import debounce from 'lodash.debounce';
 import { useEffect, useState } from 'react';
-
+import { useAdapters } from '@/adapters';
 import {
   cancelOrder,
   type CompanyEvent,
@@ -29,19 +29,17 @@ import {
   type PaymentTotal,
   sumAwaitingOrders,
 } from '@/generated';
-import { useAdapters } from '@/adapters';
 import { i18n } from '@/i18n';
 import { getData } from '@/net/http';
-
 import { buildCompanyKey } from './companies';
 import { useIdempotencyHeaders } from './useIdempotencyHeaders';
-import { type PagedQuery, usePagedQuery } from './usePagedQuery';
+import { type ListFilter, type PagedQuery, usePagedQuery } from './usePagedQuery';
 import { useServerEvent } from './useServerEvent';
 
 const REFRESH_DELAY_MS = 50;
 const MAX_REFRESH_DELAY_MS = 1000;
 
-export type OrderFilter = Omit<NonNullable<ListOrdersData['query']>, 'cursor' | 'limit'>;
+export type OrderFilter = ListFilter<ListOrdersData>;
 
 /** Orders and bank statements share one prefix, because a change of either can change the other. */
 export const buildPaymentsKey = (companyId: string) => [...buildCompanyKey(companyId), 'payments'] as const;

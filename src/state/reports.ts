@@ -5,7 +5,6 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-
 import {
   createReport,
   getReport,
@@ -16,13 +15,12 @@ import {
   retractReport,
 } from '@/generated';
 import { getData } from '@/net/http';
-
 import { buildCompanyKey } from './companies';
 import { useIdempotencyHeaders } from './useIdempotencyHeaders';
-import { type PagedQuery, usePagedQuery } from './usePagedQuery';
+import { type ListFilter, type PagedQuery, usePagedQuery } from './usePagedQuery';
 import { useServerEvent } from './useServerEvent';
 
-type ReportFilter = Omit<NonNullable<ListReportsData['query']>, 'cursor' | 'limit'>;
+type ReportFilter = ListFilter<ListReportsData>;
 
 const buildListKey = (companyId: string) => [...buildCompanyKey(companyId), 'reports'] as const;
 const buildReportKey = (companyId: string, reportId: string) =>

@@ -1,5 +1,4 @@
 import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
-
 import {
   listTasks,
   type ListTasksData,
@@ -9,13 +8,12 @@ import {
   updateTask,
 } from '@/generated';
 import { getData } from '@/net/http';
-
-import { type PagedQuery, usePagedQuery } from './usePagedQuery';
+import { type ListFilter, type PagedQuery, usePagedQuery } from './usePagedQuery';
 import { useServerEvent } from './useServerEvent';
 
 const TASKS_KEY = ['tasks'] as const;
 
-export type TaskFilter = Omit<NonNullable<ListTasksData['query']>, 'cursor' | 'limit'>;
+export type TaskFilter = ListFilter<ListTasksData>;
 
 export function useTasks(filter: TaskFilter): PagedQuery<TaskResponse> {
   return usePagedQuery({

@@ -1,11 +1,13 @@
 import { type InfiniteData, type QueryKey, useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
-
 import { getData } from '@/net/http';
 
 export interface Page<Item> {
   items: Item[];
   nextCursor: string | null;
 }
+
+/** The query parameters of a generated list call, without those for paging. */
+export type ListFilter<Data extends { query?: object }> = Omit<NonNullable<Data['query']>, 'cursor' | 'limit'>;
 
 interface PagedQueryOptions<Item> {
   queryKey: QueryKey;
@@ -27,6 +29,13 @@ export function usePagedQuery<Item>({ fetchPage, isTransient, ...options }: Page
     select: flattenPages<Item>,
     meta: { isTransient },
   });
+}
+
+/** Waits for a running refresh, which `fetchNextPage` would cancel and so leave the earlier pages stale. */
+export async function loadNextPage(query: PagedQuery<unknown>): Promise<void> {
+  if (!query.hasNextPage) return;
+  if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+  await query.fetchNextPage({ cancelRefetch: false });
 }
 
 function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {

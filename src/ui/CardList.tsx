@@ -2,13 +2,13 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
 import { Divider, SectionTitle } from './Card';
 import { radius, spacing, useColors } from './theme';
 import { usePullToRefresh } from './usePullToRefresh';
 
 export interface CardListProps<Item> {
   items: Item[];
+  /** Cells are recycled, so a row with state, such as an open sheet, needs the id of its item as its `key`. */
   renderItem: (item: Item) => ReactElement;
   /** Adjacent items with the same title share one card. By default all items do. */
   getSectionTitle?: (item: Item) => string;

@@ -1,8 +1,7 @@
 import { useMemo } from 'react';
-import { Linking, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import Markdown, { type RenderFunction, type RenderRules } from 'react-native-markdown-display';
-
-import { showError } from './feedback';
+import { openUrl } from './systemActions';
 import { type Colors, fontFamilies, radius, spacing, typography, useColors } from './theme';
 
 const MIN_COLUMN_WIDTH = 86;
@@ -45,7 +44,7 @@ export function MarkdownView({ markdown }: { markdown: string }) {
 
 /** Returns false, which tells the library not to open `url` itself. */
 function openLink(url: string): boolean {
-  if (ALLOWED_LINK.test(url)) Linking.openURL(url).catch(showError);
+  if (ALLOWED_LINK.test(url)) openUrl(url);
   return false;
 }
 

@@ -1,20 +1,18 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { z } from 'zod';
-
 import { type CalendarDate, getToday } from '@/domain/dates';
 import { getCalendarPeriod, getQuarter, type Period, type PeriodUnit } from '@/domain/periods';
 import { i18n } from '@/i18n';
 import { formatDate, formatMoment, formatMonth } from '@/i18n/format';
 import { useCurrentCompany } from '@/state/companies';
 import { Chip } from '@/ui/Chip';
+import { ChipGroup } from '@/ui/ChipGroup';
 import { DateField } from '@/ui/form/DateField';
 import { dateSchema } from '@/ui/form/schemas';
 import { SubmitButton } from '@/ui/form/SubmitButton';
 import { Sheet } from '@/ui/Sheet';
-import { spacing } from '@/ui/theme';
 import { useSheet } from '@/ui/useSheet';
 
 const PRESETS: [unit: PeriodUnit, offset: number][] = [
@@ -62,7 +60,7 @@ export function PeriodFilter({ value, onChange }: PeriodFilterProps) {
         onPress={sheet.open}
       />
       <Sheet sheet={sheet} title={t('documents.period.title')}>
-        <View role="radiogroup" style={{ flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm }}>
+        <ChipGroup role="radiogroup">
           {options.map((option) => (
             <Chip
               key={option.label}
@@ -72,7 +70,7 @@ export function PeriodFilter({ value, onChange }: PeriodFilterProps) {
               onPress={() => selectPeriod(option.period)}
             />
           ))}
-        </View>
+        </ChipGroup>
         <CustomPeriodForm value={value} onChange={selectPeriod} />
       </Sheet>
     </>

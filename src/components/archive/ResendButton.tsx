@@ -2,7 +2,6 @@ import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
 import { hasPermission } from '@/domain/permissions';
 import type { AttachmentResponse } from '@/generated';
 import { translateCode } from '@/i18n';
@@ -10,7 +9,7 @@ import { useOutboxEntries } from '@/state/chat/hooks';
 import { useCurrentCompany } from '@/state/companies';
 import { cacheAttachment } from '@/state/documents';
 import { Button, type ButtonProps } from '@/ui/Button';
-import { Text } from '@/ui/Text';
+import { ErrorText } from '@/ui/ErrorText';
 import { spacing } from '@/ui/theme';
 
 interface ResendButtonProps extends Pick<ButtonProps, 'variant' | 'style'> {
@@ -32,11 +31,7 @@ export function ResendButton({ attachment, variant, style }: ResendButtonProps) 
   if (hasPermission(company, 'team') || company.state !== 'active') return null;
   return (
     <View style={[{ gap: spacing.sm }, style]}>
-      {entry?.error && (
-        <Text role="alert" variant="caption" color="error">
-          {translateCode('errors', entry.error.code, entry.error.values)}
-        </Text>
-      )}
+      {entry?.error && <ErrorText>{translateCode('errors', entry.error.code, entry.error.values)}</ErrorText>}
       <Button
         variant={variant}
         icon={isQueued ? 'clock' : 'camera'}

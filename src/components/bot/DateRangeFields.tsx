@@ -2,10 +2,9 @@ import { useEffect } from 'react';
 import { type FieldPath, useController, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import type { CalendarDate } from '@/domain/dates';
+import { ErrorText } from '@/ui/ErrorText';
 import { DateField } from '@/ui/form/DateField';
-import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
 
 type DateRange = Record<'startDate' | 'endDate', CalendarDate>;
@@ -46,11 +45,7 @@ export function DateRangeFields<Values extends DateRange, Output>({
           />
         </View>
       </View>
-      {error && (
-        <Text role="alert" variant="caption" color="error">
-          {error.message}
-        </Text>
-      )}
+      {error && <ErrorText>{error.message}</ErrorText>}
     </View>
   );
 }

@@ -1,16 +1,14 @@
 import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
 import type { EmployeeResponse } from '@/generated';
 import { joinParts } from '@/i18n/format';
 import { Avatar } from '@/ui/Avatar';
 import { Button } from '@/ui/Button';
+import { CheckboxRow } from '@/ui/CheckboxRow';
 import { SelectField } from '@/ui/form/ChoiceField';
 import { FieldFrame, type FieldProps } from '@/ui/form/FieldFrame';
 import { PickerBox } from '@/ui/form/PickerBox';
-import { Icon } from '@/ui/Icon';
-import { Row, type RowProps } from '@/ui/Row';
 import { Sheet } from '@/ui/Sheet';
 import { useSheet } from '@/ui/useSheet';
 
@@ -71,11 +69,4 @@ export function EmployeeListField<Values extends FieldValues, Output>(props: Emp
       </Sheet>
     </FieldFrame>
   );
-}
-
-function CheckboxRow({ isChecked, ...rowProps }: RowProps & { isChecked: boolean }) {
-  const icon = (
-    <Icon name={isChecked ? 'task' : 'unchecked'} color={isChecked ? 'info' : undefined} isFilled={isChecked} />
-  );
-  return <Row {...rowProps} role="checkbox" aria-checked={isChecked} trailing={icon} />;
 }

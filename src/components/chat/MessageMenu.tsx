@@ -1,6 +1,4 @@
-import * as Clipboard from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
-
 import { TaskSheet } from '@/components/tasks/TaskSheet';
 import { canDeleteMessage } from '@/domain/chat/messages';
 import type { OutboxEntry } from '@/domain/chat/outbox';
@@ -16,9 +14,9 @@ import { useSession } from '@/state/session';
 import { useUpdateTask } from '@/state/tasks';
 import { ActionSheet, type SheetAction } from '@/ui/ActionSheet';
 import { ConfirmSheet } from '@/ui/ConfirmSheet';
-import { showError, showSuccess } from '@/ui/feedback';
+import { showError } from '@/ui/feedback';
+import { copyText } from '@/ui/systemActions';
 import { type SheetController, useSheet } from '@/ui/useSheet';
-
 import type { MessageActions } from './message/MessageActions';
 
 interface MenuSheets {
@@ -98,8 +96,13 @@ function DeletionSheet(props: { sheet: SheetController; subtitle: string; onConf
 }
 
 function buildCopyAction(text: string): SheetAction | false {
-  const copyText = () => Clipboard.setStringAsync(text).then(() => showSuccess(i18n.t('chat.menu.copied')), showError);
-  return text !== '' && { icon: 'copy', title: i18n.t('chat.menu.copy'), onPress: copyText };
+  return (
+    text !== '' && {
+      icon: 'copy',
+      title: i18n.t('chat.menu.copy'),
+      onPress: () => copyText(text, i18n.t('chat.menu.copied')),
+    }
+  );
 }
 
 function buildDeleteAction(deletionSheet: SheetController): SheetAction {

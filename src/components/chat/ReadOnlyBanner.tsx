@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, View } from 'react-native';
-
+import { StyleSheet, View } from 'react-native';
 import { formatIdentifier } from '@/domain/identifiers';
+import { findRoleHolder } from '@/domain/memberships';
 import { hasPermission } from '@/domain/permissions';
 import { useCurrentCompany } from '@/state/companies';
 import { useMemberships } from '@/state/memberships';
 import { Banner } from '@/ui/Banner';
 import { Chip } from '@/ui/Chip';
-import { showError } from '@/ui/feedback';
+import { ChipGroup } from '@/ui/ChipGroup';
+import { callPhone, composeEmail } from '@/ui/systemActions';
 import { Text } from '@/ui/Text';
 import { spacing, useColors } from '@/ui/theme';
 
@@ -36,23 +37,20 @@ export function ReadOnlyBanner() {
 
 function ManagerContacts({ companyId }: { companyId: string }) {
   const { data: memberships } = useMemberships(companyId);
-  const manager = memberships?.find(({ role, isSubstitute }) => role === 'manager' && !isSubstitute)?.user;
+  const manager = findRoleHolder(memberships ?? [], 'manager')?.user;
   if (!manager) return null;
-  const openUrl = (url: string) => void Linking.openURL(url).catch(showError);
+  const { phone, email } = manager;
   return (
     <>
       <Text variant="row">{manager.displayName}</Text>
-      <View style={styles.contacts}>
-        {manager.phone && (
-          <Chip label={formatIdentifier(manager.phone)} onPress={() => openUrl(`tel:${manager.phone}`)} />
-        )}
-        {manager.email && <Chip label={manager.email} onPress={() => openUrl(`mailto:${manager.email}`)} />}
-      </View>
+      <ChipGroup>
+        {phone && <Chip label={formatIdentifier(phone)} onPress={() => callPhone(phone)} />}
+        {email && <Chip label={email} onPress={() => composeEmail(email)} />}
+      </ChipGroup>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   panel: { padding: spacing.md },
-  contacts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

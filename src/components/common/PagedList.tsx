@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native-paper';
-
-import type { PagedQuery } from '@/state/usePagedQuery';
+import { loadNextPage, type PagedQuery } from '@/state/usePagedQuery';
 import { Button } from '@/ui/Button';
 import { CardList, type CardListProps } from '@/ui/CardList';
 import { ScreenNotice, type ScreenNoticeProps } from '@/ui/ScreenNotice';
 import { spacing } from '@/ui/theme';
-
 import { QueryView } from './QueryView';
 
 interface PagedListProps<Item> extends Pick<
@@ -32,9 +30,6 @@ export function PagedList<Item extends { id: string }>({
   ) : (
     <ScreenNotice {...empty} />
   );
-  const loadNextPage = () => {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
-  };
 
   return (
     <QueryView query={query}>
@@ -44,9 +39,9 @@ export function PagedList<Item extends { id: string }>({
         ) : (
           <CardList
             items={items}
-            footer={items.length === 0 ? emptyNotice : <NextPageStatus query={query} onRetry={loadNextPage} />}
+            footer={items.length === 0 ? emptyNotice : <NextPageStatus query={query} />}
             onRefresh={query.refetch}
-            onEndReached={loadNextPage}
+            onEndReached={() => void loadNextPage(query)}
             {...listProps}
           />
         )
@@ -55,9 +50,11 @@ export function PagedList<Item extends { id: string }>({
   );
 }
 
-function NextPageStatus({ query, onRetry }: { query: PagedQuery<unknown>; onRetry: () => void }) {
+function NextPageStatus({ query }: { query: PagedQuery<unknown> }) {
   const { t } = useTranslation();
   if (query.isFetchingNextPage)
     return <ActivityIndicator aria-label={t('common.loading')} style={{ margin: spacing.lg }} />;
-  return query.isFetchNextPageError ? <Button variant="plain" label={t('common.retry')} onPress={onRetry} /> : null;
+  return query.isFetchNextPageError ? (
+    <Button variant="plain" label={t('common.retry')} onPress={() => void loadNextPage(query)} />
+  ) : null;
 }

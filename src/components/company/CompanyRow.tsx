@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-
 import type { CompanyListItem, CompanyResponse } from '@/generated';
 import { i18n } from '@/i18n';
 import { joinParts } from '@/i18n/format';
 import { Avatar } from '@/ui/Avatar';
 import { Badge, CountBadge } from '@/ui/Badge';
+import { BadgeRow } from '@/ui/BadgeRow';
 import { Row } from '@/ui/Row';
-
 import { openCompany } from './openCompany';
 
 export function formatInnAndRole({ inn, role }: CompanyResponse): string {
@@ -27,12 +25,10 @@ export function CompanyRow({ company }: { company: CompanyListItem }) {
       onPress={() => openCompany(company.id)}
     >
       {state !== 'active' && (
-        <View style={styles.badges}>
+        <BadgeRow>
           <Badge tone={state === 'pending' ? 'violet' : 'warning'} label={t(`company.states.${state}`)} />
-        </View>
+        </BadgeRow>
       )}
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ badges: { flexDirection: 'row' } });

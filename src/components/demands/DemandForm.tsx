@@ -2,9 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { z } from 'zod';
-
 import { FormScreen } from '@/components/common/FormScreen';
 import { FileField, optionalFileSchema } from '@/components/files/FileField';
 import { getToday } from '@/domain/dates';
@@ -15,6 +14,7 @@ import { useCreateDemand, useDemandTerms } from '@/state/demands';
 import { useMediaUpload } from '@/state/files';
 import { Card } from '@/ui/Card';
 import { Chip } from '@/ui/Chip';
+import { ChipGroup } from '@/ui/ChipGroup';
 import { showSuccess } from '@/ui/feedback';
 import { DateField } from '@/ui/form/DateField';
 import { buildTextSchema, dateSchema, MAX_LONG_TEXT_LENGTH } from '@/ui/form/schemas';
@@ -118,7 +118,7 @@ interface SuggestionsProps {
 function Suggestions({ form, name, options }: SuggestionsProps) {
   const currentValue = useWatch({ control: form.control, name });
   return (
-    <View style={styles.suggestions}>
+    <ChipGroup style={{ marginTop: spacing.xs }}>
       {options.map(({ value, label }) => (
         <Chip
           key={value}
@@ -127,10 +127,6 @@ function Suggestions({ form, name, options }: SuggestionsProps) {
           onPress={() => form.setValue(name, value, { shouldDirty: true, shouldValidate: true })}
         />
       ))}
-    </View>
+    </ChipGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  suggestions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginTop: spacing.xs },
-});

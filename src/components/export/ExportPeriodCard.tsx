@@ -1,12 +1,12 @@
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import type { CalendarDate } from '@/domain/dates';
 import { getCalendarPeriod, type Period } from '@/domain/periods';
 import { Banner } from '@/ui/Banner';
 import { Card } from '@/ui/Card';
 import { Chip } from '@/ui/Chip';
+import { ChipGroup } from '@/ui/ChipGroup';
 import { DateField } from '@/ui/form/DateField';
 import { spacing } from '@/ui/theme';
 
@@ -27,7 +27,7 @@ export function ExportPeriodCard({ form, period, today }: ExportPeriodCardProps)
   const { t } = useTranslation();
   return (
     <Card title={t('documents.period.title')}>
-      <View role="radiogroup" style={styles.line}>
+      <ChipGroup role="radiogroup">
         {PRESETS.map(({ name, unit, offset }) => {
           const preset = getCalendarPeriod(today, unit, offset);
           return (
@@ -40,8 +40,8 @@ export function ExportPeriodCard({ form, period, today }: ExportPeriodCardProps)
             />
           );
         })}
-      </View>
-      <View style={[styles.line, styles.fields]}>
+      </ChipGroup>
+      <View style={styles.fields}>
         <View style={styles.field}>
           <DateField form={form} name="dateFrom" label={t('documents.period.from')} />
         </View>
@@ -55,7 +55,6 @@ export function ExportPeriodCard({ form, period, today }: ExportPeriodCardProps)
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  fields: { rowGap: spacing.md },
+  fields: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.md },
   field: { flexGrow: 1, flexBasis: 156 },
 });

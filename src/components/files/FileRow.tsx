@@ -1,11 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-
 import type { MediaResponse } from '@/generated';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 import { radius, spacing, useColors } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
-
 import { describeFile } from './describeFile';
 import { MediaThumbnail } from './MediaThumbnail';
 import { openViewer } from './openViewer';
@@ -31,15 +29,21 @@ export function FileRow({ media, title = media.fileName, isInset, onLongPress }:
   return (
     <Touchable onPress={openFile} onLongPress={onLongPress} style={[styles.box, { backgroundColor: colors.inset }]}>
       {thumbnail}
-      <View style={styles.texts}>
-        <Text variant="row" numberOfLines={3}>
-          {title}
-        </Text>
-        <Text variant="caption" color="textSecondary">
-          {describeFile(media)}
-        </Text>
-      </View>
+      <FileLabel title={title} caption={describeFile(media)} />
     </Touchable>
+  );
+}
+
+export function FileLabel({ title, caption }: { title: string; caption: string }) {
+  return (
+    <View style={styles.texts}>
+      <Text variant="row" numberOfLines={3}>
+        {title}
+      </Text>
+      <Text variant="caption" color="textSecondary">
+        {caption}
+      </Text>
+    </View>
   );
 }
 

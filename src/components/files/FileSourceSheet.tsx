@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
-
 import { getErrorText } from '@/i18n/errors';
 import { ActionSheet } from '@/ui/ActionSheet';
 import { Button } from '@/ui/Button';
+import { showError } from '@/ui/feedback';
 import { IconBox } from '@/ui/IconBox';
 import { Row } from '@/ui/Row';
 import { Sheet } from '@/ui/Sheet';
-
 import type { FilePickerController } from './useFilePicker';
 
 const SOURCES = [
@@ -51,7 +50,7 @@ function PermissionSheet({ picker }: PickerProps) {
       <Button
         variant="secondary"
         label={t('files.denied.openSettings')}
-        onPress={() => sheet.closeThen(() => Linking.openSettings())}
+        onPress={() => sheet.closeThen(() => Linking.openSettings().catch(showError))}
       />
     </Sheet>
   );

@@ -1,10 +1,8 @@
-import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
-
 import { formatIdentifier, getContactName } from '@/domain/identifiers';
 import type { UserContact } from '@/generated';
 import { ActionSheet, type SheetAction } from '@/ui/ActionSheet';
-import { showError } from '@/ui/feedback';
+import { callPhone, composeEmail } from '@/ui/systemActions';
 import type { SheetController } from '@/ui/useSheet';
 
 interface ContactSheetProps {
@@ -27,13 +25,13 @@ export function ContactSheet({ user, actions = [], ...sheetProps }: ContactSheet
           icon: 'phone',
           title: formatIdentifier(phone),
           subtitle: t('members.call'),
-          onPress: () => openURL(`tel:${phone}`).catch(showError),
+          onPress: () => callPhone(phone),
         },
         email !== null && {
           icon: 'mail',
           title: email,
           subtitle: t('members.write'),
-          onPress: () => openURL(`mailto:${email.split('@').map(encodeURIComponent).join('@')}`).catch(showError),
+          onPress: () => composeEmail(email),
         },
         ...actions,
       ]}

@@ -1,19 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
+import { ShowMoreButton } from '@/components/common/ShowMoreButton';
 import { hasPermission } from '@/domain/permissions';
 import type { OrderResponse } from '@/generated';
 import { useCurrentCompany } from '@/state/companies';
 import { useAwaitingTotal } from '@/state/orders';
 import type { PagedQuery } from '@/state/usePagedQuery';
 import { Amount } from '@/ui/Amount';
-import { Button } from '@/ui/Button';
 import { RowCard } from '@/ui/Card';
 import { IconBox } from '@/ui/IconBox';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
-
 import { OrderRow } from './OrderRow';
 
 export function AwaitingOrders({ query }: { query: PagedQuery<OrderResponse> }) {
@@ -44,14 +42,7 @@ export function AwaitingOrders({ query }: { query: PagedQuery<OrderResponse> }) 
       {query.data.map((order) => (
         <OrderRow key={order.id} order={order} />
       ))}
-      {query.hasNextPage && (
-        <Button
-          variant="plain"
-          label={t('orders.showMore')}
-          isLoading={query.isFetchingNextPage}
-          onPress={() => void query.fetchNextPage()}
-        />
-      )}
+      {query.hasNextPage && <ShowMoreButton query={query} />}
     </RowCard>
   );
 }

@@ -1,22 +1,16 @@
-import * as Clipboard from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
-
 import { FileRow } from '@/components/files/FileRow';
 import { formatAccount } from '@/domain/bankDetails';
 import type { OrderDetails } from '@/generated';
 import { formatDayAndTime, formatFullDate, joinParts } from '@/i18n/format';
 import { RowCard } from '@/ui/Card';
-import { showSuccess } from '@/ui/feedback';
 import { IconButton } from '@/ui/IconButton';
 import { DetailRow } from '@/ui/Row';
+import { copyText } from '@/ui/systemActions';
 
 export function OrderFacts({ order }: { order: OrderDetails }) {
   const { t } = useTranslation();
   const { bankAccount, decider, paidAt, source } = order;
-  const copyAccount = async (account: string) => {
-    if (await Clipboard.setStringAsync(account)) showSuccess(t('orders.accountCopied'));
-  };
-
   return (
     <RowCard>
       <DetailRow label={t('orders.fields.purpose')} value={order.purpose} />
@@ -26,7 +20,11 @@ export function OrderFacts({ order }: { order: OrderDetails }) {
           label={t('orders.fields.bankAccount')}
           value={formatAccount(bankAccount)}
           trailing={
-            <IconButton icon="copy" label={t('orders.copyAccount')} onPress={() => void copyAccount(bankAccount)} />
+            <IconButton
+              icon="copy"
+              label={t('orders.copyAccount')}
+              onPress={() => copyText(bankAccount, t('orders.accountCopied'))}
+            />
           }
         />
       ) : null}

@@ -1,16 +1,14 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { FileSourceSheet } from '@/components/files/FileSourceSheet';
 import { Thumbnail } from '@/components/files/MediaThumbnail';
+import { RemoveFileButton } from '@/components/files/RemoveFileButton';
 import { useFilePicker } from '@/components/files/useFilePicker';
 import { type FileSource, isImage, type LocalFile, MAX_FILE_COUNT } from '@/domain/files';
 import { Button } from '@/ui/Button';
-import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
-import { MIN_TARGET_SIZE, radius, spacing, useColors } from '@/ui/theme';
-import { Touchable } from '@/ui/Touchable';
+import { spacing } from '@/ui/theme';
 
 interface AnswerFilesProps {
   files: LocalFile[];
@@ -43,6 +41,7 @@ export function AnswerFiles({ files, initialSource, onChange }: AnswerFilesProps
               label={
                 photos.includes(file) ? t('requests.answer.page', { number: photos.indexOf(file) + 1 }) : file.name
               }
+              isRemovable={!picker.isPreparing}
               onRemove={() => onChange(files.filter((other) => other !== file))}
             />
           ))}
@@ -74,20 +73,24 @@ export function AnswerFiles({ files, initialSource, onChange }: AnswerFilesProps
   );
 }
 
-function FileTile({ file, label, onRemove }: { file: LocalFile; label: string; onRemove: () => void }) {
+interface FileTileProps {
+  file: LocalFile;
+  label: string;
+  isRemovable: boolean;
+  onRemove: () => void;
+}
+
+function FileTile({ file, label, isRemovable, onRemove }: FileTileProps) {
   const { t } = useTranslation();
-  const colors = useColors();
   return (
     <View style={styles.tile}>
-      <Thumbnail uri={file.uri} mime={file.mime} style={styles.thumbnail} />
+      <View>
+        <Thumbnail uri={file.uri} mime={file.mime} style={styles.thumbnail} />
+        <RemoveFileButton label={`${t('common.delete')}: ${label}`} disabled={!isRemovable} onPress={onRemove} />
+      </View>
       <Text variant="caption" color="textSecondary" align="center" numberOfLines={2}>
         {label}
       </Text>
-      <Touchable aria-label={`${t('common.delete')}: ${label}`} onPress={onRemove} style={styles.removeTarget}>
-        <View style={[styles.removeIcon, { backgroundColor: colors.backdrop }]}>
-          <Icon name="close" size={18} color="onPrimary" />
-        </View>
-      </Touchable>
     </View>
   );
 }
@@ -96,17 +99,6 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
   tile: { width: '33.3%', gap: spacing.xs, padding: spacing.xs },
   thumbnail: { width: '100%', aspectRatio: 3 / 4 },
-  removeTarget: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    width: MIN_TARGET_SIZE,
-    height: MIN_TARGET_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-  },
-  removeIcon: { width: 26, height: 26, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
   sources: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   cameraSource: { width: '100%' },
   source: { flexGrow: 1, flexBasis: '40%', paddingHorizontal: spacing.sm },

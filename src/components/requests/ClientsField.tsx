@@ -2,20 +2,19 @@ import { useState } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
 import { QueryView } from '@/components/common/QueryView';
+import { ShowMoreButton } from '@/components/common/ShowMoreButton';
 import type { CompanyReference } from '@/generated';
 import { useCompanies } from '@/state/companies';
 import { Avatar } from '@/ui/Avatar';
 import { Button } from '@/ui/Button';
+import { CheckboxRow } from '@/ui/CheckboxRow';
 import { FieldFrame } from '@/ui/form/FieldFrame';
 import { PickerBox } from '@/ui/form/PickerBox';
-import { Icon } from '@/ui/Icon';
-import { Row, type RowProps } from '@/ui/Row';
+import { Row } from '@/ui/Row';
 import { SearchField } from '@/ui/SearchField';
 import { Sheet } from '@/ui/Sheet';
 import { useSheet } from '@/ui/useSheet';
-
 import type { RequestInput, RequestOutput } from './requestSchema';
 
 const MAX_NAMED_CLIENT_COUNT = 3;
@@ -49,13 +48,11 @@ function ClientChecklist({ selected, onChange }: ClientChecklistProps) {
   const [searchQuery, setSearchQuery] = useState('');
   const query = useCompanies({ state: 'active', query: searchQuery || undefined });
 
-  const buildCheckboxProps = (companies: CompanyReference[]): Partial<RowProps> => {
+  const buildCheckboxProps = (companies: CompanyReference[]) => {
     const others = selected.filter(({ id }) => !companies.some((company) => company.id === id));
     const isChecked = others.length + companies.length === selected.length;
     return {
-      role: 'checkbox',
-      'aria-checked': isChecked,
-      trailing: isChecked ? <Icon name="task" color="info" isFilled /> : <Icon name="unchecked" />,
+      isChecked,
       onPress: () => onChange(isChecked ? others : [...others, ...companies]),
     };
   };
@@ -68,22 +65,20 @@ function ClientChecklist({ selected, onChange }: ClientChecklistProps) {
           <View>
             {companies.length === 0 && <Row icon="search" title={t('common.noResults')} />}
             {companies.length > 1 && (
-              <Row
+              <CheckboxRow
                 title={t(query.hasNextPage ? 'requests.form.allShown' : 'requests.form.all')}
                 {...buildCheckboxProps(companies)}
               />
             )}
             {companies.map((company) => (
-              <Row
+              <CheckboxRow
                 key={company.id}
                 title={company.name}
                 leading={<Avatar name={company.name} size={36} />}
                 {...buildCheckboxProps([company])}
               />
             ))}
-            {query.hasNextPage && (
-              <Row icon="expand" title={t('requests.showMore')} onPress={() => void query.fetchNextPage()} />
-            )}
+            {query.hasNextPage && <ShowMoreButton query={query} />}
           </View>
         )}
       </QueryView>

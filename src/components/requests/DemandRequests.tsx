@@ -1,19 +1,19 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-
+import { ShowMoreButton } from '@/components/common/ShowMoreButton';
 import { hasPermission } from '@/domain/permissions';
 import { useCurrentCompany } from '@/state/companies';
 import { useDocumentRequests } from '@/state/documentRequests';
 import { RowCard } from '@/ui/Card';
 import { Row } from '@/ui/Row';
-
 import { RequestRow } from './RequestRow';
 
 /** The documents requested for a demand. The team can request another from here. */
 export function DemandRequests({ demandId }: { demandId: string }) {
   const { t } = useTranslation();
   const company = useCurrentCompany();
-  const { data: requests = [], hasNextPage, fetchNextPage } = useDocumentRequests(company.id, { demandId });
+  const query = useDocumentRequests(company.id, { demandId });
+  const requests = query.data ?? [];
   const canCreate = hasPermission(company, 'team') && company.state === 'active';
   if (requests.length === 0 && !canCreate) return null;
   return (
@@ -21,7 +21,7 @@ export function DemandRequests({ demandId }: { demandId: string }) {
       {requests.map((request) => (
         <RequestRow key={request.id} request={request} />
       ))}
-      {hasNextPage && <Row icon="expand" title={t('requests.showMore')} onPress={() => void fetchNextPage()} />}
+      {query.hasNextPage && <ShowMoreButton query={query} />}
       {canCreate && (
         <Row
           icon="add"

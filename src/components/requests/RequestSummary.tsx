@@ -1,15 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-
+import { StyleSheet } from 'react-native';
 import { FileRow } from '@/components/files/FileRow';
 import type { DocumentRequestDetails } from '@/generated';
 import { formatMonth } from '@/i18n/format';
 import { Badge } from '@/ui/Badge';
+import { BadgeRow } from '@/ui/BadgeRow';
 import { Banner } from '@/ui/Banner';
 import { Card, RowCard } from '@/ui/Card';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
-
 import { describeRequest, describeReturn } from './describeRequest';
 import { RequestBadge } from './RequestBadge';
 import { useRequestStatus } from './useRequestStatus';
@@ -21,11 +20,11 @@ export function RequestSummary({ request }: { request: DocumentRequestDetails })
   return (
     <>
       <Card style={styles.card}>
-        <View style={styles.badges}>
+        <BadgeRow>
           <RequestBadge status={status} />
           <Badge label={formatMonth(request.month)} />
           {request.isConfidential && <Badge icon="confidential" label={t('requests.confidential')} />}
-        </View>
+        </BadgeRow>
         <Text role="heading" variant="sheetTitle">
           {request.title}
         </Text>
@@ -55,5 +54,4 @@ export function RequestFiles({ request: { attachments } }: { request: DocumentRe
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
 });

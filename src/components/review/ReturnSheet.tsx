@@ -1,15 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { z } from 'zod';
-
 import { Chip } from '@/ui/Chip';
+import { ChipGroup } from '@/ui/ChipGroup';
 import { buildTextSchema } from '@/ui/form/schemas';
 import { SubmitButton } from '@/ui/form/SubmitButton';
 import { TextField } from '@/ui/form/TextField';
 import { Sheet } from '@/ui/Sheet';
-import { spacing } from '@/ui/theme';
 import type { SheetController } from '@/ui/useSheet';
 
 const COMMON_REASONS = ['unreadable', 'unsigned', 'incomplete', 'wrongDetails'] as const;
@@ -27,11 +25,11 @@ export function ReturnSheet({ sheet, onReturn }: ReturnSheetProps) {
   const reasons = COMMON_REASONS.map((name) => t(`documents.review.reasons.${name}`));
   return (
     <Sheet sheet={sheet} title={t('documents.review.returnTitle')} subtitle={t('documents.review.returnHint')}>
-      <View style={{ flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm }}>
+      <ChipGroup>
         {reasons.map((reason) => (
           <Chip key={reason} label={reason} onPress={() => form.setValue('reason', reason, { shouldValidate: true })} />
         ))}
-      </View>
+      </ChipGroup>
       <TextField form={form} name="reason" label={t('documents.review.reason')} />
       <SubmitButton
         form={form}

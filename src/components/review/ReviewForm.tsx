@@ -3,7 +3,6 @@ import { useController, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { z } from 'zod';
-
 import { DOC_TYPES, listDocTypeOptions } from '@/components/archive/docTypes';
 import { DiscardGuard } from '@/components/common/FormScreen';
 import type { AttachmentResponse, AttachmentUpdate } from '@/generated';
@@ -13,7 +12,8 @@ import { useUpdateAttachment } from '@/state/documents';
 import { ActionBar } from '@/ui/ActionBar';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
-import { Chip, ChipRow } from '@/ui/Chip';
+import { ChipRow } from '@/ui/Chip';
+import { RadioChips } from '@/ui/ChipGroup';
 import { showSuccess } from '@/ui/feedback';
 import { DateField } from '@/ui/form/DateField';
 import { buildOptionalTextSchema, dateSchema, optionalAmountSchema } from '@/ui/form/schemas';
@@ -21,7 +21,6 @@ import { useSubmit } from '@/ui/form/SubmitButton';
 import { TextField } from '@/ui/form/TextField';
 import { spacing, useColors } from '@/ui/theme';
 import { useSheet } from '@/ui/useSheet';
-
 import { ReturnSheet } from './ReturnSheet';
 
 const detailsSchema = z.object({
@@ -77,15 +76,7 @@ export function ReviewForm({ attachment, onDone }: { attachment: AttachmentRespo
       >
         <View role="radiogroup" aria-label={t('documents.fields.docType')}>
           <ChipRow>
-            {listDocTypeOptions().map(({ value, label }) => (
-              <Chip
-                key={value}
-                role="radio"
-                label={label}
-                isSelected={value === docType.value}
-                onPress={() => docType.onChange(value)}
-              />
-            ))}
+            <RadioChips options={listDocTypeOptions()} value={docType.value} onChange={docType.onChange} />
           </ChipRow>
         </View>
         <TextField

@@ -2,7 +2,6 @@ import dayjs from 'dayjs';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { getFirstName } from '@/domain/names';
 import { getChatPath } from '@/domain/paths';
 import { hasPermission } from '@/domain/permissions';
@@ -12,10 +11,10 @@ import { formatDay, formatTime, joinParts } from '@/i18n/format';
 import { useSession } from '@/state/session';
 import { Avatar } from '@/ui/Avatar';
 import { Badge, CountBadge } from '@/ui/Badge';
+import { BadgeRow } from '@/ui/BadgeRow';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
-
 import { WaitingBadge } from './WaitingBadge';
 
 export function ClientRow({ company }: { company: CompanyListItem }) {
@@ -35,7 +34,7 @@ export function ClientRow({ company }: { company: CompanyListItem }) {
         <Text variant="caption" color="textSecondary" numberOfLines={1}>
           {getPreview(company, user.id)}
         </Text>
-        <View style={styles.badges}>
+        <BadgeRow>
           {needsTeam && <Badge tone="violet" label={t('staff.clients.needsTeam')} />}
           {company.state === 'suspended' && <Badge label={t('staff.clients.suspended')} />}
           {company.waitingSince && <WaitingBadge since={company.waitingSince} />}
@@ -43,7 +42,7 @@ export function ClientRow({ company }: { company: CompanyListItem }) {
           {company.openTaskCount > 0 && (
             <Badge tone="info" label={t('staff.clients.tasks', { count: company.openTaskCount })} />
           )}
-        </View>
+        </BadgeRow>
       </View>
       <View style={styles.status}>
         <Text variant="caption" color="textSecondary">
@@ -77,6 +76,5 @@ const styles = StyleSheet.create({
     paddingVertical: 14,
   },
   texts: { flex: 1, gap: spacing.xxs },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.xxs },
   status: { alignItems: 'flex-end', gap: spacing.xs },
 });

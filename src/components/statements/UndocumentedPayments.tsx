@@ -3,19 +3,17 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-
 import { addDays, getToday } from '@/domain/dates';
 import { hasPermission } from '@/domain/permissions';
 import type { BankPaymentResponse } from '@/generated';
 import { useBankPayments, useRequestPaymentDocuments } from '@/state/bankStatements';
 import { useCurrentCompany } from '@/state/companies';
 import { ActionBar } from '@/ui/ActionBar';
+import { CheckboxIcon } from '@/ui/CheckboxRow';
 import { showSuccess } from '@/ui/feedback';
 import { DateField } from '@/ui/form/DateField';
 import { dateSchema } from '@/ui/form/schemas';
 import { SubmitButton } from '@/ui/form/SubmitButton';
-import { Icon } from '@/ui/Icon';
-
 import { BankPaymentRow } from './BankPaymentRow';
 import { FindingList } from './FindingList';
 
@@ -52,9 +50,7 @@ export function UndocumentedPayments() {
         payment={payment}
         role="checkbox"
         aria-checked={isSelected}
-        leading={
-          isSelected ? <Icon name="task" color="info" isFilled size={26} /> : <Icon name="unchecked" size={26} />
-        }
+        leading={<CheckboxIcon isChecked={isSelected} size={26} />}
         onPress={() =>
           setExcludedIds(isSelected ? [...excludedIds, payment.id] : excludedIds.filter((id) => id !== payment.id))
         }

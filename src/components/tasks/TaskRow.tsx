@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-
 import { ROLE_TONES } from '@/components/common/roleTones';
 import { getTaskUrgency, type TaskUrgency } from '@/domain/tasks';
 import type { TaskResponse } from '@/generated';
 import { formatDate, formatDay, joinParts } from '@/i18n/format';
 import { Badge } from '@/ui/Badge';
+import { BadgeRow } from '@/ui/BadgeRow';
 import { IconBox } from '@/ui/IconBox';
 import { Row } from '@/ui/Row';
-import { spacing, type Tone } from '@/ui/theme';
+import type { Tone } from '@/ui/theme';
 
 const URGENCY_TONES: Record<TaskUrgency, Tone> = {
   overdue: 'error',
@@ -37,7 +36,7 @@ export function TaskRow({ task, hasCompanyName, onPress }: TaskRowProps) {
       leading={<IconBox icon={urgency === 'done' ? 'check' : 'clock'} tone={tone} />}
       onPress={onPress}
     >
-      <View style={styles.badges}>
+      <BadgeRow>
         {taskDue && urgency !== 'done' && (
           <Badge
             tone={urgency === 'upcoming' ? 'neutral' : tone}
@@ -48,11 +47,7 @@ export function TaskRow({ task, hasCompanyName, onPress }: TaskRowProps) {
         {assigneeRole && !taskClosedBy && (
           <Badge tone={ROLE_TONES[assigneeRole]} label={t(`common.roles.${assigneeRole}`)} />
         )}
-      </View>
+      </BadgeRow>
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.xxs },
-});

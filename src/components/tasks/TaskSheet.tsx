@@ -1,18 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-
-import type { MessageResponse, StaffRole, TaskUpdate } from '@/generated';
+import { TEAM_ROLES } from '@/domain/memberships';
+import type { MessageResponse, TaskUpdate } from '@/generated';
 import { useUpdateTask } from '@/state/tasks';
 import { Button } from '@/ui/Button';
-import { Chip } from '@/ui/Chip';
+import { ChipGroup, RadioChips } from '@/ui/ChipGroup';
 import { showSuccess } from '@/ui/feedback';
 import { FieldFrame } from '@/ui/form/FieldFrame';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
-import { spacing } from '@/ui/theme';
 import type { SheetController } from '@/ui/useSheet';
-
-const ASSIGNEE_ROLES: StaffRole[] = ['primary', 'payroll', 'tax', 'manager'];
 
 interface TaskSheetProps {
   sheet: SheetController;
@@ -34,17 +30,13 @@ export function TaskSheet({ sheet, task, companyName, onOpenInChat }: TaskSheetP
     <Sheet sheet={sheet} title={t('tasks.task')} subtitle={companyName}>
       {task.body ? <Text variant="message">{task.body}</Text> : null}
       <FieldFrame label={t('tasks.assignee')}>
-        <View role="radiogroup" style={styles.roles}>
-          {ASSIGNEE_ROLES.map((role) => (
-            <Chip
-              key={role}
-              role="radio"
-              label={t(`common.roles.${role}`)}
-              isSelected={role === task.assigneeRole}
-              onPress={() => applyUpdate({ assigneeRole: role }, t('tasks.reassigned'))}
-            />
-          ))}
-        </View>
+        <ChipGroup role="radiogroup">
+          <RadioChips
+            options={TEAM_ROLES.map((value) => ({ value, label: t(`common.roles.${value}`) }))}
+            value={task.assigneeRole}
+            onChange={(assigneeRole) => applyUpdate({ assigneeRole }, t('tasks.reassigned'))}
+          />
+        </ChipGroup>
       </FieldFrame>
       {task.taskState === 'open' ? (
         <Button
@@ -65,5 +57,3 @@ export function TaskSheet({ sheet, task, companyName, onOpenInChat }: TaskSheetP
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ roles: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm } });

@@ -8,6 +8,7 @@ export const common = {
   done: 'Done',
   loading: 'Loading',
   retry: 'Retry',
+  showMore: 'Show more',
   save: 'Save',
   select: 'Select',
   today: 'Today',

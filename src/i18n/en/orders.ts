@@ -4,7 +4,6 @@ export const orders = {
   shortTitle: 'Payment No. {{number}}',
   untitled: 'Payment order',
   history: 'History',
-  showMore: 'Show more',
   awaitingYou_one: '{{count}} payment awaits your approval',
   awaitingYou_other: '{{count}} payments await your approval',
   awaitingOwner_one: '{{count}} payment awaits the owner',

@@ -6,7 +6,6 @@ export const requests = {
   takePhoto: 'Take a photo',
   sendFile: 'Send a file',
   sentFiles: 'Sent files',
-  showMore: 'Show more',
   due: 'Needed by {{date}}',
   dueSuffix: 'by {{date}}',
   paidOn: '{{amount}} paid {{date}}',

@@ -8,6 +8,7 @@ export const common = {
   done: 'Готово',
   loading: 'Загрузка',
   retry: 'Повторить',
+  showMore: 'Показать ещё',
   save: 'Сохранить',
   select: 'Выбрать',
   today: 'Сегодня',

@@ -4,7 +4,6 @@ export const orders = {
   shortTitle: 'Платёж № {{number}}',
   untitled: 'Платёж',
   history: 'История',
-  showMore: 'Показать ещё',
   awaitingYou_one: '{{count}} платёж ждёт вашего решения',
   awaitingYou_few: '{{count}} платежа ждут вашего решения',
   awaitingYou_many: '{{count}} платежей ждут вашего решения',

@@ -6,7 +6,6 @@ export const requests = {
   takePhoto: 'Сделать фото',
   sendFile: 'Отправить файл',
   sentFiles: 'Отправленные файлы',
-  showMore: 'Показать ещё',
   due: 'Нужен до {{date}}',
   dueSuffix: 'до {{date}}',
   paidOn: '{{amount}}, оплата {{date}}',

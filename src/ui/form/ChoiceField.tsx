@@ -1,9 +1,6 @@
 import { type FieldValues, useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
-
-import { Chip } from '../Chip';
+import { ChipGroup, RadioChips } from '../ChipGroup';
 import { type Option, OptionSheet } from '../OptionSheet';
-import { spacing } from '../theme';
 import { useSheet } from '../useSheet';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { PickerBox } from './PickerBox';
@@ -18,17 +15,9 @@ export function ChoiceField<Values extends FieldValues, Output>(props: ChoiceFie
   const { field, fieldState } = useController({ control: form.control, name });
   return (
     <FieldFrame {...frameProps} error={fieldState.error?.message}>
-      <View role="radiogroup" aria-label={props.label} style={styles.chips}>
-        {options.map(({ value, label }) => (
-          <Chip
-            key={value}
-            role="radio"
-            label={label}
-            isSelected={value === field.value}
-            onPress={() => field.onChange(value)}
-          />
-        ))}
-      </View>
+      <ChipGroup role="radiogroup" aria-label={props.label}>
+        <RadioChips options={options} value={field.value} onChange={field.onChange} />
+      </ChipGroup>
     </FieldFrame>
   );
 }
@@ -52,5 +41,3 @@ export function SelectField<Values extends FieldValues, Output>(props: ChoiceFie
     </FieldFrame>
   );
 }
-
-const styles = StyleSheet.create({ chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm } });

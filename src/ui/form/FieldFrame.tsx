@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import { View, type ViewStyle } from 'react-native';
-
+import { ErrorText } from '../ErrorText';
 import { Text } from '../Text';
 import { type Colors, radius, spacing } from '../theme';
 
@@ -30,11 +30,7 @@ export function FieldFrame({ label, error, warning, hint, children }: PropsWithC
         {label}
       </Text>
       {children}
-      {error ? (
-        <Text role="alert" variant="caption" color="error">
-          {error}
-        </Text>
-      ) : null}
+      {error ? <ErrorText>{error}</ErrorText> : null}
       {!error && remark ? (
         <Text variant="caption" color={warning ? 'warning' : 'textSecondary'}>
           {remark}

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-
 import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
 import { DeviceRow } from '@/components/profile/DeviceRow';
@@ -16,7 +15,7 @@ export default function DevicesScreen() {
       <PagedList
         query={devicesQuery}
         header={<Banner text={hint} />}
-        renderItem={(device) => <DeviceRow device={device} />}
+        renderItem={(device) => <DeviceRow key={device.id} device={device} />}
         empty={{ icon: 'device', title, hint }}
       />
     </Screen>

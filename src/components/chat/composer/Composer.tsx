@@ -2,7 +2,6 @@ import { type Ref, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useStore } from 'zustand';
-
 import { FileSourceSheet } from '@/components/files/FileSourceSheet';
 import { useFilePicker } from '@/components/files/useFilePicker';
 import {
@@ -18,11 +17,11 @@ import type { DraftStore } from '@/state/chat/draft';
 import { useSendMessage } from '@/state/chat/hooks';
 import { useAnnounceTyping } from '@/state/chat/typing';
 import { useCurrentCompany } from '@/state/companies';
+import { ErrorText } from '@/ui/ErrorText';
 import { playTapHaptic, showError } from '@/ui/feedback';
 import { IconButton, type IconButtonProps } from '@/ui/IconButton';
 import { Text } from '@/ui/Text';
 import { inputTypography, MIN_TARGET_SIZE, spacing, useColors } from '@/ui/theme';
-
 import { QuoteBox } from '../message/QuoteBox';
 import { ComposerChips } from './ComposerChips';
 import { DraftFiles } from './DraftFiles';
@@ -76,11 +75,7 @@ export function Composer({ draftStore, inputRef, onJumpToMessage, onQueued }: Co
         </View>
       )}
       <DraftFiles files={draft.files} isPreparing={picker.isPreparing} onChange={(files) => updateDraft({ files })} />
-      {isTooLong && (
-        <Text role="alert" variant="caption" color="error">
-          {t('common.validation.tooLong', { maxLength: MAX_BODY_LENGTH })}
-        </Text>
-      )}
+      {isTooLong && <ErrorText>{t('common.validation.tooLong', { maxLength: MAX_BODY_LENGTH })}</ErrorText>}
       <View style={styles.line}>
         <View style={styles.attachButton}>
           <IconButton

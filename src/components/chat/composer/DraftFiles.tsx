@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
-
 import { Thumbnail } from '@/components/files/MediaThumbnail';
+import { RemoveFileButton } from '@/components/files/RemoveFileButton';
 import { isImage, type LocalFile } from '@/domain/files';
 import { formatFileSize } from '@/i18n/format';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
-import { MIN_TARGET_SIZE, radius, spacing, useColors } from '@/ui/theme';
-import { Touchable } from '@/ui/Touchable';
+import { radius, spacing, useColors } from '@/ui/theme';
 
 const TILE_SIZE = 76;
 
@@ -57,15 +56,7 @@ function DraftFile({ file, onRemove }: { file: LocalFile; onRemove: () => void }
           </Text>
         </View>
       )}
-      <Touchable
-        aria-label={t('chat.composer.removeFile', { name: file.name })}
-        onPress={onRemove}
-        style={styles.remove}
-      >
-        <View style={[styles.removeIcon, { backgroundColor: colors.createButton }]}>
-          <Icon name="close" size={16} color="onPrimary" />
-        </View>
-      </Touchable>
+      <RemoveFileButton label={t('chat.composer.removeFile', { name: file.name })} onPress={onRemove} />
     </View>
   );
 }
@@ -82,15 +73,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   size: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  remove: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    width: MIN_TARGET_SIZE,
-    height: MIN_TARGET_SIZE,
-    alignItems: 'flex-end',
-    padding: spacing.xs,
-    borderRadius: radius.control,
-  },
-  removeIcon: { padding: spacing.xxs, borderRadius: radius.pill },
 });

@@ -1,7 +1,6 @@
-import { Linking, StyleSheet } from 'react-native';
-
+import { StyleSheet } from 'react-native';
 import { splitLinks } from '@/domain/chat/links';
-import { showError } from '@/ui/feedback';
+import { openUrl } from '@/ui/systemActions';
 import { Text } from '@/ui/Text';
 
 export function MessageText({ text, isOwn }: { text: string; isOwn: boolean }) {
@@ -16,7 +15,7 @@ export function MessageText({ text, isOwn }: { text: string; isOwn: boolean }) {
             variant="message"
             color={isOwn ? 'onPrimary' : 'info'}
             style={styles.link}
-            onPress={() => void Linking.openURL(url).catch(showError)}
+            onPress={() => openUrl(url)}
           >
             {partText}
           </Text>

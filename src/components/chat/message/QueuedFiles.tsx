@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
+import { FileLabel } from '@/components/files/FileRow';
 import { Thumbnail } from '@/components/files/MediaThumbnail';
 import type { QueuedFile } from '@/domain/chat/outbox';
 import { isImage } from '@/domain/files';
@@ -9,7 +9,6 @@ import { useUploadProgress } from '@/state/chat/hooks';
 import { useOutboxFileUri } from '@/state/files';
 import { Text } from '@/ui/Text';
 import { radius, spacing, useColors } from '@/ui/theme';
-
 import { FileGrid, FileLine, getPhotoStyle } from './FileGrid';
 
 export function QueuedFiles({ files, isAtTop }: { files: QueuedFile[]; isAtTop: boolean }) {
@@ -48,14 +47,7 @@ function QueuedDocument({ file }: { file: QueuedFile }) {
           <Thumbnail uri={undefined} mime={file.mime} />
           <UploadProgress file={file} />
         </View>
-        <View style={styles.texts}>
-          <Text variant="row" numberOfLines={3}>
-            {file.name}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {formatFileSize(file.sizeBytes)}
-          </Text>
-        </View>
+        <FileLabel title={file.name} caption={formatFileSize(file.sizeBytes)} />
       </View>
     </FileLine>
   );
@@ -89,7 +81,6 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     borderRadius: radius.control,
   },
-  texts: { flex: 1, gap: spacing.xxs },
   progress: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.badge, overflow: 'hidden' },
   progressBar: { position: 'absolute', left: 0, bottom: 0, height: spacing.xs },
 });

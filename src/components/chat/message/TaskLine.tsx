@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { getToday } from '@/domain/dates';
+import { findRoleHolder } from '@/domain/memberships';
 import { getFirstName } from '@/domain/names';
 import type { MessageResponse } from '@/generated';
 import { formatDate, joinParts } from '@/i18n/format';
@@ -23,7 +23,7 @@ export function TaskLine({ task: { taskState, taskDue, assigneeRole, taskClosedB
   const { t } = useTranslation();
   const company = useCurrentCompany();
   const { data: memberships } = useMemberships(company.id);
-  const assignee = memberships?.find(({ role, isSubstitute }) => role === assigneeRole && !isSubstitute)?.user;
+  const assignee = assigneeRole && findRoleHolder(memberships ?? [], assigneeRole)?.user;
   const assigneeName = assignee
     ? getFirstName(assignee.displayName)
     : assigneeRole && t(`common.roles.${assigneeRole}`);

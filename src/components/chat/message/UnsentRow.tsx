@@ -1,16 +1,15 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import type { OutboxEntry, SendError } from '@/domain/chat/outbox';
 import type { RowPosition } from '@/domain/chat/rows';
 import { translateCode } from '@/i18n';
 import { useChatServices } from '@/state/chat/services';
 import { Banner } from '@/ui/Banner';
 import { Chip } from '@/ui/Chip';
+import { ChipGroup } from '@/ui/ChipGroup';
 import { showError } from '@/ui/feedback';
 import { spacing } from '@/ui/theme';
-
 import { Bubble } from './Bubble';
 import type { MessageActions } from './MessageActions';
 import { MessageFooter } from './MessageFooter';
@@ -60,7 +59,7 @@ function Rejection({ entry, error, onDelete }: { entry: OutboxEntry; error: Send
         title={`${rejectedFile?.name ?? t('chat.status.failed')}:`}
         text={translateCode('errors', error.code, error.values)}
       >
-        <View style={styles.actions}>
+        <ChipGroup>
           {rejectedFile && hasOtherContent && (
             <Chip
               label={t('chat.menu.sendWithoutFile')}
@@ -72,7 +71,7 @@ function Rejection({ entry, error, onDelete }: { entry: OutboxEntry; error: Send
             onPress={() => void outbox.retryEntry(entry.request.clientTempId).catch(showError)}
           />
           <Chip label={t('common.delete')} onPress={onDelete} />
-        </View>
+        </ChipGroup>
       </Banner>
     </View>
   );
@@ -80,5 +79,4 @@ function Rejection({ entry, error, onDelete }: { entry: OutboxEntry; error: Send
 
 const styles = StyleSheet.create({
   rejection: { paddingTop: spacing.xs, paddingHorizontal: spacing.md },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

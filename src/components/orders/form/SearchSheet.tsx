@@ -1,10 +1,9 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
 import { QueryView } from '@/components/common/QueryView';
+import { ShowMoreButton } from '@/components/common/ShowMoreButton';
 import type { PagedQuery } from '@/state/usePagedQuery';
-import { Button } from '@/ui/Button';
 import { SearchField } from '@/ui/SearchField';
 import { Sheet, type SheetProps } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
@@ -52,9 +51,7 @@ export function SearchResults<Item>({ query, emptyText, renderItem }: SearchResu
               {emptyText}
             </Text>
           )}
-          {query.hasNextPage && (
-            <Button variant="plain" label={t('orders.showMore')} onPress={() => void query.fetchNextPage()} />
-          )}
+          {query.hasNextPage && <ShowMoreButton query={query} />}
         </View>
       )}
     </QueryView>

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { ActivityRow } from '@/components/activity/ActivityRow';
 import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
@@ -8,7 +7,8 @@ import type { ActivityCategory } from '@/generated';
 import { formatDay } from '@/i18n/format';
 import { useActivity } from '@/state/activity';
 import { useCurrentCompany } from '@/state/companies';
-import { Chip, ChipRow } from '@/ui/Chip';
+import { ChipRow } from '@/ui/Chip';
+import { RadioChips } from '@/ui/ChipGroup';
 import { SearchField } from '@/ui/SearchField';
 import { Toolbar } from '@/ui/Toolbar';
 
@@ -25,15 +25,11 @@ export default function ActivityScreen() {
       <Toolbar>
         <SearchField placeholder={t('activity.search')} onSearch={setSearchQuery} />
         <ChipRow>
-          {CATEGORIES.map((category) => (
-            <Chip
-              key={category ?? 'all'}
-              role="radio"
-              label={t(`activity.categories.${category ?? 'all'}`)}
-              isSelected={category === selectedCategory}
-              onPress={() => setSelectedCategory(category)}
-            />
-          ))}
+          <RadioChips
+            options={CATEGORIES.map((value) => ({ value, label: t(`activity.categories.${value ?? 'all'}`) }))}
+            value={selectedCategory}
+            onChange={setSelectedCategory}
+          />
         </ChipRow>
       </Toolbar>
       <PagedList

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
 import { NotificationBell } from '@/components/notifications/NotificationBell';
@@ -8,7 +7,8 @@ import { ClientRow } from '@/components/staff/ClientRow';
 import { joinParts } from '@/i18n/format';
 import { type CompanyFilter, useCompanies, useCompanyCounts } from '@/state/companies';
 import { useProfile } from '@/state/profile';
-import { Chip, ChipRow } from '@/ui/Chip';
+import { ChipRow } from '@/ui/Chip';
+import { RadioChips } from '@/ui/ChipGroup';
 import { SearchField } from '@/ui/SearchField';
 import { Toolbar } from '@/ui/Toolbar';
 
@@ -45,15 +45,11 @@ export default function ClientsScreen() {
       <Toolbar>
         <SearchField placeholder={t('staff.clients.search')} onSearch={setSearchQuery} />
         <ChipRow>
-          {(Object.keys(FILTERS) as FilterName[]).map((name) => (
-            <Chip
-              key={name}
-              role="radio"
-              label={getFilterLabel(name)}
-              isSelected={name === filterName}
-              onPress={() => setFilterName(name)}
-            />
-          ))}
+          <RadioChips
+            options={(Object.keys(FILTERS) as FilterName[]).map((value) => ({ value, label: getFilterLabel(value) }))}
+            value={filterName}
+            onChange={setFilterName}
+          />
         </ChipRow>
       </Toolbar>
       <PagedList

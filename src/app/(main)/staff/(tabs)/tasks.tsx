@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { Screen } from '@/components/common/Screen';
 import { TaskList } from '@/components/tasks/TaskList';
 import type { TaskFilter } from '@/state/tasks';
 import { Chip, ChipRow } from '@/ui/Chip';
+import { RadioChips } from '@/ui/ChipGroup';
 import { Toolbar } from '@/ui/Toolbar';
 
 const FILTERS = { mine: { isMine: true }, all: {}, done: { state: 'done' } } satisfies Record<string, TaskFilter>;
@@ -19,15 +19,14 @@ export default function StaffTasksScreen() {
     <Screen isLarge hasBack={false} title={t('tasks.title')} subtitle={t('tasks.allClients')}>
       <Toolbar>
         <ChipRow>
-          {(Object.keys(FILTERS) as FilterName[]).map((name) => (
-            <Chip
-              key={name}
-              role="radio"
-              label={t(`tasks.filters.${name}`)}
-              isSelected={name === filterName}
-              onPress={() => setFilterName(name)}
-            />
-          ))}
+          <RadioChips
+            options={(Object.keys(FILTERS) as FilterName[]).map((value) => ({
+              value,
+              label: t(`tasks.filters.${value}`),
+            }))}
+            value={filterName}
+            onChange={setFilterName}
+          />
           <Chip icon="calendar" label={t('tasks.deadlines')} onPress={() => router.push('/staff/deadlines')} />
         </ChipRow>
       </Toolbar>

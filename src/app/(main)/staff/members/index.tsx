@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-
 import { Screen } from '@/components/common/Screen';
 import { StaffList } from '@/components/members/StaffList';
 import { EditableStaffRow } from '@/components/members/StaffRow';
@@ -8,7 +7,7 @@ export default function StaffMembersScreen() {
   const { t } = useTranslation();
   return (
     <Screen title={t('members.staff.title')}>
-      <StaffList renderItem={(member) => <EditableStaffRow member={member} />} />
+      <StaffList renderItem={(member) => <EditableStaffRow key={member.id} member={member} />} />
     </Screen>
   );
 }

@@ -1,7 +1,5 @@
-import { setStringAsync } from 'expo-clipboard';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-
 import { Screen } from '@/components/common/Screen';
 import { formatCounterpartyDetails, listDetailSections } from '@/components/company/detailSections';
 import { hasPermission } from '@/domain/permissions';
@@ -9,17 +7,15 @@ import { useCurrentCompany } from '@/state/companies';
 import { ActionBar } from '@/ui/ActionBar';
 import { Button } from '@/ui/Button';
 import { RowCard } from '@/ui/Card';
-import { showError, showSuccess } from '@/ui/feedback';
 import { HeaderButton } from '@/ui/Header';
 import { DetailRow } from '@/ui/Row';
 import { ScrollContent } from '@/ui/ScrollContent';
+import { copyText } from '@/ui/systemActions';
 
 export default function CompanyDetailsScreen() {
   const { t } = useTranslation();
   const company = useCurrentCompany();
-  const copyDetails = () => {
-    setStringAsync(formatCounterpartyDetails(company)).then(() => showSuccess(t('company.details.copied')), showError);
-  };
+  const copyDetails = () => copyText(formatCounterpartyDetails(company), t('company.details.copied'));
 
   return (
     <Screen

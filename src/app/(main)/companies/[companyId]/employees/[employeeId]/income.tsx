@@ -1,7 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
 import { EmployeeLoader, type EmployeeProps } from '@/components/employees/EmployeeLoader';
@@ -12,7 +11,8 @@ import { useCurrentCompany } from '@/state/companies';
 import { useYearIncome } from '@/state/payroll/entries';
 import { ActionBar } from '@/ui/ActionBar';
 import { Button } from '@/ui/Button';
-import { Chip, ChipRow } from '@/ui/Chip';
+import { ChipRow } from '@/ui/Chip';
+import { RadioChips } from '@/ui/ChipGroup';
 import { HeaderButton } from '@/ui/Header';
 import { Toolbar } from '@/ui/Toolbar';
 
@@ -26,6 +26,7 @@ function Income({ employee }: EmployeeProps) {
   const { month = addMonths(today, -1) } = useLocalSearchParams<{ month?: string }>();
   const hireYear = getYear(employee.hireDate);
   const [year, setYear] = useState(Math.max(getYear(month), hireYear));
+  const years = listYears(hireYear, Math.max(hireYear, getYear(addMonths(today, 1))));
   const incomeQuery = useYearIncome(employee.id, year);
   const path = getEmployeePath(employee);
 
@@ -39,15 +40,11 @@ function Income({ employee }: EmployeeProps) {
     >
       <Toolbar>
         <ChipRow>
-          {listYears(hireYear, Math.max(hireYear, getYear(addMonths(today, 1)))).map((value) => (
-            <Chip
-              key={value}
-              role="radio"
-              label={String(value)}
-              isSelected={value === year}
-              onPress={() => setYear(value)}
-            />
-          ))}
+          <RadioChips
+            options={years.map((value) => ({ value, label: String(value) }))}
+            value={year}
+            onChange={setYear}
+          />
         </ChipRow>
       </Toolbar>
       <QueryView query={incomeQuery}>
