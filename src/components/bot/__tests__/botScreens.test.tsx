@@ -34,7 +34,10 @@ beforeEach(() => {
   defaultHttpMock.onGet(EMPLOYEES_PATH).reply(200, buildPage([buildEmployee()]));
   defaultHttpMock
     .onPost(PREVIEWS_PATH)
-    .reply(200, buildBotJobPreview({ amounts: AMOUNTS, holidays: ['2027-03-08'], payBy: '2027-02-25' }));
+    .reply(
+      200,
+      buildBotJobPreview({ amounts: AMOUNTS, paidDayCount: 13, holidays: ['2027-03-08'], payBy: '2027-02-25' }),
+    );
 });
 
 test('asks for an employee first', async () => {
