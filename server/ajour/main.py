@@ -18,6 +18,7 @@ from ajour.core.bundled_articles import install_articles, read_bundled_articles
 from ajour.core.services import Services
 from ajour.db.engine import create_engine
 from ajour.domain.sign_in import generate_sign_in_code
+from ajour.gateways import socket_json
 from ajour.gateways.integrations.addresses import IntegrationAddresses
 from ajour.gateways.integrations.gateway import IntegrationGateway
 from ajour.gateways.mail import MailGateway, SmtpMailGateway
@@ -97,6 +98,7 @@ def build_socket_server(redis_url: str | None) -> socketio.AsyncServer:
         async_mode="asgi",
         transports=["websocket"],
         cors_allowed_origins=[],
+        json=socket_json,
         serializer=ValidatedPacket,
     )
 

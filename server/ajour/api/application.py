@@ -1,3 +1,5 @@
+from functools import partial
+
 import socketio
 from fastapi import FastAPI
 from starlette.types import Lifespan
@@ -34,5 +36,6 @@ def build_api(services: Services, lifespan: Lifespan[FastAPI]) -> FastAPI:
     socket_server = services.publisher.socket_server
     register_connection_handlers(socket_server, services)
     register_event_handler(socket_server, services)
-    app.mount("/socket.io", socketio.ASGIApp(socket_server))
+    # In front of the router, whose frames an open socket would otherwise keep in memory.
+    app.add_middleware(partial(socketio.ASGIApp, socket_server))
     return app

@@ -32,7 +32,7 @@ def get_company_audience(company_id: UUID, *, is_confidential: bool) -> list[str
 
 def queue_event(session: AsyncSession, name: str, source: object, *, audience: list[str]) -> None:
     """Queue the event `name`. Its payload is read from `source` now, with the schema that SERVER_EVENTS names."""
-    payload = SERVER_EVENTS[name].model_validate(source).model_dump(mode="json")
+    payload = SERVER_EVENTS[name].model_validate(source)
     session.info.setdefault("events", []).append(Event(name, payload, audience))
 
 

@@ -33,16 +33,22 @@ class FileProperties:
 
 
 def inspect_file(path: Path) -> FileProperties:
-    content = path.read_bytes()
-    if not content:
+    with path.open("rb") as file:
+        header = file.read(PDF_HEADER_SEARCH_BYTES)
+        file.seek(0)
+        sha256 = hashlib.file_digest(file, "sha256").hexdigest()
+    if not header:
         raise InvalidInputError("file_empty", "file has 0 bytes")
-    sha256 = hashlib.sha256(content).hexdigest()
-    if content.startswith(IMAGE_SIGNATURES) or b"%PDF-" not in content[:PDF_HEADER_SEARCH_BYTES]:
+    if header.startswith(IMAGE_SIGNATURES) or b"%PDF-" not in header:
         return inspect_image(path, sha256)
-    # PDFium repairs a truncated file silently, without its last pages.
+    validate_pdf_end(path.read_bytes())
+    return inspect_pdf(path, sha256)
+
+
+def validate_pdf_end(content: bytes) -> None:
+    """PDFium repairs a truncated file silently, without its last pages."""
     if content.rfind(b"%%EOF") <= content.rfind(b" obj"):
         raise InvalidInputError("file_damaged", "PDF has no end-of-file marker after its last object")
-    return inspect_pdf(path, sha256)
 
 
 def inspect_pdf(path: Path, sha256: str) -> FileProperties:

@@ -1,7 +1,7 @@
 from dataclasses import dataclass
-from typing import Any
 
 import socketio
+from pydantic import BaseModel
 from redis.asyncio import Redis
 
 # Holds the sockets whose connect handler is running. python-socketio ignores `disconnect` for such a socket, so
@@ -12,7 +12,7 @@ CONNECTING_ROOM = "connecting"
 @dataclass(frozen=True)
 class Event:
     name: str
-    payload: dict[str, Any]
+    payload: BaseModel
     rooms: list[str]
 
 

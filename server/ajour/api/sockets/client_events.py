@@ -1,6 +1,6 @@
 """Handles the events that the app emits. Each one is acknowledged, with its result or with {"error": ...}."""
 
-from typing import Any, TypeVar
+from typing import TypeVar
 from uuid import UUID
 
 import socketio
@@ -17,7 +17,7 @@ from ajour.core.services import Services
 from ajour.domain.errors import InvalidInputError
 from ajour.domain.roles import Permission
 from ajour.schemas.base import ApiModel
-from ajour.schemas.chat import SendMessageRequest, TypingRequest
+from ajour.schemas.chat import EmptyAck, SendMessageAck, SendMessageRequest, TypingRequest
 
 Request = TypeVar("Request", bound=ApiModel)
 
@@ -25,25 +25,25 @@ Request = TypeVar("Request", bound=ApiModel)
 def register_event_handler(server: socketio.AsyncServer, services: Services) -> None:
     send_queue = SendQueue(services)
 
-    async def dispatch_event(name: str, auth_session_id: UUID, payload: object) -> dict[str, Any]:
+    async def dispatch_event(name: str, auth_session_id: UUID, payload: object) -> ApiModel:
         """Each handler checks the session again, because it can expire while the socket stays open."""
         match name:
             case "message:send":
                 request = parse_payload(SendMessageRequest, payload)
-                return {"message": await send_queue.submit_message(auth_session_id, request)}
+                return SendMessageAck(message=await send_queue.submit_message(auth_session_id, request))
             case "typing:send":
                 await send_typing(services, auth_session_id, parse_payload(TypingRequest, payload))
-                return {}
+                return EmptyAck()
         raise InvalidInputError("invalid_input", "event name is neither message:send nor typing:send")
 
-    async def acknowledge_event(name: str, sid: str, payload: object = None, *_arguments: object) -> dict[str, Any]:
+    async def acknowledge_event(name: str, sid: str, payload: object = None, *_arguments: object) -> object:
         try:
             socket_session = await server.get_session(sid)
             return await dispatch_event(name, socket_session["auth_session_id"], payload)
         except Exception as error:
             # python-socketio sends no acknowledgement for an exception, and the app would resend until its timeout.
             _, body = describe_error(error)
-            return {"error": body.model_dump(mode="json")}
+            return {"error": body}
 
     server.on("*", acknowledge_event)
 

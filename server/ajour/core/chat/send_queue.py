@@ -95,8 +95,8 @@ class SendQueue:
         self.queued_sends: list[QueuedSend] = []
         self.writer: asyncio.Task[None] | None = None
 
-    async def submit_message(self, auth_session_id: UUID, request: SendMessageRequest) -> dict[str, Any]:
-        """Commit and publish the message, and return its MessageResponse as JSON data."""
+    async def submit_message(self, auth_session_id: UUID, request: SendMessageRequest) -> MessageResponse:
+        """Return the message after it is committed and published."""
         if request.merge_photos:
             async with self.open_transaction(auth_session_id, request.company_id) as (session, access):
                 request = await merge_photos(session, self.services, access, request)
@@ -132,17 +132,17 @@ class SendQueue:
             result = await connection.execute(BATCH_STATEMENT, {**arrays, NOW.key: self.services.get_time()})
         return {row.company_id: row for row in result}
 
-    async def publish_row(self, row: MessageRow) -> dict[str, Any]:
+    async def publish_row(self, row: MessageRow) -> MessageResponse:
         author = {"id": row.author_id, "display_name": row.display_name, "photo_media_id": row.photo_media_id}
-        payload = build_text_response(row, author).model_dump(mode="json")
+        payload = build_text_response(row, author)
         audience = get_company_audience(row.company_id, is_confidential=row.is_confidential)
         await publish_committed_events(self.services.publisher, [Event("message:new", payload, audience)])
         return payload
 
-    async def send_in_transaction(self, auth_session_id: UUID, request: SendMessageRequest) -> dict[str, Any]:
+    async def send_in_transaction(self, auth_session_id: UUID, request: SendMessageRequest) -> MessageResponse:
         async with self.open_transaction(auth_session_id, request.company_id) as (session, access):
             message = await send_message(session, access, request, now=self.services.get_time())
-        return MessageResponse.model_validate(message).model_dump(mode="json")
+        return MessageResponse.model_validate(message)
 
     @asynccontextmanager
     async def open_transaction(

@@ -53,13 +53,13 @@ async def test_concurrent_sends_share_one_statement(
 ):
     with record_queries() as statements:
         messages = await asyncio.gather(submit_message(owner, company), submit_message(manager, other_company))
-    assert [message["authorRole"] for message in messages] == ["owner", "manager"]
+    assert [message.author_role for message in messages] == ["owner", "manager"]
     assert len(statements) == 1
 
 
 async def test_batched_message_equals_the_fetched_one(submit_message, api, company, owner):
     message = await submit_message(owner, company, is_confidential=True)
-    assert (await fetch_messages(api(owner), company))["items"] == [message]
+    assert (await fetch_messages(api(owner), company))["items"] == [message.model_dump(mode="json")]
 
 
 async def test_batched_and_unbatched_sends_keep_their_order(submit_message, api, company, owner, publisher):
@@ -81,7 +81,7 @@ async def test_bad_message_does_not_fail_its_batch(submit_message, company, owne
     sends = [submit_message(owner, company, body="NUL \x00"), submit_message(other_owner, other_company)]
     error, message = await asyncio.gather(*sends, return_exceptions=True)
     assert isinstance(error, Exception)
-    assert message["body"] == "Hello"
+    assert message.body == "Hello"
 
 
 async def test_revoked_session_cannot_send(submit_message, services, company, owner):
@@ -101,7 +101,7 @@ async def test_locked_row_delays_only_its_company(
         await submit_message(other_owner, other_company)
         await submit_message(other_owner, other_company, is_task=True)
         assert not any(send.done() for send in delayed_sends)
-    assert len({message["createdAt"] for message in await asyncio.gather(*delayed_sends)}) == send_count
+    assert len({message.created_at for message in await asyncio.gather(*delayed_sends)}) == send_count
 
 
 async def test_member_removed_during_the_lock_wait_cannot_send(submit_message, services, company, owner):
