@@ -87,7 +87,6 @@ MemberAccess = Annotated[CompanyAccess, Depends(build_access_dependency(Permissi
 ConfidentialAccess = Annotated[CompanyAccess, Depends(build_access_dependency(Permission.CONFIDENTIAL))]
 OwnerAccess = Annotated[CompanyAccess, Depends(build_access_dependency(Permission.OWNER))]
 TeamAccess = Annotated[CompanyAccess, Depends(build_access_dependency(Permission.TEAM))]
-ManagerAccess = Annotated[CompanyAccess, Depends(build_access_dependency(Permission.MANAGER))]
 
 
 async def reserve_resource_id(

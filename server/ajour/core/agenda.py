@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from ajour.core.access import CompanyAccess, build_access_filter
 from ajour.core.document_requests import select_visible_requests
+from ajour.core.orders.queries import build_awaiting_filter
 from ajour.core.tax_calendar import build_deadline_responses, list_calendar_entries
 from ajour.db.attachments import Attachment
 from ajour.db.companies import Company
@@ -15,11 +16,9 @@ from ajour.db.demands import Demand
 from ajour.db.document_requests import DocumentRequest, RequestAnswer
 from ajour.db.messages import Message
 from ajour.db.orders import PaymentOrder
-from ajour.domain.dates import get_local_date
 from ajour.domain.demands import DemandState
 from ajour.domain.document_requests import FINISHED_REQUEST_STATES, OUTSTANDING_REQUEST_STATES, RequestState
 from ajour.domain.documents import ReviewState
-from ajour.domain.orders import OrderState
 from ajour.domain.roles import Permission
 from ajour.schemas.agenda import AgendaMonth, AgendaResponse
 from ajour.schemas.tax_calendar import DeadlineResponse
@@ -36,7 +35,7 @@ async def build_agenda(session: AsyncSession, access: CompanyAccess, *, now: dat
     is_complete = access.has_permission(Permission.CONFIDENTIAL)
     months = await list_unfinished_months(session, access)
     returned_documents, returned_count = await fetch_section(session, select_returned_documents(access))
-    orders, order_count = await fetch_section(session, select_awaiting_orders(company, now)) if is_complete else ([], 0)
+    orders, order_count = await fetch_section(session, select_awaiting_orders(access, now)) if is_complete else ([], 0)
     return AgendaResponse(
         document_count=returned_count + sum(month.total_count - month.sent_count for month in months),
         order_count=order_count,
@@ -93,16 +92,9 @@ def select_returned_documents(access: CompanyAccess) -> Select[Attachment]:
     )
 
 
-def select_awaiting_orders(company: Company, now: datetime) -> Select[PaymentOrder]:
-    return (
-        select(PaymentOrder)
-        .where(
-            PaymentOrder.company_id == company.id,
-            PaymentOrder.state == OrderState.AWAITING,
-            PaymentOrder.due_date >= get_local_date(now, company.time_zone),
-        )
-        .order_by(PaymentOrder.due_date, PaymentOrder.number)
-    )
+def select_awaiting_orders(access: CompanyAccess, now: datetime) -> Select[PaymentOrder]:
+    statement = select(PaymentOrder).where(build_awaiting_filter(access, now))
+    return statement.order_by(PaymentOrder.due_date, PaymentOrder.number)
 
 
 async def list_open_demands(session: AsyncSession, company: Company) -> list[Demand]:

@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import ColumnElement, Numeric, Select, SQLColumnExpression, case, cast, func, select
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, case, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
@@ -12,10 +12,9 @@ from ajour.db.attachments import Attachment
 from ajour.db.companies import Company
 from ajour.db.media import Media
 from ajour.db.messages import Message
-from ajour.db.search import build_search_filter
+from ajour.db.search import build_amount_columns, build_search_filter
 from ajour.db.users import User
 from ajour.domain.documents import DocType, MediaVisibility, ReviewState
-from ajour.domain.money import KOPECKS_PER_RUBLE
 from ajour.domain.roles import Permission
 from ajour.schemas.attachments import ArchiveQuery, AttachmentDetails, AttachmentResponse, AttachmentSearchQuery
 from ajour.schemas.base import Page
@@ -28,6 +27,10 @@ DOC_TYPE_KEYWORDS = {
     DocType.CONTRACT: "договор contract",
     DocType.BANK: "банк bank",
 }
+NUMBER_COLUMNS = [
+    func.to_char(Attachment.document_date, "DD.MM.YYYY"),
+    *build_amount_columns(Attachment.amount_kopecks),
+]
 
 
 async def list_attachments(
@@ -71,7 +74,7 @@ def build_queue_filter(user: User) -> ColumnElement[bool]:
 
 def select_matching_attachments(search_query: str, *extra_columns: SQLColumnExpression[str]) -> Select[Attachment]:
     doc_type_keywords = case(DOC_TYPE_KEYWORDS, value=Attachment.doc_type)
-    number_columns = build_number_columns() if any(map(str.isdigit, search_query)) else []
+    number_columns = NUMBER_COLUMNS if any(map(str.isdigit, search_query)) else []
     search_filter = build_search_filter(
         search_query,
         Media.file_name,
@@ -90,13 +93,6 @@ def select_matching_attachments(search_query: str, *extra_columns: SQLColumnExpr
         # that estimate, so it reads the index in order and stops when the page is full.
         .where(func.coalesce(search_filter, False))
     )
-
-
-def build_number_columns() -> list[ColumnElement[str]]:
-    """Spell the date as 31.12.2026, and the amount as 12,500.50, 12500.50 and 12500,50."""
-    amount = func.to_char(cast(Attachment.amount_kopecks, Numeric) / KOPECKS_PER_RUBLE, "FM999,999,990.00")
-    document_date = func.to_char(Attachment.document_date, "DD.MM.YYYY")
-    return [document_date, amount, func.replace(amount, ",", ""), func.translate(amount, ".,", ",")]
 
 
 async def load_details(session: AsyncSession, attachments: Sequence[Attachment]) -> list[AttachmentDetails]:

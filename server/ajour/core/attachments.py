@@ -31,7 +31,13 @@ async def get_attachment(
 
 
 async def create_attachments(
-    session: AsyncSession, access: CompanyAccess, files: MessageFiles, *, is_confidential: bool, now: datetime
+    session: AsyncSession,
+    access: CompanyAccess,
+    files: MessageFiles,
+    *,
+    returned: Attachment | None,
+    is_confidential: bool,
+    now: datetime,
 ) -> list[Attachment]:
     """Return the rows for `Message.attachments` of a new message. The caller holds the company's lock."""
     attachments = [
@@ -50,8 +56,8 @@ async def create_attachments(
     ]
     if not attachments:
         return []
-    if files.replaces_attachment_id is not None:
-        await replace_returned_attachment(session, files.replaces_attachment_id, attachments[0], access, now=now)
+    if returned is not None:
+        await replace_returned_attachment(session, returned, attachments[0], now=now)
     originals = await session.scalars(select_copies(attachments).where(Attachment.duplicate_of_id.is_(None)))
     flag_duplicates([*originals, *attachments])
     for attachment in attachments:
@@ -59,28 +65,29 @@ async def create_attachments(
     return attachments
 
 
-async def replace_returned_attachment(
-    session: AsyncSession, returned_id: UUID, replacement: Attachment, access: CompanyAccess, *, now: datetime
-) -> None:
-    """Mark the returned attachment as sent again, and give `replacement` the details that the team entered for it."""
+async def find_returned_attachment(
+    session: AsyncSession, access: CompanyAccess, attachment_id: UUID | None
+) -> Attachment | None:
+    """Return None if the team accepted or removed it while its replacement was queued, which is still delivered."""
+    if attachment_id is None:
+        return None
     returned = await session.scalar(
-        select(Attachment).where(
-            Attachment.id == returned_id,
-            Attachment.company_id == access.company.id,
-            Attachment.review_state == ReviewState.RETURNED,
-        )
+        select(Attachment).filter_by(id=attachment_id, company_id=access.company.id, review_state=ReviewState.RETURNED)
     )
-    # The team may have accepted or removed it while the message was queued; the new file is still delivered.
-    if returned is None:
-        return
-    if returned.is_confidential:
+    if returned is not None and returned.is_confidential:
         access.require_permission(Permission.CONFIDENTIAL)
+    return returned
+
+
+async def replace_returned_attachment(
+    session: AsyncSession, returned: Attachment, replacement: Attachment, *, now: datetime
+) -> None:
+    """Mark `returned` as sent again, and give `replacement` the details that the team entered for it."""
     returned.is_replaced = True
-    if replacement.is_confidential or not returned.is_confidential:
-        replacement.doc_type = replacement.doc_type or returned.doc_type
-        replacement.document_date = returned.document_date
-        replacement.counterparty = returned.counterparty
-        replacement.amount_kopecks = returned.amount_kopecks
+    replacement.doc_type = replacement.doc_type or returned.doc_type
+    replacement.document_date = returned.document_date
+    replacement.counterparty = returned.counterparty
+    replacement.amount_kopecks = returned.amount_kopecks
     await mark_messages_updated(session, Message.id == returned.message_id, now=now)
 
 

@@ -1,6 +1,6 @@
 """A user's companies with the state of each chat: the client's company picker and the staff's Clients list."""
 
-from datetime import UTC, datetime
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, ScalarSelect, exists, func, select
@@ -16,13 +16,12 @@ from ajour.db.messages import Message, ReadMarker
 from ajour.db.search import build_search_filter
 from ajour.db.users import User
 from ajour.domain.companies import CompanyState
+from ajour.domain.dates import EPOCH
 from ajour.domain.demands import DemandState
 from ajour.domain.messages import MAX_UNREAD_COUNT, MessageKind, TaskState
 from ajour.domain.roles import CLIENT_ROLES, TEAM_ROLES
 from ajour.schemas.base import Page
 from ajour.schemas.company_list import CompanyCounts, CompanyListItem, CompanyListQuery
-
-EPOCH = datetime.fromtimestamp(0, UTC)
 
 
 async def list_companies(session: AsyncSession, query: CompanyListQuery, user: User) -> Page[CompanyListItem]:

@@ -22,10 +22,6 @@ def get_company_room(company_id: UUID, *, is_confidential: bool) -> str:
     return f"company:{company_id}:confidential" if is_confidential else f"company:{company_id}"
 
 
-def get_user_audience(user_id: UUID) -> list[str]:
-    return [get_user_room(user_id)]
-
-
 def get_company_audience(company_id: UUID, *, is_confidential: bool) -> list[str]:
     return [get_company_room(company_id, is_confidential=is_confidential), MANAGERS_ROOM]
 

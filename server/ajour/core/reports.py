@@ -25,7 +25,7 @@ from ajour.domain.dates import get_local_date
 from ajour.domain.documents import MediaVisibility
 from ajour.domain.errors import InvalidInputError
 from ajour.domain.notifications import NotificationKind
-from ajour.domain.reports import list_contained_periods
+from ajour.domain.periods import list_contained_periods
 from ajour.domain.roles import Permission
 from ajour.schemas.reports import NewReport, ReportListQuery
 

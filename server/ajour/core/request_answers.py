@@ -15,7 +15,7 @@ from ajour.db.media import Media
 from ajour.db.messages import Message
 from ajour.domain.document_requests import FINISHED_REQUEST_STATES, RequestState, derive_request_state
 from ajour.domain.documents import MediaVisibility, ReviewState
-from ajour.domain.periods import get_month_end
+from ajour.domain.months import get_month_end
 from ajour.domain.roles import CLIENT_ROLES, Permission
 from ajour.schemas.document_requests import DocumentRequestDetails, DocumentRequestResponse
 

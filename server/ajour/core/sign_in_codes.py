@@ -1,7 +1,6 @@
 """One-time codes that prove ownership of a normalized identifier."""
 
 import hmac
-import math
 from datetime import datetime, timedelta
 
 import structlog
@@ -13,7 +12,7 @@ from ajour.core.locks import lock_key
 from ajour.core.services import Services
 from ajour.db.users import SignInCode
 from ajour.domain import sign_in
-from ajour.domain.errors import AppError, RateLimitError, UnauthorizedError
+from ajour.domain.errors import AppError, UnauthorizedError, build_rate_limit_error
 from ajour.domain.language import Language
 
 logger = structlog.get_logger()
@@ -81,11 +80,6 @@ async def enforce_rate_limits(session: AsyncSession, identifier: str, client_add
         )
         if oldest_counted_at is not None:
             raise build_rate_limit_error("too_many_codes", oldest_counted_at + window - now)
-
-
-def build_rate_limit_error(error_code: str, wait_time: timedelta) -> RateLimitError:
-    seconds = max(1, math.ceil(wait_time.total_seconds()))
-    return RateLimitError(error_code, f"request a new code in {seconds} s", {"retryAfterSeconds": seconds})
 
 
 def hash_code(secret_key: str, identifier: str, code: str) -> str:

@@ -19,7 +19,7 @@ from ajour.db.users import User
 from ajour.domain.companies import CompanyState
 from ajour.domain.dates import get_local_date
 from ajour.domain.periods import normalize_period
-from ajour.domain.report_forms import ReportForm
+from ajour.domain.reports import ReportForm
 from ajour.domain.tax_calendar.deadlines import Deadline, DeadlineState, list_deadlines
 from ajour.domain.tax_calendar.rules import TaxPayment
 from ajour.schemas.base import Page

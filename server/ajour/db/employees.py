@@ -8,8 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from ajour.db.base import CompanyResource
 from ajour.domain.payroll.history import AbsencePeriod
-from ajour.domain.payroll.kinds import AbsenceKind, EntrySource
-from ajour.domain.payroll.payment_type import PaymentType
+from ajour.domain.payroll.kinds import AbsenceKind, EntrySource, PaymentType
 
 
 class Employee(CompanyResource):

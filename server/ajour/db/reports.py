@@ -6,8 +6,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from ajour.db.base import CompanyResource
 from ajour.db.media import Media
-from ajour.domain.report_forms import ReportForm
-from ajour.domain.reports import ReportAuthority
+from ajour.domain.reports import ReportAuthority, ReportForm
 
 
 class Report(CompanyResource):

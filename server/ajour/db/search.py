@@ -4,13 +4,16 @@ import re
 import unicodedata
 
 import snowballstemmer
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, func, true
+from sqlalchemy import ColumnElement, Numeric, SQLColumnExpression, and_, cast, func, true
+
+from ajour.domain.money import KOPECKS_PER_RUBLE
+from ajour.domain.text import fold_case
 
 MIN_STEM_LENGTH = 3
 
 
 def extract_search_terms(query: str) -> list[str]:
-    words = unicodedata.normalize("NFC", query).lower().replace("ё", "е").split()
+    words = fold_case(unicodedata.normalize("NFC", query)).split()
     stems = snowballstemmer.stemmer("russian").stemWords(words)
     return [stem if len(stem) >= MIN_STEM_LENGTH else word for word, stem in zip(words, stems, strict=True)]
 
@@ -27,3 +30,9 @@ def build_term_pattern(term: str) -> str:
         f"[{character}{character.upper()}]" if character.isalpha() else re.escape(character) for character in term
     )
     return pattern.replace("еЕ", "еЕёЁ")
+
+
+def build_amount_columns(amount_kopecks: SQLColumnExpression[int | None]) -> list[ColumnElement[str]]:
+    """Spell an amount as people search for it: 12,500.50, 12500.50 and 12500,50."""
+    amount = func.to_char(cast(amount_kopecks, Numeric) / KOPECKS_PER_RUBLE, "FM999,999,999,999,999,990.00")
+    return [amount, func.replace(amount, ",", ""), func.translate(amount, ".,", ",")]

@@ -4,6 +4,7 @@ import re
 from enum import StrEnum
 
 from ajour.domain.companies import LegalForm
+from ajour.domain.text import fold_case
 
 # Prefixes from the Bank of Russia's chart of accounts.
 BUSINESS_ACCOUNT_PREFIXES = ("405", "406", "407", "40802", "40807")
@@ -30,7 +31,7 @@ def is_supplier_payment(*, payee_account: str, payee_inn: str, payer_inn: str) -
 
 
 def extract_words(text: str) -> list[str]:
-    return re.findall(r"\w+", text.casefold().replace("ё", "е"))
+    return re.findall(r"\w+", fold_case(text))
 
 
 def is_same_purpose(first: str, second: str) -> bool:

@@ -1,7 +1,8 @@
-from datetime import date, datetime
+from datetime import UTC, date, datetime
 from zoneinfo import ZoneInfo
 
 DEFAULT_TIME_ZONE = "Europe/Moscow"
+EPOCH = datetime.fromtimestamp(0, UTC)
 
 
 def get_local_date(moment: datetime, time_zone: str) -> date:

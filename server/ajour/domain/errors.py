@@ -1,5 +1,7 @@
 """Errors that reach the caller. The app words each one from `code` and `values`; `message` is for developers."""
 
+import math
+from datetime import timedelta
 from typing import ClassVar
 
 ErrorValues = dict[str, str | int]
@@ -51,3 +53,8 @@ class RateLimitError(AppError):
 
 class UnavailableError(AppError):
     status_code = 503
+
+
+def build_rate_limit_error(code: str, wait_time: timedelta) -> RateLimitError:
+    seconds = max(1, math.ceil(wait_time.total_seconds()))
+    return RateLimitError(code, f"rate limit reached, retry in {seconds} s", {"retryAfterSeconds": seconds})

@@ -4,10 +4,11 @@ import re
 from collections import Counter
 from datetime import date
 
+from ajour.domain.documents import FILE_EXTENSIONS
+
 # File systems allow 255 bytes for a name, to which the date, a copy number and the extension also count.
 MAX_STEM_SIZE_BYTES = 200
 RESERVED_CHARACTERS = '<>:"/\\|?*'
-EXTENSIONS = {"application/pdf": "pdf", "image/jpeg": "jpg", "image/png": "png", "image/heic": "heic"}
 EXTENSION_PATTERN = re.compile(r"\.(pdf|jpe?g|png|hei[cf])$", re.IGNORECASE)
 
 
@@ -35,4 +36,4 @@ class PathAllocator:
             self.use_counts[base.casefold()] += 1
             candidate = f"{base} ({self.use_counts[base.casefold()]})"
         self.use_counts[candidate.casefold()] += 1
-        return f"{candidate}.{EXTENSIONS[mime]}"
+        return candidate + FILE_EXTENSIONS[mime][0]

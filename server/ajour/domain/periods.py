@@ -1,13 +1,10 @@
 """Reporting periods: a year (2027), a quarter (2027-Q1) or a month (2027-03)."""
 
-from calendar import monthrange
 from datetime import date
 
-from ajour.domain.reports import list_contained_periods
+from ajour.domain.months import get_month_end
 
-
-def get_month_end(day: date) -> date:
-    return day.replace(day=monthrange(day.year, day.month)[1])
+PERIOD_PATTERN = r"^20[0-9]{2}(-(Q[1-4]|0[1-9]|1[0-2]))?$"
 
 
 def get_period_end(period: str) -> date:
@@ -19,6 +16,17 @@ def get_period_end(period: str) -> date:
 def normalize_period(period: str) -> str:
     """Accountants call a form's last report of a year by the year or by its fourth quarter; return the year."""
     return period.removesuffix("-Q4")
+
+
+def list_contained_periods(period: str) -> list[str]:
+    """List `period` itself, and the quarters and months inside it."""
+    year, _, part = period.partition("-")
+    if not part:
+        return [period, *(inner for quarter in range(1, 5) for inner in list_contained_periods(f"{year}-Q{quarter}"))]
+    if part.startswith("Q"):
+        last_month = int(part[1]) * 3
+        return [period, *(f"{year}-{month:02d}" for month in range(last_month - 2, last_month + 1))]
+    return [period]
 
 
 def list_periods_ending_between(first_day: date, last_day: date) -> list[str]:

@@ -1,8 +1,5 @@
 from enum import StrEnum
 
-# A year (2027), a quarter (2027-Q1) or a month (2027-03).
-PERIOD_PATTERN = r"^20[0-9]{2}(-(Q[1-4]|0[1-9]|1[0-2]))?$"
-
 
 class ReportAuthority(StrEnum):
     TAX = "tax"
@@ -11,12 +8,19 @@ class ReportAuthority(StrEnum):
     OTHER = "other"
 
 
-def list_contained_periods(period: str) -> list[str]:
-    """List `period` itself, and the quarters and months inside it."""
-    year, _, part = period.partition("-")
-    if not part:
-        return [period, *(inner for quarter in range(1, 5) for inner in list_contained_periods(f"{year}-Q{quarter}"))]
-    if part.startswith("Q"):
-        last_month = int(part[1]) * 3
-        return [period, *(f"{year}-{month:02d}" for month in range(last_month - 2, last_month + 1))]
-    return [period]
+class ReportForm(StrEnum):
+    """A form in the tax calendar. A report with the same form and period marks its deadline as filed."""
+
+    SIMPLIFIED_TAX_RETURN = "simplified_tax_return"  # Декларация по УСН
+    ADVANCE_TAX_NOTICE = "advance_tax_notice"  # Уведомление об авансе по УСН или по НДФЛ предпринимателя
+    VAT_RETURN = "vat_return"  # Декларация по НДС
+    PROFIT_TAX_RETURN = "profit_tax_return"  # Декларация по налогу на прибыль
+    PERSONAL_TAX_RETURN = "personal_tax_return"  # 3-НДФЛ
+    FINANCIAL_STATEMENTS = "financial_statements"  # Бухгалтерская отчётность
+    PAYROLL_TAX_NOTICE = "payroll_tax_notice"  # Уведомление по НДФЛ за 1-22 число и по взносам
+    MONTH_END_TAX_NOTICE = "month_end_tax_notice"  # Уведомление по НДФЛ с 23 числа до конца месяца
+    CONTRIBUTIONS_REPORT = "contributions_report"  # РСВ
+    WITHHELD_TAX_REPORT = "withheld_tax_report"  # 6-НДФЛ
+    PERSONAL_DATA_REPORT = "personal_data_report"  # Персонифицированные сведения
+    INJURY_INSURANCE_REPORT = "injury_insurance_report"  # ЕФС-1, раздел 2
+    SERVICE_RECORD_REPORT = "service_record_report"  # ЕФС-1, сведения о стаже

@@ -4,6 +4,7 @@ from typing import Protocol
 import httpx
 
 from ajour.domain.errors import UnavailableError
+from ajour.gateways.tls import get_ssl_context
 
 TIMEOUT_SECONDS = 10
 
@@ -20,7 +21,7 @@ class HttpSmsGateway:
     async def send_sms(self, phone: str, text: str) -> None:
         headers = {"Authorization": f"Bearer {self.token}"} if self.token else {}
         try:
-            async with httpx.AsyncClient(timeout=TIMEOUT_SECONDS) as client:
+            async with httpx.AsyncClient(timeout=TIMEOUT_SECONDS, verify=get_ssl_context()) as client:
                 response = await client.post(self.url, json={"phone": phone, "text": text}, headers=headers)
         except httpx.HTTPError as error:
             raise UnavailableError("delivery_failed", f"SMS gateway failed with {type(error).__name__}") from error

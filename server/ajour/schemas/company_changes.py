@@ -2,7 +2,7 @@ from functools import cache
 from typing import Annotated, TypeVar
 from zoneinfo import available_timezones
 
-from pydantic import AfterValidator, Field, field_validator
+from pydantic import AfterValidator, AliasChoices, Field, field_validator
 
 from ajour.domain.companies import MAX_EMPLOYEE_COUNT, MAX_MONTHLY_OPS, CompanyState, Industry, LegalForm, TaxRegime
 from ajour.domain.dates import DEFAULT_TIME_ZONE
@@ -57,7 +57,11 @@ class CompanyUpdate(ApiModel):
     time_zone: TimeZone | None = None
     state: CompanyState | None = None
 
-    fee_override_kopecks: FeeKopecks | None = None
+    fee_override_kopecks: FeeKopecks | None = Field(
+        default=None,
+        validation_alias=AliasChoices("feeOverrideKopecks", "monthlyFeeKopecks"),
+        description="Also accepted as `monthlyFeeKopecks`.",
+    )
     kpp: Kpp | None = None
     oktmo: Oktmo | None = None
     director_name: ShortText | None = None

@@ -38,6 +38,7 @@ ConnectionRequest = Annotated[WarehouseConnection | ErpConnection, Field(discrim
 
 
 class IntegrationResponse(ApiModel):
+    company_id: UUID
     system: IntegrationSystem
     is_available: bool = Field(description="Whether the operator has configured the system's address.")
     state: IntegrationState = IntegrationState.OFF

@@ -4,8 +4,8 @@ from uuid import UUID
 
 from pydantic import Field
 
-from ajour.domain.report_forms import ReportForm
-from ajour.domain.reports import PERIOD_PATTERN, ReportAuthority
+from ajour.domain.periods import PERIOD_PATTERN
+from ajour.domain.reports import ReportAuthority, ReportForm
 from ajour.schemas.base import ApiModel, CalendarDate, PageQuery, SearchQuery, ShortText
 from ajour.schemas.media import MediaResponse
 

@@ -1,6 +1,6 @@
 from datetime import date
 
-from ajour.domain.report_forms import ReportForm
+from ajour.domain.reports import ReportForm
 from ajour.domain.tax_calendar.deadlines import DeadlineState
 from ajour.domain.tax_calendar.rules import TaxPayment
 from ajour.schemas.base import ApiModel, PageQuery, SearchQuery

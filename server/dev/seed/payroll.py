@@ -11,11 +11,10 @@ from ajour.core.bot.jobs import submit_job
 from ajour.core.payroll.employees import create_employee
 from ajour.core.payroll.histories import build_history, save_entries
 from ajour.db.employees import Employee
+from ajour.domain.months import add_months, get_month, list_months
 from ajour.domain.payroll.history import Entry
 from ajour.domain.payroll.income_tax import withhold_tax
-from ajour.domain.payroll.kinds import AbsenceKind, BotJobType, EntrySource
-from ajour.domain.payroll.months import add_months, get_month, list_months
-from ajour.domain.payroll.payment_type import PaymentType
+from ajour.domain.payroll.kinds import AbsenceKind, BotJobType, EntrySource, PaymentType
 from ajour.domain.payroll.salary import calculate_missing_entries
 from ajour.domain.production_calendar import has_calendar
 from ajour.schemas.payroll.bot_jobs import VacationJobRequest, VacationParams

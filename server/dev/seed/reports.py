@@ -4,8 +4,7 @@ from uuid import uuid4
 
 from ajour.core.reports import create_report
 from ajour.domain.dates import format_date
-from ajour.domain.report_forms import ReportForm
-from ajour.domain.reports import ReportAuthority
+from ajour.domain.reports import ReportAuthority, ReportForm
 from ajour.schemas.reports import NewReport
 from dev.seed.context import SeedContext
 from dev.seed.documents import upload_text_document

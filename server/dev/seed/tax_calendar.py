@@ -14,8 +14,7 @@ from ajour.domain.activity import ActivityAction
 from ajour.domain.companies import CompanyState
 from ajour.domain.documents import MediaVisibility
 from ajour.domain.periods import get_period_end
-from ajour.domain.report_forms import ReportForm
-from ajour.domain.reports import ReportAuthority
+from ajour.domain.reports import ReportAuthority, ReportForm
 from ajour.domain.tax_calendar.deadlines import DeadlineState
 from ajour.file_formats.inspection import FileProperties, inspect_file
 from ajour.file_formats.pdf_layout import TITLE_STYLE, build_paragraph, render_pdf

@@ -2,7 +2,7 @@ from datetime import date
 
 import pytest
 
-from ajour.domain.report_forms import ReportForm
+from ajour.domain.reports import ReportForm
 from ajour.domain.tax_calendar.deadlines import list_deadlines, shift_due_date
 from ajour.domain.tax_calendar.rules import RULES, TaxStatus
 

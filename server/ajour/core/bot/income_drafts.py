@@ -12,7 +12,7 @@ from ajour.domain.payroll.certificate import calculate_rate_blocks, validate_cer
 from ajour.domain.payroll.documents import IncomeCertificate, PayrollStatement, Payslip
 from ajour.domain.payroll.gaps import MissingDataError
 from ajour.domain.payroll.history import EmployeeHistory
-from ajour.domain.payroll.payment_type import PaymentType
+from ajour.domain.payroll.kinds import PaymentType
 from ajour.domain.payroll.salary import count_working_days
 from ajour.domain.payroll.statement import build_payslip, calculate_payments, validate_pay_day
 from ajour.schemas.payroll.bot_jobs import PaymentsParams

@@ -1,6 +1,6 @@
 """Reads a company's thread: history, search and catch-up."""
 
-from datetime import UTC, datetime
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, func, select
@@ -15,10 +15,10 @@ from ajour.db.media import Media
 from ajour.db.messages import Message
 from ajour.db.search import build_search_filter
 from ajour.db.users import User
+from ajour.domain.dates import EPOCH
 from ajour.schemas.chat import MessageContext, MessageListQuery, MessagePage
 from ajour.schemas.messages import MessageResponse
 
-EMPTY_THREAD_CURSOR = datetime.fromtimestamp(0, UTC)
 CONTEXT_NEIGHBOR_COUNT = 25
 
 
@@ -29,7 +29,7 @@ async def list_messages(
         # Read before the page: a change that commits in between is then returned again instead of being skipped.
         latest_update = await session.scalar(select(func.max(Message.updated_at)).where(build_thread_filter(access)))
         page = await fetch_messages(session, query, access)
-        sync_cursor = latest_update or EMPTY_THREAD_CURSOR
+        sync_cursor = latest_update or EPOCH
     else:
         page = await fetch_messages(session, query, access)
         sync_cursor = page.items[-1].updated_at if page.items else query.updated_after

@@ -10,15 +10,13 @@ from ajour.core.events import get_company_audience, queue_event
 from ajour.db.companies import Membership
 from ajour.db.messages import Message, ReadMarker
 from ajour.db.users import User
-from ajour.domain.roles import Role
+from ajour.domain.roles import Permission, Role
 from ajour.schemas.chat import ReadEvent, ReadState
 
 
 async def advance_read_marker(session: AsyncSession, read_until: datetime, access: CompanyAccess) -> None:
     """Move the user's marker to the last message created up to `read_until`. It never moves back."""
-    last_read_at = await session.scalar(
-        select(func.max(Message.created_at)).where(build_thread_filter(access), Message.created_at <= read_until)
-    )
+    last_read_at = await find_last_message_time(session, access, read_until)
     if last_read_at is None:
         return
     company_id, user_id = access.company.id, access.user.id
@@ -54,4 +52,15 @@ async def get_read_state(session: AsyncSession, access: CompanyAccess) -> ReadSt
         .join_from(ReadMarker, User)
         .where(ReadMarker.company_id == access.company.id)
     )
-    return ReadState.model_validate(result.one())
+    state = ReadState.model_validate(result.one())
+    if state.recipient_read_until and not access.has_permission(Permission.CONFIDENTIAL):
+        # The team's marker can be the time of a confidential message.
+        state.recipient_read_until = await find_last_message_time(session, access, state.recipient_read_until)
+        state.confidential_recipient_read_until = None
+    return state
+
+
+async def find_last_message_time(session: AsyncSession, access: CompanyAccess, until: datetime) -> datetime | None:
+    return await session.scalar(
+        select(func.max(Message.created_at)).where(build_thread_filter(access), Message.created_at <= until)
+    )

@@ -5,7 +5,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ajour.core.access import CompanyAccess, get_company_access
-from ajour.core.attachments import create_attachments
+from ajour.core.attachments import create_attachments, find_returned_attachment
 from ajour.core.chat.access import build_thread_filter
 from ajour.core.events import get_company_audience, queue_event
 from ajour.core.locks import lock_company
@@ -42,10 +42,11 @@ async def send_message(
         reply_to_id=request.reply_to_id,
         replaces_attachment_id=request.replaces_attachment_id,
     )
-    if document_request is not None and document_request.is_confidential:
+    returned = await find_returned_attachment(session, access, request.replaces_attachment_id)
+    if any(source and source.is_confidential for source in (document_request, returned)):
         message.is_confidential = True
     message.attachments = await create_attachments(
-        session, access, request, is_confidential=message.is_confidential, now=now
+        session, access, request, returned=returned, is_confidential=message.is_confidential, now=now
     )
     await append_message(session, message, now=now)
     if document_request is not None:

@@ -1,6 +1,5 @@
 """What the owner does with an integration: connect, sync now and disconnect."""
 
-import math
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -16,7 +15,7 @@ from ajour.core.services import Services
 from ajour.db.companies import Company
 from ajour.db.integrations import Integration, SyncedDocument
 from ajour.domain.companies import CompanyState
-from ajour.domain.errors import ConflictError, InvalidInputError, RateLimitError
+from ajour.domain.errors import ConflictError, InvalidInputError, build_rate_limit_error
 from ajour.domain.integrations import Credentials, ErpCredentials, IntegrationState, IntegrationSystem
 from ajour.schemas.integrations import IntegrationResponse
 
@@ -30,10 +29,11 @@ async def describe_integration(
     is_available = services.integration_gateway.addresses.is_configured(system)
     integration = await session.scalar(select(Integration).filter_by(company_id=company.id, system=system))
     if integration is None:
-        return IntegrationResponse(system=system, is_available=is_available)
+        return IntegrationResponse(company_id=company.id, system=system, is_available=is_available)
     document_count = await session.scalar(select(func.count()).where(build_document_filter(company.id, system)))
     next_sync_at = integration.next_sync_at if company.state is CompanyState.ACTIVE else None
     return IntegrationResponse(
+        company_id=company.id,
         system=system,
         is_available=is_available,
         state=integration.state,
@@ -103,9 +103,7 @@ def schedule_manual_sync(integration: Integration, now: datetime) -> None:
         integration.manual_sync_window_ends_at = now + MANUAL_SYNC_WINDOW
         integration.manual_sync_count = 0
     if integration.manual_sync_count >= MAX_MANUAL_SYNC_COUNT:
-        retry_after_seconds = math.ceil((integration.manual_sync_window_ends_at - now).total_seconds())
-        message = f"manual_sync_count reached {MAX_MANUAL_SYNC_COUNT} within {MANUAL_SYNC_WINDOW}"
-        raise RateLimitError("sync_limit_reached", message, {"retryAfterSeconds": retry_after_seconds})
+        raise build_rate_limit_error("sync_limit_reached", integration.manual_sync_window_ends_at - now)
     integration.manual_sync_count += 1
     integration.next_sync_at = now
 

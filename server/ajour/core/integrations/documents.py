@@ -8,18 +8,15 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from ajour.core.pagination import fetch_page
 from ajour.db.integrations import Integration, SyncedDocument
-from ajour.db.search import build_search_filter
+from ajour.db.search import build_amount_columns, build_search_filter
 from ajour.domain.integrations import ExternalDocument, IntegrationSystem
-from ajour.domain.money import KOPECKS_PER_RUBLE
 from ajour.schemas.base import Page
 from ajour.schemas.integrations import SyncedDocumentQuery, SyncedDocumentResponse
 
-AMOUNT_TEXT = func.to_char(SyncedDocument.amount_kopecks / KOPECKS_PER_RUBLE, "FM99999999999999990.00")
 SEARCH_COLUMNS = [
     SyncedDocument.number,
     SyncedDocument.counterparty,
-    AMOUNT_TEXT,
-    func.replace(AMOUNT_TEXT, ".", ","),
+    *build_amount_columns(SyncedDocument.amount_kopecks),
 ]
 
 

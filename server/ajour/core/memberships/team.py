@@ -42,7 +42,7 @@ async def remove_team_member(
     session: AsyncSession, access: CompanyAccess, membership: Membership, *, now: datetime
 ) -> None:
     substitutes = await find_first_substitutes(session, [membership.company_id])
-    await hand_over_role(session, access, membership, substitutes, now=now)
+    await reassign_role(session, access, membership, substitutes, now=now)
 
 
 async def remove_from_all_teams(session: AsyncSession, user: User, manager: User, *, now: datetime) -> None:
@@ -55,10 +55,10 @@ async def remove_from_all_teams(session: AsyncSession, user: User, manager: User
     accesses = {company.id: CompanyAccess(company, manager, role) for company, role in result}
     substitutes = await find_first_substitutes(session, list(accesses))
     for membership in await load_user_memberships(session, user.id):
-        await hand_over_role(session, accesses[membership.company_id], membership, substitutes, now=now)
+        await reassign_role(session, accesses[membership.company_id], membership, substitutes, now=now)
 
 
-async def hand_over_role(
+async def reassign_role(
     session: AsyncSession, access: CompanyAccess, membership: Membership, substitutes: SubstituteIndex, *, now: datetime
 ) -> None:
     """After activation a role is never vacant: it passes to its first substitute, or else to the acting manager."""

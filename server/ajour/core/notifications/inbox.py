@@ -9,7 +9,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Bundle
 
 from ajour.core.access import build_access_filter
-from ajour.core.company_list import EPOCH
 from ajour.core.notifications.cards import queue_inbox_event
 from ajour.core.notifications.settings import get_settings, lock_settings
 from ajour.core.pagination import fetch_page
@@ -17,6 +16,7 @@ from ajour.db.companies import Company, Membership
 from ajour.db.messages import Message, ReadMarker
 from ajour.db.notifications import Notification, NotificationSettings
 from ajour.db.users import User
+from ajour.domain.dates import EPOCH
 from ajour.domain.errors import NotFoundError
 from ajour.domain.messages import MessageKind
 from ajour.domain.notifications import NotificationKind

@@ -60,14 +60,14 @@ async def list_orders(session: AsyncSession, access: CompanyAccess, query: Order
     return await fetch_page(session, statement, query, sort_columns=sort_columns, is_descending=not is_awaiting)
 
 
+def build_awaiting_filter(access: CompanyAccess, now: datetime) -> ColumnElement[bool]:
+    """Match the orders that can be decided. An overdue one keeps its state until the expiry job runs."""
+    today = get_local_date(now, access.company.time_zone)
+    return build_order_filter(access) & (PaymentOrder.state == OrderState.AWAITING) & (PaymentOrder.due_date >= today)
+
+
 async def sum_awaiting_orders(session: AsyncSession, access: CompanyAccess, now: datetime) -> PaymentTotal:
-    return await sum_payments(
-        session,
-        PaymentOrder.amount_kopecks,
-        build_order_filter(access),
-        PaymentOrder.state == OrderState.AWAITING,
-        PaymentOrder.due_date >= get_local_date(now, access.company.time_zone),
-    )
+    return await sum_payments(session, PaymentOrder.amount_kopecks, build_awaiting_filter(access, now))
 
 
 async def sum_payments(

@@ -10,8 +10,9 @@ from ajour.db.employees import Absence, Employee, PayrollEntry
 from ajour.db.search import build_search_filter
 from ajour.db.users import User
 from ajour.domain.errors import ConflictError, ErrorValues, InvalidInputError
-from ajour.domain.payroll.months import get_month
+from ajour.domain.months import get_month
 from ajour.domain.roles import Permission
+from ajour.domain.text import fold_case
 from ajour.schemas.payroll.employees import CreateEmployeeRequest, EmployeeListQuery, UpdateEmployeeRequest
 
 REQUIRED_FIELD_NAMES = {"full_name", "position", "hire_date"}
@@ -56,7 +57,7 @@ def assign_fields(employee: Employee, request: CreateEmployeeRequest | UpdateEmp
     for name in names:
         value = getattr(request, name)
         setattr(employee, name, [item.model_dump(mode="json") for item in value] if isinstance(value, list) else value)
-    employee.sort_name = employee.full_name.lower().replace("ё", "е")
+    employee.sort_name = fold_case(employee.full_name)
     if employee.dismissal_date and employee.dismissal_date < employee.hire_date:
         values: ErrorValues = {"hireDate": employee.hire_date.isoformat()}
         raise InvalidInputError("date_before_hire", "dismissal_date precedes hire_date", values)

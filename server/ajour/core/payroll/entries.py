@@ -11,10 +11,10 @@ from ajour.core.payroll.histories import load_history, lock_employee, lock_payro
 from ajour.db.employees import Employee, PayrollEntry
 from ajour.db.users import User
 from ajour.domain.errors import ConflictError, InvalidInputError, NotFoundError
+from ajour.domain.months import get_month, list_year_months
 from ajour.domain.payroll.gaps import MissingDataError, is_salary_missing
 from ajour.domain.payroll.history import Entry
 from ajour.domain.payroll.kinds import EntrySource
-from ajour.domain.payroll.months import get_month, list_year_months
 from ajour.domain.payroll.salary import calculate_missing_entries
 from ajour.domain.payroll.stored_entries import (
     build_payment_key,

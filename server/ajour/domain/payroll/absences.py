@@ -4,9 +4,9 @@ from dataclasses import replace
 from datetime import date
 
 from ajour.domain.errors import ConflictError, ErrorValues, InvalidInputError
+from ajour.domain.months import get_month
 from ajour.domain.payroll.history import ABSENCE_PAYMENT_TYPES, AbsencePeriod, EmployeeHistory, Entry
 from ajour.domain.payroll.kinds import AbsenceKind
-from ajour.domain.payroll.months import get_month
 from ajour.domain.payroll.stored_entries import find_absence_entry, replace_stored_entry
 
 MAX_VACATION_REQUEST_DAYS = 28

@@ -5,14 +5,14 @@ from collections.abc import Sequence
 from datetime import date
 
 from ajour.domain.errors import ErrorValues, InvalidInputError
+from ajour.domain.months import list_year_months
 from ajour.domain.payroll.deductions import calculate_due_deductions, list_year_entries
 from ajour.domain.payroll.documents import DeductionTotal, IncomeRow, TaxRateBlock
 from ajour.domain.payroll.gaps import find_absence_pay_gaps, find_income_gaps, require_complete_data
 from ajour.domain.payroll.history import EmployeeHistory, Entry
 from ajour.domain.payroll.income_tax import calculate_bracket_base, calculate_bracket_tax
-from ajour.domain.payroll.months import list_year_months
+from ajour.domain.payroll.kinds import PaymentType
 from ajour.domain.payroll.pay_days import list_due_months
-from ajour.domain.payroll.payment_type import PaymentType
 from ajour.domain.payroll.yearly_figures import get_tax_rules
 
 INCOME_CODES = {

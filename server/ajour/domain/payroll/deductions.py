@@ -4,9 +4,9 @@ from collections import Counter
 from collections.abc import Sequence
 from datetime import date
 
+from ajour.domain.months import get_month, list_year_months
 from ajour.domain.payroll.gaps import is_salary_missing
 from ajour.domain.payroll.history import Child, EmployeeHistory, Entry
-from ajour.domain.payroll.months import get_month, list_year_months
 from ajour.domain.payroll.yearly_figures import get_tax_rules
 
 MAX_CHILD_AGE = 18

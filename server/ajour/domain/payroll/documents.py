@@ -4,8 +4,7 @@ from dataclasses import dataclass
 from datetime import date
 from fractions import Fraction
 
-from ajour.domain.payroll.kinds import AbsenceKind
-from ajour.domain.payroll.payment_type import PaymentType
+from ajour.domain.payroll.kinds import AbsenceKind, PaymentType
 
 
 @dataclass(frozen=True, kw_only=True)

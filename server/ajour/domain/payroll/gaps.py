@@ -6,9 +6,9 @@ from datetime import date
 from enum import StrEnum
 
 from ajour.domain.errors import ConflictError, ErrorValues
+from ajour.domain.months import add_months, get_month, get_month_end
 from ajour.domain.payroll.history import ABSENCE_PAYMENT_TYPES, AbsencePeriod, EmployeeHistory, Entry
-from ajour.domain.payroll.months import add_months, get_month, get_month_end
-from ajour.domain.payroll.payment_type import PaymentType
+from ajour.domain.payroll.kinds import PaymentType
 
 
 class GapKind(StrEnum):

@@ -6,9 +6,8 @@ from datetime import date
 from typing import Self
 from uuid import UUID
 
-from ajour.domain.payroll.kinds import AbsenceKind, EntrySource
-from ajour.domain.payroll.months import get_month_end
-from ajour.domain.payroll.payment_type import PaymentType
+from ajour.domain.months import get_month_end
+from ajour.domain.payroll.kinds import AbsenceKind, EntrySource, PaymentType
 from ajour.domain.production_calendar import is_statutory_holiday, is_working_day, list_days
 
 # An employee has at most one entry of each of these types a month.

@@ -25,3 +25,11 @@ class BotJobState(StrEnum):
     RUNNING = "running"
     DONE = "done"
     FAILED = "failed"
+
+
+class PaymentType(StrEnum):
+    ADVANCE = "advance"
+    SALARY = "salary"
+    BONUS = "bonus"
+    VACATION_PAY = "vacation_pay"
+    SICK_PAY = "sick_pay"

@@ -2,9 +2,9 @@
 
 from datetime import date, timedelta
 
+from ajour.domain.months import add_months, get_month, list_year_months
 from ajour.domain.payroll.history import MONTHLY_PAYMENT_TYPES
-from ajour.domain.payroll.months import add_months, get_month, list_year_months
-from ajour.domain.payroll.payment_type import PaymentType
+from ajour.domain.payroll.kinds import PaymentType
 from ajour.domain.production_calendar import move_back_to_working_day
 
 ADVANCE_DAY = 25

@@ -5,6 +5,7 @@ from datetime import date
 from fractions import Fraction
 
 from ajour.domain.errors import ConflictError
+from ajour.domain.months import get_month_end, list_months
 from ajour.domain.payroll.gaps import (
     DataGap,
     GapKind,
@@ -16,9 +17,8 @@ from ajour.domain.payroll.gaps import (
 )
 from ajour.domain.payroll.history import MONTHLY_PAYMENT_TYPES, EmployeeHistory, Entry
 from ajour.domain.payroll.income_tax import withhold_tax
-from ajour.domain.payroll.months import get_month_end, list_months
+from ajour.domain.payroll.kinds import PaymentType
 from ajour.domain.payroll.pay_days import get_usual_pay_day
-from ajour.domain.payroll.payment_type import PaymentType
 from ajour.domain.payroll.rounding import round_to_kopeck
 from ajour.domain.payroll.stored_entries import replace_stored_entry
 from ajour.domain.production_calendar import is_working_day, list_days

@@ -4,14 +4,13 @@ from dataclasses import replace
 from datetime import date
 from fractions import Fraction
 
+from ajour.domain.months import count_full_months, get_month, get_month_end, list_year_months
 from ajour.domain.payroll.absences import build_absence_entry
 from ajour.domain.payroll.documents import BenefitCalculation, BenefitPeriod, EarningsYear
 from ajour.domain.payroll.gaps import DataGap, GapKind, find_absence_pay_gaps, find_income_gaps, require_complete_data
 from ajour.domain.payroll.history import AbsencePeriod, EmployeeHistory, Entry
-from ajour.domain.payroll.kinds import AbsenceKind
-from ajour.domain.payroll.months import count_full_months, get_month, get_month_end, list_year_months
+from ajour.domain.payroll.kinds import AbsenceKind, PaymentType
 from ajour.domain.payroll.pay_days import get_next_pay_day, list_due_months
-from ajour.domain.payroll.payment_type import PaymentType
 from ajour.domain.payroll.rounding import round_to_kopeck
 from ajour.domain.payroll.stored_entries import find_absence_entry
 from ajour.domain.payroll.yearly_figures import get_earnings_cap, get_minimum_wage

@@ -3,11 +3,11 @@
 from datetime import date
 
 from ajour.domain.errors import InvalidInputError
+from ajour.domain.months import add_months, get_month
 from ajour.domain.payroll.absences import find_final_entry
 from ajour.domain.payroll.documents import Accrual, EarlierPayment, EmployeeDetails, Payslip
 from ajour.domain.payroll.history import ABSENCE_PAYMENT_TYPES, EmployeeHistory, Entry
-from ajour.domain.payroll.months import add_months, get_month
-from ajour.domain.payroll.payment_type import PaymentType
+from ajour.domain.payroll.kinds import PaymentType
 from ajour.domain.payroll.salary import calculate_monthly_payment
 from ajour.domain.payroll.stored_entries import find_absence_entry
 from ajour.domain.payroll.vacation_pay import PERIOD_MONTH_COUNT, calculate_vacation_pay

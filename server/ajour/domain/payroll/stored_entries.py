@@ -5,6 +5,7 @@ from dataclasses import replace
 from datetime import timedelta
 
 from ajour.domain.errors import InvalidInputError
+from ajour.domain.months import get_month
 from ajour.domain.payroll.history import (
     ABSENCE_PAYMENT_TYPES,
     MONTHLY_PAYMENT_TYPES,
@@ -13,9 +14,7 @@ from ajour.domain.payroll.history import (
     Entry,
 )
 from ajour.domain.payroll.income_tax import withhold_tax
-from ajour.domain.payroll.kinds import EntrySource
-from ajour.domain.payroll.months import get_month
-from ajour.domain.payroll.payment_type import PaymentType
+from ajour.domain.payroll.kinds import EntrySource, PaymentType
 from ajour.domain.payroll.yearly_figures import get_tax_rules
 
 MAX_VACATION_PAY_LEAD_TIME = timedelta(days=14)

@@ -3,6 +3,7 @@
 from datetime import date
 from fractions import Fraction
 
+from ajour.domain.months import add_months, count_full_months, get_month, get_month_end, list_months
 from ajour.domain.payroll.absences import build_absence_entry
 from ajour.domain.payroll.documents import EarningsMonth, VacationPayCalculation
 from ajour.domain.payroll.gaps import (
@@ -12,9 +13,8 @@ from ajour.domain.payroll.gaps import (
     require_complete_data,
 )
 from ajour.domain.payroll.history import AbsencePeriod, EmployeeHistory, Entry
-from ajour.domain.payroll.months import add_months, count_full_months, get_month, get_month_end, list_months
+from ajour.domain.payroll.kinds import PaymentType
 from ajour.domain.payroll.pay_days import get_vacation_pay_deadline
-from ajour.domain.payroll.payment_type import PaymentType
 from ajour.domain.payroll.rounding import round_to_kopeck
 from ajour.domain.payroll.salary import count_working_days, prorate_salary
 from ajour.domain.payroll.stored_entries import find_absence_entry

@@ -6,9 +6,10 @@ from datetime import date
 from enum import StrEnum
 from functools import cache
 
+from ajour.domain.months import add_months
 from ajour.domain.periods import get_period_end
 from ajour.domain.production_calendar import UnknownYearError, move_back_to_working_day, move_forward_to_working_day
-from ajour.domain.report_forms import ReportForm
+from ajour.domain.reports import ReportForm
 from ajour.domain.tax_calendar.rules import RULES, Obligation, Rule, TaxPayment, TaxStatus, is_conditional
 
 EARLY_DECEMBER_PAYMENT_YEAR = 2027
@@ -68,8 +69,7 @@ def list_year_deadlines(statuses: frozenset[TaxStatus], year: int) -> tuple[Dead
 
 def build_deadline(rule: Rule, period: str) -> Deadline:
     period_end = get_period_end(period)
-    year_offset, month_index = divmod(period_end.month - 1 + rule.month_offset, 12)
-    nominal_date = date(period_end.year + year_offset, month_index + 1, rule.day)
+    nominal_date = add_months(period_end, rule.month_offset).replace(day=rule.day)
     try:
         due_date = shift_due_date(nominal_date, is_payment=isinstance(rule.obligation, TaxPayment))
     except UnknownYearError:

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from enum import StrEnum
 
-from ajour.domain.report_forms import ReportForm
+from ajour.domain.reports import ReportForm
 
 
 class TaxPayment(StrEnum):

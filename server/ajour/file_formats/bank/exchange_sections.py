@@ -6,6 +6,7 @@ from dataclasses import dataclass, field
 from typing import TypeVar
 
 from ajour.domain.errors import InvalidInputError
+from ajour.domain.text import fold_case
 
 Value = TypeVar("Value")
 
@@ -101,7 +102,7 @@ def _iterate_lines(text: str) -> Iterator[Line]:
         key, separator, value = line.partition("=")
         # U+001A is the end-of-file mark of DOS programs.
         if key := key.strip(" \t\u00a0\ufeff\x1a"):
-            yield line_number, key.lower().replace("ё", "е"), value.strip() if separator else None, line
+            yield line_number, fold_case(key), value.strip() if separator else None, line
 
 
 def _read_section(lines: Iterator[Line], start_line_number: int, end_key: str) -> Section:

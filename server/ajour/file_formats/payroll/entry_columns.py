@@ -5,7 +5,8 @@ from datetime import date
 from decimal import ROUND_HALF_UP, Decimal, localcontext
 from enum import StrEnum
 
-from ajour.domain.payroll.payment_type import PaymentType
+from ajour.domain.payroll.kinds import PaymentType
+from ajour.domain.text import fold_case
 from ajour.domain.typed_values import build_value_error, parse_typed_amount, parse_typed_date, parse_typed_month
 from ajour.file_formats.payroll.workbook_cells import Cell
 
@@ -88,5 +89,5 @@ def parse_amount_cell(cell: Cell) -> int:
 
 def _normalize_name(text: str) -> str:
     """Reduce "НДФЛ 13%, руб." to "ндфл": lower-case words without digits, punctuation or the currency."""
-    words = re.findall(r"[a-zа-я]+", text.lower().replace("ё", "е"))
+    words = re.findall(r"[a-zа-я]+", fold_case(text))
     return " ".join(word for word in words if word not in ("руб", "rub"))

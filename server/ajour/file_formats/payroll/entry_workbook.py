@@ -7,7 +7,7 @@ from pathlib import Path
 from typing import TypeVar
 
 from ajour.domain.errors import ErrorValues, InvalidInputError
-from ajour.domain.payroll.payment_type import PaymentType
+from ajour.domain.payroll.kinds import PaymentType
 from ajour.domain.typed_values import MAX_TEXT_LENGTH
 from ajour.file_formats.payroll.entry_columns import (
     REQUIRED_COLUMNS,

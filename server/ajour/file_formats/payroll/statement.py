@@ -8,7 +8,7 @@ from reportlab.platypus import Flowable, HRFlowable, KeepTogether, PageBreak, Sp
 from ajour.domain.dates import format_date
 from ajour.domain.money import format_amount, format_amount_in_words
 from ajour.domain.payroll.documents import Accrual, EarlierPayment, PayrollStatement, Payslip
-from ajour.domain.payroll.payment_type import PaymentType
+from ajour.domain.payroll.kinds import PaymentType
 from ajour.file_formats.payroll.labels import (
     NOT_APPLICABLE,
     PAYMENT_TYPE_LABELS,

@@ -1,9 +1,7 @@
 import asyncio
-import ssl
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
-from functools import cache
 
 import httpx
 
@@ -12,6 +10,7 @@ from ajour.gateways.integrations import erp, warehouse
 from ajour.gateways.integrations.addresses import IntegrationAddresses
 from ajour.gateways.integrations.connection import Connection, Sleep
 from ajour.gateways.integrations.protocol import IntegrationClient
+from ajour.gateways.tls import get_ssl_context
 
 
 @dataclass(frozen=True)
@@ -33,12 +32,6 @@ class IntegrationGateway:
             auth = httpx.BasicAuth(credentials.login, credentials.password)
             async with httpx.AsyncClient(base_url=base_url, auth=auth, verify=get_ssl_context()) as client:
                 yield erp.ErpClient(Connection(client, self.sleep))
-
-
-@cache
-def get_ssl_context() -> ssl.SSLContext:
-    """Load the certificate authorities once, because loading blocks the event loop."""
-    return httpx.create_ssl_context()
 
 
 def require_address(url: str | None) -> str:

@@ -4,8 +4,7 @@ from uuid import UUID
 
 from pydantic import ConfigDict, Field
 
-from ajour.domain.payroll.kinds import AbsenceKind, BotJobState, BotJobType
-from ajour.domain.payroll.payment_type import PaymentType
+from ajour.domain.payroll.kinds import AbsenceKind, BotJobState, BotJobType, PaymentType
 from ajour.schemas.base import MAX_YEAR, MIN_YEAR, ApiModel, CalendarDate
 from ajour.schemas.media import MediaResponse
 from ajour.schemas.payroll.fields import Month, TwelveDigits

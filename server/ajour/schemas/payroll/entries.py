@@ -3,8 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from ajour.domain.payroll.kinds import EntrySource
-from ajour.domain.payroll.payment_type import PaymentType
+from ajour.domain.payroll.kinds import EntrySource, PaymentType
 from ajour.schemas.base import MAX_YEAR, MIN_YEAR, ApiModel, CalendarDate, PageQuery
 from ajour.schemas.payroll.fields import Month, NonNegativeKopecks
 

@@ -197,3 +197,8 @@ async def test_suspended_company_can_be_resumed(api, staffed_company, manager):
 async def test_active_company_cannot_return_to_pending(api, company, manager):
     response = await patch_company(api(manager), company, state="pending")
     assert get_status_and_code(response) == (409, "company_state_invalid")
+
+
+async def test_patching_the_monthly_fee_sets_the_override(api, company, manager):
+    response = await api(manager).patch(f"/companies/{company.id}", json={"monthlyFeeKopecks": 5_000_00})
+    assert response.json()["feeOverrideKopecks"] == 5_000_00

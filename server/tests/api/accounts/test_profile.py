@@ -122,10 +122,14 @@ async def test_device_of_another_user_is_not_found(api, owner, client_employee):
     assert (await api(owner).get("/me")).status_code == 200
 
 
-async def test_deletion_erases_personal_details_and_access(api, database, company, client_employee):
+async def test_deletion_erases_personal_details(api, database, client_employee):
     await api(client_employee).delete("/me")
     user = await database.get_row(User, client_employee.id)
     assert (user.display_name, user.phone, user.email) == ("", None, None)
+
+
+async def test_deletion_revokes_access(api, database, company, client_employee):
+    await api(client_employee).delete("/me")
     assert await list_holder_ids(database, company, Role.EMPLOYEE) == []
     assert (await api(client_employee).get("/me")).status_code == 401
 

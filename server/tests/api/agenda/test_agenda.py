@@ -42,11 +42,13 @@ async def test_order_is_listed_through_its_due_date(api, clock, company, owner, 
     assert (await get_agenda(api(owner), company))["orderCount"] == 0
 
 
-async def test_open_demand_and_next_reports_are_listed(api, company, owner, accountant):
+async def test_open_demand_is_listed(api, company, owner, accountant):
     await post_demand(api(accountant), company)
-    agenda = await get_agenda(api(owner), company)
-    assert len(agenda["demands"]) == 1
-    assert agenda["deadlines"][0]["dueDate"] == "2027-01-25"
+    assert len((await get_agenda(api(owner), company))["demands"]) == 1
+
+
+async def test_next_reports_are_listed(api, company, owner):
+    assert (await get_agenda(api(owner), company))["deadlines"][0]["dueDate"] == "2027-01-25"
 
 
 async def test_client_employee_sees_nothing_confidential(

@@ -52,3 +52,10 @@ async def test_marker_stops_at_the_last_message(api, company, owner, accountant,
     message = await factory.create_message(company, accountant)
     await mark_read(api(owner), company, message.created_at + timedelta(days=1))
     assert await fetch_marker(api(owner), company, "ownReadUntil") == message.created_at
+
+
+async def test_team_marker_does_not_reveal_a_confidential_message(api, company, accountant, client_employee, factory):
+    visible_message = await factory.create_message(company, client_employee)
+    confidential_message = await factory.create_message(company, accountant, is_confidential=True)
+    await mark_read(api(accountant), company, confidential_message.created_at)
+    assert await fetch_marker(api(client_employee), company, "recipientReadUntil") == visible_message.created_at

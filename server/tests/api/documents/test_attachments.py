@@ -124,6 +124,12 @@ async def test_resent_file_is_delivered_after_the_original_was_removed(api, send
     assert (await send_file("new.jpg", replaces_attachment_id=original.id)).file_name == "new.jpg"
 
 
+async def test_resent_file_inherits_the_confidential_mark(send_file, database):
+    returned = await send_file(is_confidential=True)
+    await return_attachment(database, returned)
+    assert (await send_file(replaces_attachment_id=returned.id)).is_confidential
+
+
 async def test_employee_cannot_replace_a_confidential_document(send_file, database, client_employee):
     returned = await send_file(is_confidential=True)
     await return_attachment(database, returned)

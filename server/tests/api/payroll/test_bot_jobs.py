@@ -163,10 +163,15 @@ async def test_sick_leave_records_only_the_employer_part(payroll, salaried_id):
     assert (entry["paymentType"], entry["grossKopecks"], entry["paidOn"]) == ("sick_pay", 2_958_90, "2027-01-25")
 
 
-async def test_cancelling_removes_the_planned_payment_and_marks_the_card(payroll, salaried_id):
+async def test_cancelling_removes_the_planned_payment(payroll, salaried_id):
     job = await payroll.run_job(build_sick_leave(salaried_id))
     await payroll.http.delete(f"/absences/{job['absenceId']}")
     assert await payroll.list_entries(salaried_id, year=2027) == []
+
+
+async def test_cancelling_marks_the_card(payroll, employee_id):
+    job = await payroll.run_job(build_sick_leave(employee_id))
+    await payroll.http.delete(f"/absences/{job['absenceId']}")
     assert (await payroll.get_job(job["id"]))["isAbsenceCancelled"]
 
 

@@ -1,11 +1,10 @@
 from datetime import date
 from uuid import uuid4
 
+from ajour.domain.months import list_year_months
 from ajour.domain.payroll.history import AbsencePeriod, EmployeeHistory, Entry
 from ajour.domain.payroll.income_tax import withhold_tax
-from ajour.domain.payroll.kinds import AbsenceKind
-from ajour.domain.payroll.months import list_year_months
-from ajour.domain.payroll.payment_type import PaymentType
+from ajour.domain.payroll.kinds import AbsenceKind, PaymentType
 
 TODAY = date(2027, 1, 11)
 

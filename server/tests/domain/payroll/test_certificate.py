@@ -5,7 +5,7 @@ import pytest
 from ajour.domain.payroll.certificate import calculate_rate_blocks
 from ajour.domain.payroll.gaps import MissingDataError
 from ajour.domain.payroll.history import Child
-from ajour.domain.payroll.payment_type import PaymentType
+from ajour.domain.payroll.kinds import PaymentType
 from tests.domain.payroll.builders import TODAY, add_monthly_income, add_payment, build_absence, build_history
 
 DECEMBER = date(2026, 12, 1)

@@ -6,7 +6,7 @@ import pytest
 
 from ajour.domain.payroll.history import Child
 from ajour.domain.payroll.income_tax import calculate_annual_tax
-from ajour.domain.payroll.payment_type import PaymentType
+from ajour.domain.payroll.kinds import PaymentType
 from ajour.domain.production_calendar import UnknownYearError
 from tests.domain.payroll.builders import add_monthly_income, add_payment, build_history, sum_tax
 

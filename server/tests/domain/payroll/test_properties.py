@@ -7,13 +7,12 @@ from uuid import UUID, uuid4
 from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
 
+from ajour.domain.months import list_year_months
 from ajour.domain.payroll.certificate import calculate_rate_blocks
 from ajour.domain.payroll.documents import EmployeeDetails
 from ajour.domain.payroll.history import AbsencePeriod, Child, EmployeeHistory
 from ajour.domain.payroll.income_tax import calculate_annual_tax
-from ajour.domain.payroll.kinds import AbsenceKind, EntrySource
-from ajour.domain.payroll.months import list_year_months
-from ajour.domain.payroll.payment_type import PaymentType
+from ajour.domain.payroll.kinds import AbsenceKind, EntrySource, PaymentType
 from ajour.domain.payroll.statement import build_payslip, calculate_payments
 from ajour.domain.payroll.stored_entries import merge_entered_entries
 from tests.domain.payroll.builders import TODAY, add_payment, sum_tax

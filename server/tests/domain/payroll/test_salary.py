@@ -5,9 +5,8 @@ import pytest
 
 from ajour.domain.errors import ConflictError
 from ajour.domain.payroll.gaps import DataGap, GapKind, MissingDataError
-from ajour.domain.payroll.kinds import EntrySource
+from ajour.domain.payroll.kinds import EntrySource, PaymentType
 from ajour.domain.payroll.pay_days import get_usual_pay_day
-from ajour.domain.payroll.payment_type import PaymentType
 from ajour.domain.payroll.salary import calculate_missing_entries, calculate_monthly_payment, prorate_salary
 from tests.domain.payroll.builders import add_payment, build_absence, build_history
 

@@ -3,7 +3,7 @@ from datetime import date
 import pytest
 
 from ajour.domain.payroll.gaps import DataGap, GapKind, MissingDataError
-from ajour.domain.payroll.payment_type import PaymentType
+from ajour.domain.payroll.kinds import PaymentType
 from ajour.domain.payroll.sick_pay import calculate_sick_pay
 from tests.domain.payroll.builders import TODAY, add_monthly_income, add_payment, build_absence, build_history
 

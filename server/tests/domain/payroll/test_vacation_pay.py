@@ -3,8 +3,8 @@ from datetime import date
 import pytest
 
 from ajour.domain.payroll.gaps import DataGap, GapKind, MissingDataError
+from ajour.domain.payroll.kinds import PaymentType
 from ajour.domain.payroll.pay_days import get_vacation_pay_deadline
-from ajour.domain.payroll.payment_type import PaymentType
 from ajour.domain.payroll.rounding import round_to_kopeck
 from ajour.domain.payroll.vacation_pay import calculate_counted_days, calculate_vacation_pay, get_work_year
 from tests.domain.payroll.builders import TODAY, add_monthly_income, add_payment, build_absence, build_history

@@ -3,8 +3,7 @@
 from datetime import date
 
 from ajour.domain.payroll import documents
-from ajour.domain.payroll.kinds import AbsenceKind
-from ajour.domain.payroll.payment_type import PaymentType
+from ajour.domain.payroll.kinds import AbsenceKind, PaymentType
 from ajour.domain.payroll.vacation_pay import AVERAGE_MONTH_DAYS
 
 LLC = documents.Employer(

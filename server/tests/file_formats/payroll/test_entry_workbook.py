@@ -7,7 +7,7 @@ import pytest
 from openpyxl import Workbook, load_workbook
 
 from ajour.domain.errors import AppError
-from ajour.domain.payroll.payment_type import PaymentType
+from ajour.domain.payroll.kinds import PaymentType
 from ajour.file_formats.payroll.entry_template import render_entry_template
 from ajour.file_formats.payroll.entry_workbook import RowError, read_entry_workbook
 from ajour.file_formats.payroll.labels import PAYMENT_TYPE_LABELS

@@ -2,7 +2,7 @@ from dataclasses import replace
 
 from ajour.domain.money import MAX_AMOUNT_KOPECKS
 from ajour.domain.payroll.documents import Accrual
-from ajour.domain.payroll.payment_type import PaymentType
+from ajour.domain.payroll.kinds import PaymentType
 from ajour.file_formats.payroll.statement import render_payroll_statement
 from tests.file_formats.payroll.samples import PAYSLIP, SOLE_PROPRIETOR, STATEMENT
 from tests.support.pdf_text import extract_page_texts

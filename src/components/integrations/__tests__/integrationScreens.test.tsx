@@ -10,6 +10,7 @@ const PATH = `${COMPANY_PATH}/integrations`;
 
 function mockIntegration(overrides: Partial<IntegrationResponse>) {
   const integration: IntegrationResponse = {
+    companyId: COMPANY_ID,
     system: 'warehouse_a',
     isAvailable: true,
     state: 'off',
