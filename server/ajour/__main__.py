@@ -11,7 +11,7 @@ from sqlalchemy.exc import SQLAlchemyError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ajour.config import DatabaseSettings
-from ajour.core import staff
+from ajour.core.accounts import staff
 from ajour.db.engine import create_engine
 from ajour.db.users import User
 from ajour.domain.errors import AppError

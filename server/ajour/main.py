@@ -14,7 +14,7 @@ from ajour.api.application import build_api
 from ajour.api.request_log import RequestLogMiddleware
 from ajour.api.sockets.packets import ValidatedPacket
 from ajour.config import Settings
-from ajour.core.bundled_articles import install_articles, read_bundled_articles
+from ajour.core.knowledge.bundled_articles import install_articles, read_bundled_articles
 from ajour.core.services import Services
 from ajour.db.engine import create_engine
 from ajour.domain.sign_in import generate_sign_in_code

@@ -5,8 +5,8 @@ from uuid import UUID, uuid4
 from fastapi import APIRouter
 
 from ajour.api.dependencies import AppServices, CurrentTime, DatabaseSession
+from ajour.core.accounts.users import get_or_create_user
 from ajour.core.auth_sessions import create_auth_session, encode_token
-from ajour.core.users import get_or_create_user
 from ajour.db.companies import Membership
 from ajour.db.users import User
 from ajour.domain.errors import NotFoundError

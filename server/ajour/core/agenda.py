@@ -7,9 +7,9 @@ from sqlalchemy import Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ajour.core.access import CompanyAccess, build_access_filter
-from ajour.core.document_requests import select_visible_requests
+from ajour.core.document_requests.operations import select_visible_requests
 from ajour.core.orders.queries import build_awaiting_filter
-from ajour.core.tax_calendar import build_deadline_responses, list_calendar_entries
+from ajour.core.tax_calendar.deadlines import build_deadline_responses, list_calendar_entries
 from ajour.db.attachments import Attachment
 from ajour.db.companies import Company
 from ajour.db.demands import Demand

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from ajour.core.access import CompanyAccess, get_company_resource
 from ajour.core.activity import record_activity
-from ajour.core.cards import post_card
+from ajour.core.chat.cards import post_card
 from ajour.core.events import get_company_audience, queue_event
 from ajour.core.locks import lock_company
 from ajour.core.media import claim_upload

@@ -1,6 +1,6 @@
+from ajour.core.accounts.sign_in_codes import delete_old_codes
 from ajour.core.auth_sessions import delete_expired_auth_sessions
 from ajour.core.services import Services
-from ajour.core.sign_in_codes import delete_old_codes
 from ajour.core.socket_connections import delete_expired_connections
 
 

@@ -4,8 +4,8 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
-from ajour.core.attachment_review import update_attachment
 from ajour.core.chat.sending import send_message
+from ajour.core.documents.review import update_attachment
 from ajour.domain.documents import DocType, ReviewState
 from ajour.schemas.attachments import AttachmentInput, AttachmentUpdate
 from ajour.schemas.chat import SendMessageRequest

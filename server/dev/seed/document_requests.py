@@ -5,9 +5,9 @@ from datetime import datetime, timedelta
 from functools import partial
 from uuid import UUID, uuid4
 
-from ajour.core.attachment_review import update_attachment
 from ajour.core.chat.sending import send_message
-from ajour.core.document_requests import cancel_document_request, create_document_request
+from ajour.core.document_requests.operations import cancel_document_request, create_document_request
+from ajour.core.documents.review import update_attachment
 from ajour.db.document_requests import DocumentRequest
 from ajour.domain.document_requests import RequestState
 from ajour.domain.documents import DocType, ReviewState

@@ -7,7 +7,7 @@ from uuid import uuid4
 
 from PIL import Image, ImageDraw
 
-from ajour.core.profile import get_photo_key
+from ajour.core.accounts.profile import get_photo_key
 from dev.seed.context import SeedContext
 
 CANVAS_SIZE = 800

@@ -7,7 +7,7 @@ from uuid import uuid4
 
 from ajour.core.activity import record_activity
 from ajour.core.media import copy_to_temporary_file
-from ajour.core.tax_calendar import CalendarEntry, list_calendar_entries
+from ajour.core.tax_calendar.deadlines import CalendarEntry, list_calendar_entries
 from ajour.db.media import Media
 from ajour.db.reports import Report
 from ajour.domain.activity import ActivityAction

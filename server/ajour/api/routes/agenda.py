@@ -3,7 +3,8 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from ajour.api.dependencies import ConfidentialAccess, CurrentStaff, CurrentTime, DatabaseSession, MemberAccess
-from ajour.core import agenda, tax_calendar
+from ajour.core import agenda
+from ajour.core.tax_calendar import deadlines
 from ajour.schemas.agenda import AgendaResponse
 from ajour.schemas.base import Page
 from ajour.schemas.tax_calendar import DeadlineListQuery, DeadlineResponse, TaxCalendarResponse
@@ -20,12 +21,12 @@ async def get_agenda(access: MemberAccess, session: DatabaseSession, now: Curren
 async def get_tax_calendar(
     access: ConfidentialAccess, session: DatabaseSession, now: CurrentTime
 ) -> TaxCalendarResponse:
-    entries = await tax_calendar.list_calendar_entries(session, [access.company], now=now)
-    return TaxCalendarResponse(deadlines=await tax_calendar.build_deadline_responses(session, entries))
+    entries = await deadlines.list_calendar_entries(session, [access.company], now=now)
+    return TaxCalendarResponse(deadlines=await deadlines.build_deadline_responses(session, entries))
 
 
 @router.get("/deadlines")
 async def list_staff_deadlines(
     query: Annotated[DeadlineListQuery, Query()], user: CurrentStaff, session: DatabaseSession, now: CurrentTime
 ) -> Page[DeadlineResponse]:
-    return await tax_calendar.list_staff_deadlines(session, user, query, now=now)
+    return await deadlines.list_staff_deadlines(session, user, query, now=now)

@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from ajour.api.dependencies import CurrentManager, CurrentTime, CurrentUser, DatabaseSession, NewResourceId
-from ajour.core import articles
+from ajour.core.knowledge import articles
 from ajour.domain.language import Language
 from ajour.schemas.articles import ArticleQuery, ArticleResponse, ArticleSource
 from ajour.schemas.base import Page

@@ -1,7 +1,8 @@
 from fastapi import APIRouter
 
 from ajour.api.dependencies import AppServices, ClientAddress, CurrentAuthSession, CurrentTime, DatabaseSession
-from ajour.core import auth_sessions, sign_in_codes, users
+from ajour.core import auth_sessions
+from ajour.core.accounts import sign_in_codes, users
 from ajour.core.events import commit_and_publish_events
 from ajour.domain.identifiers import normalize_identifier
 from ajour.domain.sign_in import RESEND_INTERVAL

@@ -3,7 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from ajour.api.dependencies import CurrentStaff, CurrentUser, DatabaseSession
-from ajour.core import company_list
+from ajour.core.companies import summaries
 from ajour.schemas.base import Page
 from ajour.schemas.company_list import CompanyCounts, CompanyListItem, CompanyListQuery
 
@@ -14,9 +14,9 @@ router = APIRouter(tags=["companies"])
 async def list_companies(
     query: Annotated[CompanyListQuery, Query()], user: CurrentUser, session: DatabaseSession
 ) -> Page[CompanyListItem]:
-    return await company_list.list_companies(session, query, user)
+    return await summaries.list_companies(session, query, user)
 
 
 @router.get("/company-counts")
 async def count_companies(user: CurrentStaff, session: DatabaseSession) -> CompanyCounts:
-    return await company_list.count_companies(session, user)
+    return await summaries.count_companies(session, user)

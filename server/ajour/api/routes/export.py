@@ -4,7 +4,7 @@ from fastapi import APIRouter, Query, Response
 
 from ajour.api.dependencies import AppServices, ConfidentialAccess, CurrentTime, DatabaseSession
 from ajour.api.files import DOWNLOAD_ROUTE, build_download_response
-from ajour.core import export
+from ajour.core.documents import export
 from ajour.core.events import commit_and_publish_events
 from ajour.schemas.export import ExportPeriod, ExportSummary
 

@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from ajour.api.dependencies import CurrentManager, CurrentTime, DatabaseSession
-from ajour.core import staff
+from ajour.core.accounts import staff
 from ajour.core.events import commit_and_publish_events
 from ajour.schemas.base import Page
 from ajour.schemas.staff import StaffCreate, StaffQuery, StaffResponse

@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from ajour.api.dependencies import CurrentTime, CurrentUser, DatabaseSession
-from ajour.core import tasks
+from ajour.core.chat import tasks
 from ajour.core.events import commit_and_publish_events
 from ajour.schemas.base import Page
 from ajour.schemas.messages import MessageResponse

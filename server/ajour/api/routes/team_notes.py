@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from ajour.api.dependencies import CurrentTime, CurrentUser, DatabaseSession, NewResourceId, TeamAccess
-from ajour.core import team_notes
+from ajour.core.companies import team_notes
 from ajour.core.events import commit_and_publish_events
 from ajour.schemas.base import Page, PageQuery
 from ajour.schemas.team_notes import TeamNoteCreate, TeamNoteResponse, TeamNoteUpdate

@@ -5,11 +5,11 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ajour.core.access import CompanyAccess, get_company_access
-from ajour.core.attachments import create_attachments, find_returned_attachment
 from ajour.core.chat.access import build_thread_filter
+from ajour.core.document_requests.answers import answer_document_request, find_answered_request
+from ajour.core.documents.attachments import create_attachments, find_returned_attachment
 from ajour.core.events import get_company_audience, queue_event
 from ajour.core.locks import lock_company
-from ajour.core.request_answers import answer_document_request, find_answered_request
 from ajour.core.thread import append_message
 from ajour.db.messages import Message
 from ajour.domain.errors import InvalidInputError

@@ -6,12 +6,12 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ajour.core.access import CompanyAccess, get_company_access, get_company_resource
+from ajour.core.accounts.users import lock_roles
 from ajour.core.activity import record_activity
-from ajour.core.companies import queue_company_update
+from ajour.core.companies.details import queue_company_update
 from ajour.core.events import queue_reconnect
 from ajour.core.locks import lock_company
 from ajour.core.memberships.queries import load_memberships
-from ajour.core.users import lock_roles
 from ajour.db.companies import Membership
 from ajour.db.users import User
 from ajour.domain.activity import ActivityAction

@@ -7,7 +7,7 @@ from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ajour.core.access import CompanyAccess
-from ajour.core.companies import queue_company_update
+from ajour.core.companies.details import queue_company_update
 from ajour.core.memberships.changes import grant_membership, record_access_change, revoke_membership
 from ajour.core.memberships.queries import load_memberships
 from ajour.db.companies import Company, Membership

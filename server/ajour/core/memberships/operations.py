@@ -5,9 +5,9 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from ajour.core.accounts.users import get_or_create_user
 from ajour.core.memberships import clients, team
 from ajour.core.memberships.changes import get_managing_permission, lock_company_access, lock_membership
-from ajour.core.users import get_or_create_user
 from ajour.db.companies import Membership
 from ajour.db.users import User
 from ajour.domain.errors import NotFoundError

@@ -5,7 +5,7 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ajour.core.access import CompanyAccess
-from ajour.core.cards import post_card
+from ajour.core.chat.cards import post_card
 from ajour.core.locks import lock_company
 from ajour.core.media import claim_upload
 from ajour.core.orders.events import queue_order_event, record_order_activity

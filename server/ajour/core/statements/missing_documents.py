@@ -7,7 +7,7 @@ from sqlalchemy import ARRAY, ColumnElement, Uuid, all_, and_, func, literal, se
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ajour.core.access import CompanyAccess
-from ajour.core.document_requests import create_document_request
+from ajour.core.document_requests.operations import create_document_request
 from ajour.core.locks import lock_company
 from ajour.core.statements.reconciliation import queue_reconciliation_event
 from ajour.db.attachments import Attachment

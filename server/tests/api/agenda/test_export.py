@@ -95,7 +95,7 @@ async def test_summary_counts_the_files(api, company, owner, report, send_docume
 
 @pytest.mark.usefixtures("report")
 async def test_export_over_the_file_limit_is_refused(api, company, owner, monkeypatch):
-    monkeypatch.setattr("ajour.core.export.MAX_FILE_COUNT", 0)
+    monkeypatch.setattr("ajour.core.documents.export.MAX_FILE_COUNT", 0)
     assert (await get_export(api(owner), company)).json()["code"] == "export_too_large"
 
 

@@ -11,11 +11,15 @@ from ajour.domain.documents import MediaVisibility
 from tests.support.orders import NO_BANK_DETAILS, OTHER_BANK_DETAILS, PAYEE_ACCOUNT
 
 
-async def test_order_is_posted_as_a_card_and_notifies_the_owner(orders, publisher, database, owner):
+async def test_order_is_posted_as_a_card(orders, publisher):
     order = await orders.create_order()
 
     assert publisher.list_events("order:new")[0].payload["id"] == order["id"]
     assert publisher.list_events("message:new")[0].payload["order"]["state"] == "awaiting"
+
+
+async def test_new_order_notifies_the_owner(orders, database, owner):
+    await orders.create_order()
     assert [notification.user_id for notification in await database.list_rows(Notification)] == [owner.id]
 
 

@@ -25,10 +25,13 @@ async def test_approval_records_who_decided_and_when(orders, owner):
     )
 
 
-async def test_approval_posts_a_system_message_and_updates_the_card(orders, database, publisher):
+async def test_approval_posts_a_system_message(orders, database):
     await orders.create_approved_order()
-
     assert await list_system_codes(database) == ["order_approved"]
+
+
+async def test_approval_updates_the_card(orders, publisher):
+    await orders.create_approved_order()
     assert publisher.list_events("message:update")[0].payload["order"]["state"] == "approved"
 
 

@@ -5,13 +5,13 @@ from datetime import datetime
 from sqlalchemy import or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from ajour.core.accounts.users import lock_roles
 from ajour.core.auth_sessions import revoke_all_auth_sessions
-from ajour.core.companies import queue_company_update
+from ajour.core.companies.details import queue_company_update
 from ajour.core.events import queue_reconnect
 from ajour.core.memberships.changes import lock_company_access, revoke_membership
 from ajour.core.memberships.clients import find_client_membership, is_last_owner, remove_client
 from ajour.core.memberships.queries import load_user_memberships
-from ajour.core.users import lock_roles
 from ajour.db.companies import Membership
 from ajour.db.users import User
 from ajour.domain.companies import CompanyState

@@ -2,7 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from ajour.core.bundled_articles import install_articles, read_bundled_articles
+from ajour.core.knowledge.bundled_articles import install_articles, read_bundled_articles
 from ajour.db.articles import Article
 from ajour.domain.articles import MAX_BODY_LENGTH, MAX_LIBRARY_BYTES, ArticleCategory
 from ajour.jobs import schedules

@@ -1,4 +1,4 @@
-"""The team's requests for documents. ajour.core.request_answers moves them between states."""
+"""The team's requests for documents. ajour.core.document_requests.answers moves them between states."""
 
 from datetime import datetime
 from uuid import UUID, uuid5
@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from ajour.core.access import CompanyAccess, build_not_found_error, get_company_access, get_company_resource
 from ajour.core.activity import record_activity
-from ajour.core.cards import post_card
+from ajour.core.chat.cards import post_card
 from ajour.core.demands import publish_demand_update
 from ajour.core.locks import lock_company
 from ajour.core.pagination import RowPage, fetch_page

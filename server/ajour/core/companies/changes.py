@@ -7,13 +7,13 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ajour.core.access import CompanyAccess, get_company_access
+from ajour.core.accounts.users import lock_roles
 from ajour.core.activity import record_activity
-from ajour.core.companies import build_withdrawn_filter, queue_company_update
+from ajour.core.companies.details import build_withdrawn_filter, queue_company_update
 from ajour.core.locks import lock_company, lock_key
 from ajour.core.memberships.changes import grant_membership
 from ajour.core.memberships.clients import require_client_account
 from ajour.core.memberships.team import list_vacant_roles
-from ajour.core.users import lock_roles
 from ajour.db.companies import Company, Membership
 from ajour.db.users import User
 from ajour.domain.activity import ActivityAction

@@ -10,7 +10,7 @@ from sqlalchemy import JSON, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ajour.core.access import build_access_filter
-from ajour.core.tax_profiles import load_tax_profiles
+from ajour.core.tax_calendar.profiles import load_tax_profiles
 from ajour.db.companies import Company
 from ajour.db.media import Media
 from ajour.db.reports import Report

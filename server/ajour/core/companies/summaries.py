@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from ajour.core.access import CompanyAccess, build_access_filter, build_role_column
-from ajour.core.companies import build_company_response, build_withdrawn_filter
+from ajour.core.companies.details import build_company_response, build_withdrawn_filter
 from ajour.core.pagination import fetch_page
 from ajour.db.companies import Company
 from ajour.db.demands import Demand

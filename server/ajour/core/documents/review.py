@@ -6,9 +6,9 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ajour.core.access import CompanyAccess, build_not_found_error
-from ajour.core.attachments import flag_duplicates, get_attachment, record_document_activity, select_copies
+from ajour.core.document_requests.answers import update_answered_request
+from ajour.core.documents.attachments import flag_duplicates, get_attachment, record_document_activity, select_copies
 from ajour.core.locks import lock_company
-from ajour.core.request_answers import update_answered_request
 from ajour.core.thread import append_message, build_system_message, mark_messages_updated
 from ajour.db.attachments import Attachment
 from ajour.db.messages import Message

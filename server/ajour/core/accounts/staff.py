@@ -7,12 +7,12 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ajour.core.access import require_manager
+from ajour.core.accounts.users import get_or_create_user, lock_roles
 from ajour.core.auth_sessions import revoke_all_auth_sessions
 from ajour.core.events import queue_reconnect
 from ajour.core.memberships.queries import load_user_memberships
 from ajour.core.memberships.team import remove_from_all_teams, select_company_count
 from ajour.core.pagination import fetch_page
-from ajour.core.users import get_or_create_user, lock_roles
 from ajour.db.search import build_search_filter
 from ajour.db.users import User
 from ajour.domain.errors import ConflictError, NotFoundError

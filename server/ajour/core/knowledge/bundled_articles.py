@@ -6,14 +6,14 @@ from uuid import NAMESPACE_URL, UUID, uuid5
 from sqlalchemy import delete, tuple_
 from sqlalchemy.dialects.postgresql import insert
 
-from ajour.core.articles import ARTICLES_LOCK_KEY
+from ajour.core.knowledge.articles import ARTICLES_LOCK_KEY
 from ajour.core.locks import lock_key
 from ajour.core.services import Services
 from ajour.db.articles import Article
 from ajour.domain.articles import ArticleCategory
 from ajour.schemas.articles import ArticleSource
 
-ARTICLES_DIRECTORY = Path(__file__).parent.parent / "articles"
+ARTICLES_DIRECTORY = Path(__file__).parents[2] / "articles"
 
 
 def read_bundled_articles() -> dict[UUID, ArticleSource]:

@@ -7,7 +7,7 @@ from sqlalchemy import or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ajour.core.access import CompanyAccess, build_not_found_error
-from ajour.core.document_requests import publish_request_change, select_visible_requests
+from ajour.core.document_requests.operations import publish_request_change, select_visible_requests
 from ajour.core.thread import mark_messages_updated
 from ajour.db.attachments import Attachment
 from ajour.db.document_requests import DocumentRequest, RequestAnswer
