@@ -1,9 +1,11 @@
 import '@expo/metro-runtime';
 
+import Constants from 'expo-constants';
+
 import { nativeAdapters } from '@/adapters/native';
 import { registerApp } from '@/registerApp';
 
-const apiUrl: unknown = process.env.EXPO_PUBLIC_API_URL;
-if (typeof apiUrl !== 'string') throw new Error('EXPO_PUBLIC_API_URL was not set when this bundle was built');
+const apiUrl = Constants.expoConfig?.extra?.apiUrl as string | undefined;
+if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set. For a development build, run "npm run dev"');
 
 registerApp({ ...nativeAdapters, apiUrl });
