@@ -126,6 +126,20 @@ test('the chat opens at the first unread message', async ({ company, openApp }) 
   await expect(page.getByRole('button', { name: 'Chat', exact: true })).toBeVisible();
 });
 
+test('the last message stays visible when the keyboard shrinks the chat', async ({ company, openApp }) => {
+  await sendNotes(company.identifiers.owner, company.id, 30);
+  const page = await openApp(company.identifiers.owner, `${company.path}/chat`);
+  await sendText(page, 'The last one');
+  await expect(page.getByText('The last one')).toBeInViewport();
+  // The list's own scrolling after a new message would hide a failure.
+  await page.waitForTimeout(1500);
+  await page.locator('#root').evaluate(async (root) => {
+    const keyframes = { height: [`${root.clientHeight}px`, `${root.clientHeight - 320}px`] };
+    await root.animate(keyframes, { duration: 250, easing: 'ease-out', fill: 'forwards' }).finished;
+  });
+  await expect(page.getByText('The last one')).toBeInViewport();
+});
+
 test('a search result opens in its context, which pages in both directions', async ({ company, openApp }) => {
   await sendNotes(company.identifiers.owner, company.id, 140);
   const page = await openApp(company.identifiers.owner, `${company.path}/chat`);

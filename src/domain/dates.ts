@@ -13,8 +13,14 @@ export function toLocalNoon(date: CalendarDate): Date {
   return dayjs(date).hour(12).toDate();
 }
 
+// On Hermes, each new Intl.DateTimeFormat makes slow calls into the platform.
+const dateFormatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
 export function getToday(timeZone: string, now: Date = new Date()): CalendarDate {
-  const format = new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
+  const format =
+    dateFormatsByTimeZone.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
+  dateFormatsByTimeZone.set(timeZone, format);
   const [month, day, year] = format.format(now).split('/');
   return `${year}-${month}-${day}`;
 }

@@ -60,7 +60,8 @@ export function removeExtension(fileName: string): string {
 
 /** Returns `fileName` as a single path segment that a file system accepts. */
 export function sanitizeFileName(fileName: string): string {
-  const name = fileName.replace(/[\\/:*?"<>|]|^\./g, '_');
+  // expo-file-system leaves square brackets unescaped in a URI, which Android then refuses.
+  const name = fileName.replace(/[\\/:*?"<>|[\]]|^\./g, '_');
   if (new TextEncoder().encode(name).length <= MAX_FILE_NAME_BYTES) return name;
   return [...removeExtension(name)].slice(0, MAX_BASE_NAME_LENGTH).join('') + getExtension(name);
 }

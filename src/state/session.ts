@@ -37,6 +37,8 @@ export function useSession(): Session {
 
 /** Opens the stored session, without waiting for the network. */
 export async function restoreSession(adapters: Adapters): Promise<void> {
+  // Android can mount the app again in a running process. The screens then already observe this session's queries.
+  if (useSessionStore.getState().isRestored) return;
   const [token, user] = await Promise.all([adapters.tokenStore.readToken(), readSignedInUser()]);
   // A token without a user was left in the iOS keychain by an earlier installation.
   await (token && user ? openSession(adapters, { token, user }) : closeSession(adapters));

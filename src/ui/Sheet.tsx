@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -9,9 +9,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { radius, spacing, useColors } from './theme';
+import { ToastLayer } from './ToastLayer';
 import type { SheetController } from './useSheet';
 
 const ANIMATION_DURATION_MS = 200;
+// On iOS, onModalHide precedes the dismissal of the native view controller. Android has no onDismiss.
+const HIDDEN_EVENT_NAME = Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide';
 
 export interface SheetProps {
   sheet: SheetController;
@@ -33,7 +36,7 @@ export function Sheet({ sheet, title, subtitle, children }: SheetProps) {
       isVisible={sheet.isOpen}
       onBackdropPress={sheet.close}
       onBackButtonPress={sheet.close}
-      onModalHide={sheet.handleHidden}
+      {...{ [HIDDEN_EVENT_NAME]: sheet.handleHidden }}
       animationInTiming={duration}
       animationOutTiming={duration}
       backdropTransitionInTiming={duration}
@@ -62,6 +65,7 @@ export function Sheet({ sheet, title, subtitle, children }: SheetProps) {
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
+      {sheet.isOpen && <ToastLayer />}
     </Modal>
   );
 }

@@ -1,4 +1,3 @@
-import { Toasts } from '@backpackapp-io/react-native-toast';
 import { StatusBar } from 'expo-status-bar';
 import * as SystemUI from 'expo-system-ui';
 import { type PropsWithChildren, useEffect } from 'react';
@@ -7,7 +6,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
 
-import { darkTheme, lightTheme, radius, typography } from './theme';
+import { darkTheme, lightTheme } from './theme';
+import { ToastLayer } from './ToastLayer';
 
 export function UiProvider({ children }: PropsWithChildren) {
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
@@ -20,13 +20,7 @@ export function UiProvider({ children }: PropsWithChildren) {
         <PaperProvider theme={theme}>
           <StatusBar style="light" />
           {children}
-          <Toasts
-            preventScreenReaderFromHiding
-            defaultStyle={{
-              pressable: { backgroundColor: colors.createButton, borderRadius: radius.control },
-              text: { ...typography.body, color: colors.onPrimary },
-            }}
-          />
+          <ToastLayer />
         </PaperProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>

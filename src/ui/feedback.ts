@@ -13,11 +13,11 @@ export function playErrorHaptic(): void {
 
 export function showSuccess(text: string): void {
   void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
-  toast.success(text, { id: text });
+  toast.success(text, { id: text, accessabilityMessage: text });
 }
 
 export function showError(error: unknown): void {
   const text = getErrorText(error);
   playErrorHaptic();
-  toast.error(text, { id: text });
+  toast.error(text, { id: text, accessabilityMessage: text });
 }

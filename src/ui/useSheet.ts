@@ -1,4 +1,5 @@
-import { useMemo, useRef, useState } from 'react';
+import { useNavigation } from 'expo-router';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 export interface SheetController {
@@ -33,5 +34,8 @@ export function useSheet(): SheetController {
     }),
     [],
   );
+  // A sheet would stay above the screen that a notification opens.
+  const navigation = useNavigation();
+  useEffect(() => (isOpen ? navigation.addListener('blur', actions.close) : undefined), [isOpen, navigation, actions]);
   return { isOpen, ...actions };
 }

@@ -1,4 +1,5 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
 import { toCalendarDate, toLocalNoon } from '@/domain/dates';
@@ -6,22 +7,40 @@ import { getLanguage } from '@/i18n';
 
 import type { DatePicker, DatePickerProps } from '../DatePicker';
 
-const isInline = Platform.OS === 'ios';
+function buildPickerOptions({ value, minDate, maxDate, onChange }: DatePickerProps) {
+  return {
+    value: toLocalNoon(value),
+    minimumDate: minDate ? toLocalNoon(minDate) : undefined,
+    maximumDate: maxDate ? toLocalNoon(maxDate) : undefined,
+    onValueChange: (_event: unknown, date: Date) => onChange(toCalendarDate(date)),
+  };
+}
 
-function NativeDatePicker({ value, minDate, maxDate, onChange, onDismiss }: DatePickerProps) {
+function InlineCalendar(props: DatePickerProps) {
   return (
     <DateTimePicker
+      {...buildPickerOptions(props)}
       mode="date"
-      display={isInline ? 'inline' : 'default'}
+      display="inline"
       locale={getLanguage()}
       style={{ alignSelf: 'center' }}
-      value={toLocalNoon(value)}
-      minimumDate={minDate ? toLocalNoon(minDate) : undefined}
-      maximumDate={maxDate ? toLocalNoon(maxDate) : undefined}
-      onValueChange={(_event, date) => onChange(toCalendarDate(date))}
-      onDismiss={onDismiss}
     />
   );
 }
 
-export const datePicker: DatePicker = { presentation: isInline ? 'inline' : 'dialog', View: NativeDatePicker };
+/** Opens once. The library's component reopens on each render of its parent, which resets the selected date. */
+function CalendarDialog(props: DatePickerProps) {
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({ ...buildPickerOptions(props), mode: 'date', onDismiss: props.onDismiss }),
+  );
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss('date');
+  }, []);
+  return null;
+}
+
+export const datePicker: DatePicker =
+  Platform.OS === 'ios'
+    ? { presentation: 'inline', View: InlineCalendar }
+    : { presentation: 'dialog', View: CalendarDialog };

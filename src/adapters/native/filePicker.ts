@@ -1,12 +1,14 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 
-import { type AcceptedFiles, HEIC_MIME, JPEG_MIME, PDF_MIME, PNG_MIME } from '@/domain/files';
+import { type AcceptedFiles, type FileSource, HEIC_MIME, JPEG_MIME, PDF_MIME, PNG_MIME } from '@/domain/files';
 
 import type { FilePicker, PickedFile, PickOptions } from '../FilePicker';
 
 const JPEG_QUALITY = 0.85;
+const IOS_DISMISSAL_DURATION_MS = 600;
 const IMAGE_MIMES = [JPEG_MIME, PNG_MIME, HEIC_MIME, 'image/heif'];
 const ACCEPTED_MIMES: Record<AcceptedFiles, string[]> = {
   documents: [...IMAGE_MIMES, PDF_MIME],
@@ -21,25 +23,35 @@ async function takePhoto(): Promise<PickedFile[] | 'denied'> {
   return (assets ?? []).map(({ uri }) => ({ uri, name: null }));
 }
 
-async function pickPhotos({ maxCount }: PickOptions): Promise<PickedFile[] | 'denied'> {
-  try {
-    // The system's photo picker needs no permission request, but a device policy can still forbid it.
-    const { assets } = await ImagePicker.launchImageLibraryAsync({
-      mediaTypes: 'images',
-      allowsMultipleSelection: maxCount > 1,
-      selectionLimit: maxCount,
-      orderedSelection: true,
-    });
-    return (assets ?? []).map(({ uri, fileName }) => ({ uri, name: fileName ?? null }));
-  } catch (error) {
-    if ((error as { code?: string }).code?.includes('PERMISSION')) return 'denied';
-    throw error;
-  }
+async function pickPhotos({ maxCount }: PickOptions): Promise<PickedFile[]> {
+  // The system's photo picker needs no permission request.
+  const { assets } = await ImagePicker.launchImageLibraryAsync({
+    mediaTypes: 'images',
+    allowsMultipleSelection: maxCount > 1,
+    selectionLimit: maxCount,
+    orderedSelection: true,
+  });
+  return (assets ?? []).map(({ uri, fileName }) => ({ uri, name: fileName ?? null }));
 }
 
 async function pickDocuments({ accept, maxCount }: PickOptions): Promise<PickedFile[]> {
   const { assets } = await getDocumentAsync({ type: ACCEPTED_MIMES[accept], multiple: maxCount > 1 });
   return (assets ?? []).map(({ uri, name }) => ({ uri, name }));
+}
+
+const PICKERS = { camera: takePhoto, gallery: pickPhotos, files: pickDocuments };
+
+async function pickFiles(source: FileSource, options: PickOptions): Promise<PickedFile[] | 'denied'> {
+  try {
+    const result = await PICKERS[source](options);
+    // iOS resolves while the picker is still closing, reports no end of that, and cannot present a sheet meanwhile.
+    if (Platform.OS === 'ios') await new Promise((resolve) => setTimeout(resolve, IOS_DISMISSAL_DURATION_MS));
+    return result;
+  } catch (error) {
+    // A device policy can forbid the gallery, and up to Android 9 the camera also asks for the storage permission.
+    if ((error as { code?: string }).code?.includes('PERMISSION')) return 'denied';
+    throw error;
+  }
 }
 
 async function convertToJpeg(uri: string, maxSide: number): Promise<string> {
@@ -59,6 +71,4 @@ async function convertToJpeg(uri: string, maxSide: number): Promise<string> {
   }
 }
 
-const PICKERS = { camera: takePhoto, gallery: pickPhotos, files: pickDocuments };
-
-export const filePicker: FilePicker = { pickFiles: (source, options) => PICKERS[source](options), convertToJpeg };
+export const filePicker: FilePicker = { pickFiles, convertToJpeg };

@@ -25,7 +25,7 @@ export function AppTabs({ surfaceTabName, ...barProps }: AppTabsProps) {
   const colors = useColors();
   return (
     <Tabs
-      backBehavior="none"
+      backBehavior="firstRoute"
       screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.background } }}
       tabBar={({ state, navigation }) => {
         const activeName = state.routes[state.index]?.name;
@@ -35,6 +35,10 @@ export function AppTabs({ surfaceTabName, ...barProps }: AppTabsProps) {
           </View>
         );
       }}
-    />
+    >
+      {barProps.tabs.map(({ name }) => (
+        <Tabs.Screen key={name} name={name} />
+      ))}
+    </Tabs>
   );
 }

@@ -15,7 +15,8 @@ export interface ScreenProps extends Omit<HeaderProps, 'onBack'> {
 
 /** Leaves the screen. One that a link or a notification opened has no history, and leaves to the start. */
 export function goBack(): void {
-  if (router.canGoBack()) router.back();
+  // On a tab, router.back() would only select the first tab, as Android's Back does.
+  if (router.canDismiss()) router.dismiss();
   else router.replace('/');
 }
 

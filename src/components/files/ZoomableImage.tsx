@@ -1,9 +1,13 @@
-import { Image } from 'expo-image';
+import { Image, type ImageProps } from 'expo-image';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { fitContainer, ResumableZoom } from 'react-native-zoom-toolkit';
 
 const MAX_SCALE = 5;
+// Small print must stay sharp when zoomed in, but Android crashes on a bitmap above 100 MB, such as a 600 dpi scan.
+// With `fill`, it downscales only to that limit.
+const SCALING_PROPS: ImageProps =
+  Platform.OS === 'android' ? { contentFit: 'fill' } : { contentFit: 'contain', allowDownscaling: false };
 
 interface ZoomableImageProps {
   uri: string;
@@ -15,6 +19,7 @@ interface ZoomableImageProps {
 export function ZoomableImage({ uri, label, onError }: ZoomableImageProps) {
   const [containerSize, setContainerSize] = useState({ width: 1, height: 1 });
   const [aspectRatio, setAspectRatio] = useState<number>();
+  const { width, height } = containerSize;
   return (
     <View style={{ flex: 1, overflow: 'hidden' }} onLayout={(event) => setContainerSize(event.nativeEvent.layout)}>
       <ResumableZoom maxScale={MAX_SCALE} extendGestures>
@@ -22,13 +27,11 @@ export function ZoomableImage({ uri, label, onError }: ZoomableImageProps) {
           accessible
           accessibilityLabel={label}
           source={uri}
-          contentFit="contain"
           cachePolicy="none"
-          // Small print must stay sharp when zoomed in.
-          allowDownscaling={false}
+          {...SCALING_PROPS}
           onLoad={({ source }) => setAspectRatio(source.width / source.height)}
           onError={onError}
-          style={fitContainer(aspectRatio ?? containerSize.width / containerSize.height, containerSize)}
+          style={aspectRatio ? fitContainer(aspectRatio, containerSize) : { width, height, opacity: 0 }}
         />
       </ResumableZoom>
     </View>

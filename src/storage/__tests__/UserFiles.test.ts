@@ -53,6 +53,7 @@ test('a full cache evicts its oldest file and keeps the outbox', async () => {
 
 test.each([
   ['Счёт №5 (май) 100%.pdf', 'Счёт №5 (май) 100%.pdf'],
+  ['Счёт [копия].pdf', 'Счёт _копия_.pdf'],
   ['../Акт 1/2.pdf', '_._Акт 1_2.pdf'],
   [`${'я'.repeat(190)}.pdf`, `${'я'.repeat(60)}.pdf`],
 ])('a shared file gets a valid name (%#)', async (name, expectedName) => {

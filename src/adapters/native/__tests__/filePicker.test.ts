@@ -37,6 +37,12 @@ test('the camera stays closed without its permission', async () => {
   expect(launchCameraAsync).not.toHaveBeenCalled();
 });
 
+test('a camera that lacks the storage permission is reported as denied', async () => {
+  jest.mocked(requestCameraPermissionsAsync).mockResolvedValue({ granted: true } as never);
+  jest.mocked(launchCameraAsync).mockRejectedValue({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
+  expect(await filePicker.pickFiles('camera', OPTIONS)).toBe('denied');
+});
+
 test('a new photo does not keep its generated name', async () => {
   jest.mocked(requestCameraPermissionsAsync).mockResolvedValue({ granted: true } as never);
   jest.mocked(launchCameraAsync).mockResolvedValue({ assets: [{ uri: 'file:///a.jpg', fileName: 'a.jpg' }] } as never);
