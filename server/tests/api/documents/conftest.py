@@ -19,7 +19,7 @@ def send_uploads(services, database, clock, company, owner):
             company_id=uploads[0].company_id, client_temp_id=uuid4().hex, attachments=files, **fields
         )
         message = await SendQueue(services).submit_message(sender.id, request)
-        return (await database.get_row(Message, message["id"])).attachments
+        return (await database.get_row(Message, message.id)).attachments
 
     return send_request
 
