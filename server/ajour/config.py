@@ -12,6 +12,13 @@ class DatabaseSettings(BaseSettings):
 
     database_url: str
 
+    @field_validator("database_url")
+    @classmethod
+    def validate_database_url(cls, value: str) -> str:
+        if not value.startswith(("postgresql://", "postgres://")):
+            raise ValueError("the address must start with postgresql://")
+        return value
+
 
 class Settings(DatabaseSettings):
     secret_key: SecretStr = Field(min_length=32)

@@ -68,6 +68,7 @@ def build_app(services: Services) -> FastAPI:
         async with run_scheduler(services):
             logger.info("server_started")
             yield
+            logger.info("server_stopping")
         await services.publisher.socket_server.shutdown()
         await services.engine.dispose()
         logger.info("server_stopped")

@@ -5,6 +5,7 @@ from dataclasses import replace
 from pathlib import Path
 from typing import Any
 
+import structlog
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from pydantic_settings import PydanticBaseSettingsSource
@@ -36,6 +37,8 @@ def get_media_directory(database_url: str) -> Path:
 
 
 def build_dev_services(database_url: str, media_directory: Path, gateway: ConsoleGateway) -> Services:
+    # The default formatter takes seconds to print the local variables of every frame, and blocks the event loop.
+    structlog.dev.ConsoleRenderer.get_active().exception_formatter = structlog.dev.plain_traceback
     settings = DevSettings(
         database_url=database_url,
         media_directory=media_directory,

@@ -9,6 +9,9 @@ PLANNER_SETTINGS = {"jit": "off", "random_page_cost": "1.1"}
 def create_engine(database_url: str) -> AsyncEngine:
     """Create an asyncpg engine from a plain postgresql:// `database_url`."""
     url = make_url(database_url).set(drivername="postgresql+asyncpg")
+    if "sslmode" in url.query:
+        # asyncpg's name for this libpq parameter.
+        url = url.update_query_dict({"ssl": str(url.query["sslmode"])}).difference_update_query(["sslmode"])
     return create_async_engine(
         url,
         pool_size=10,

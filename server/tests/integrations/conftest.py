@@ -1,33 +1,11 @@
 from dataclasses import replace
 
 import pytest
-from fastapi import FastAPI
 
 from ajour.gateways.integrations.gateway import IntegrationGateway
-from dev.integrations import StandIns, build_stand_in_addresses
-from tests.support.integrations import IntegrationDriver
+from dev.integrations import build_stand_in_addresses
+from tests.support.integrations import ExternalServer, IntegrationDriver
 from tests.support.network import serve_app
-
-
-class ExternalServer:
-    """Both stand-ins on a loopback port. `queued_responses` answer the next requests; None passes one on."""
-
-    def __init__(self, clock):
-        self.stand_ins = StandIns(clock.get_time)
-        self.requests = []
-        self.url = None
-        self.app = FastAPI()
-        self.app.include_router(self.stand_ins.router)
-        self.app.middleware("http")(self.handle_request)
-        self.queued_responses = []
-        self.status_codes = []
-
-    async def handle_request(self, request, call_next):
-        self.requests.append(request)
-        queued_response = self.queued_responses.pop(0) if self.queued_responses else None
-        response = queued_response or await call_next(request)
-        self.status_codes.append(response.status_code)
-        return response
 
 
 @pytest.fixture

@@ -1,9 +1,32 @@
 from dataclasses import replace
 
-from dev.integrations import ERP_PATH
+from fastapi import FastAPI
+
+from dev.integrations import ERP_PATH, StandIns
 from dev.integrations.base import build_sample_documents
 from dev.integrations.erp import TEST_LOGIN
 from tests.support.doubles import START_TIME
+
+
+class ExternalServer:
+    """Both stand-ins on a loopback port. `queued_responses` answer the next requests; None passes one on."""
+
+    def __init__(self, clock):
+        self.stand_ins = StandIns(clock.get_time)
+        self.requests = []
+        self.url = None
+        self.app = FastAPI()
+        self.app.include_router(self.stand_ins.router)
+        self.app.middleware("http")(self.handle_request)
+        self.queued_responses = []
+        self.status_codes = []
+
+    async def handle_request(self, request, call_next):
+        self.requests.append(request)
+        queued_response = self.queued_responses.pop(0) if self.queued_responses else None
+        response = queued_response or await call_next(request)
+        self.status_codes.append(response.status_code)
+        return response
 
 
 class IntegrationDriver:

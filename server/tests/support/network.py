@@ -31,8 +31,8 @@ async def serve_app(app):
 
 
 class RecordingSocket(socketio.AsyncClient):
-    def __init__(self):
-        super().__init__(reconnection=False, handle_sigint=False)
+    def __init__(self, **options):
+        super().__init__(reconnection=False, handle_sigint=False, **options)
         self.received_events = []
         self.on("*", lambda name, payload: self.received_events.append((name, payload)))
 

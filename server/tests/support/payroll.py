@@ -1,3 +1,9 @@
+from uuid import uuid4
+
+from ajour.core.access import get_company_access
+from ajour.core.bot.execution import REQUEST_ADAPTER
+from ajour.core.bot.jobs import submit_job
+from ajour.domain.roles import Permission
 from tests.support.pdf_text import extract_page_texts
 
 EMPLOYEE = {"fullName": "Белова Анна Сергеевна", "position": "Бариста", "hireDate": "2026-01-01"}
@@ -22,6 +28,16 @@ def build_payments(*employee_ids, **params):
 
 def build_certificate(employee_id, year=2026):
     return {"type": "ndfl2", "params": {"employeeId": employee_id, "year": year}}
+
+
+async def queue_bot_job(services, company, user, body):
+    """Queue the job that `body` requests, without running it."""
+    request = REQUEST_ADAPTER.validate_python(body)
+    async with services.open_session() as session:
+        access = await get_company_access(session, company.id, user, Permission.CONFIDENTIAL)
+        job = await submit_job(session, access, request, job_id=uuid4(), now=services.get_time())
+        await session.commit()
+    return job
 
 
 def read_json(response):

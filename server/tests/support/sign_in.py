@@ -1,4 +1,22 @@
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+
 from ajour.domain.identifiers import normalize_identifier
+from tests.support.network import serve_app
+
+
+@asynccontextmanager
+async def serve_sms_gateway(gateway):
+    """Yield a value for SMS_GATEWAY_URL whose texts arrive in `gateway`."""
+    app = FastAPI()
+
+    @app.post("/sms")
+    async def receive_sms(body: dict[str, str]):
+        await gateway.send_sms(**body)
+
+    async with serve_app(app) as url:
+        yield f"{url}/sms"
 
 
 async def request_code(client, gateway, identifier):
