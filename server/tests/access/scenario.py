@@ -152,4 +152,4 @@ class Scenario:
             is_confidential=is_confidential,
         )
         message = await SendQueue(self.services).submit_message(self.values["owner_device"], request)
-        self.values |= {f"{prefix}message": message["id"], f"{prefix}attachment": message["attachments"][0]["id"]}
+        self.values |= {f"{prefix}message": str(message.id), f"{prefix}attachment": str(message.attachments[0].id)}
