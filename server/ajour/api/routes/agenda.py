@@ -4,7 +4,7 @@ from fastapi import APIRouter, Query
 
 from ajour.api.dependencies import ConfidentialAccess, CurrentStaff, CurrentTime, DatabaseSession, MemberAccess
 from ajour.core import agenda
-from ajour.core.tax_calendar import deadlines
+from ajour.core.tax_calendar import deadlines, staff_deadlines
 from ajour.schemas.agenda import AgendaResponse
 from ajour.schemas.base import Page
 from ajour.schemas.tax_calendar import DeadlineListQuery, DeadlineResponse, TaxCalendarResponse
@@ -29,4 +29,4 @@ async def get_tax_calendar(
 async def list_staff_deadlines(
     query: Annotated[DeadlineListQuery, Query()], user: CurrentStaff, session: DatabaseSession, now: CurrentTime
 ) -> Page[DeadlineResponse]:
-    return await deadlines.list_staff_deadlines(session, user, query, now=now)
+    return await staff_deadlines.list_staff_deadlines(session, user, query, now=now)

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import ARRAY, Uuid, any_, func, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ajour.db.activity import ActivityEntry
@@ -27,10 +27,10 @@ PROFILE_ACTIONS = (ActivityAction.COMPANY_ACTIVATED, ActivityAction.TAX_REGIME_C
 
 
 async def load_tax_profiles(session: AsyncSession, companies: Sequence[Company]) -> dict[UUID, TaxProfile]:
-    company_ids = [company.id for company in companies]
+    company_ids = any_(literal([company.id for company in companies], ARRAY(Uuid)))
     changes = await session.execute(
         select(ActivityEntry.company_id, ActivityEntry.action, func.max(ActivityEntry.created_at))
-        .where(ActivityEntry.company_id.in_(company_ids), ActivityEntry.action.in_(PROFILE_ACTIONS))
+        .where(ActivityEntry.company_id == company_ids, ActivityEntry.action.in_(PROFILE_ACTIONS))
         .group_by(ActivityEntry.company_id, ActivityEntry.action)
     )
     change_times: defaultdict[UUID, dict[ActivityAction, datetime]] = defaultdict(dict)
@@ -38,7 +38,7 @@ async def load_tax_profiles(session: AsyncSession, companies: Sequence[Company])
         change_times[company_id][action] = changed_at
     hires = await session.execute(
         select(Employee.company_id, func.min(Employee.hire_date).label("hire_date"))
-        .where(Employee.company_id.in_(company_ids), ~Employee.archived, Employee.dismissal_date.is_(None))
+        .where(Employee.company_id == company_ids, ~Employee.archived, Employee.dismissal_date.is_(None))
         .group_by(Employee.company_id)
     )
     hire_dates = {row.company_id: row.hire_date for row in hires}

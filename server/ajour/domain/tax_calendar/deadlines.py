@@ -34,6 +34,9 @@ class Deadline:
     # The year has no production calendar, so `due_date` is the nominal date and may move.
     is_provisional: bool
 
+    def applies_to(self, profile: TaxProfile) -> bool:
+        return profile.keys() >= self.statuses and all(profile[status] <= self.due_date for status in self.statuses)
+
     def get_state(self, today: date, *, is_filed: bool) -> DeadlineState | None:
         """Return None for a past deadline that needs no attention."""
         if self.due_date >= today:
@@ -44,13 +47,11 @@ class Deadline:
 
 def list_deadlines(profile: TaxProfile, first_day: date, last_day: date) -> list[Deadline]:
     """List the deadlines of `profile` from `first_day` through `last_day`, the earliest first."""
-    latest_start = max(profile.values())
     return [
         deadline
         for year in range(first_day.year, last_day.year + 1)
         for deadline in list_year_deadlines(frozenset(profile), year)
-        if first_day <= deadline.due_date <= last_day
-        and (latest_start <= deadline.due_date or max(profile[key] for key in deadline.statuses) <= deadline.due_date)
+        if first_day <= deadline.due_date <= last_day and deadline.applies_to(profile)
     ]
 
 
