@@ -1,5 +1,6 @@
 """The composition root: builds the gateways from the settings and the application from the gateways."""
 
+import asyncio
 import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
@@ -18,6 +19,7 @@ from ajour.core.knowledge.bundled_articles import install_articles, read_bundled
 from ajour.core.services import Services
 from ajour.db.engine import create_engine
 from ajour.domain.sign_in import generate_sign_in_code
+from ajour.file_formats.payroll.rendering import render_document
 from ajour.gateways import socket_json
 from ajour.gateways.integrations.addresses import IntegrationAddresses
 from ajour.gateways.integrations.gateway import IntegrationGateway
@@ -26,6 +28,7 @@ from ajour.gateways.media_store import DirectoryMediaStore, MediaStore
 from ajour.gateways.publisher import EventPublisher
 from ajour.gateways.s3_media_store import S3MediaStore
 from ajour.gateways.sms import HttpSmsGateway, SmsGateway
+from ajour.gateways.worker_process import prepare_worker
 from ajour.jobs.schedules import run_scheduler
 from ajour.logs import configure_logging
 
@@ -65,10 +68,13 @@ def build_app(services: Services) -> FastAPI:
         # A full collection of the imported modules pauses the event loop for over 100 ms.
         gc.freeze()
         gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+        # Otherwise the first bot job waits for a worker process to start and import the PDF renderers.
+        worker_startup = asyncio.create_task(prepare_worker(render_document))
         async with run_scheduler(services):
             logger.info("server_started")
             yield
             logger.info("server_stopping")
+        worker_startup.cancel()
         await services.publisher.socket_server.shutdown()
         await services.engine.dispose()
         logger.info("server_stopped")
