@@ -82,7 +82,7 @@ def test_deadline_before_the_start_of_a_status_is_omitted():
     [("contributions_report", "overdue"), ("month_end_tax_notice", None), ("withheld_tax", None)],
 )
 def test_only_an_unconditional_report_becomes_overdue(obligation, expected):
-    deadline = next(item for item in list_year("employer") if item.obligation == obligation)
+    deadline = next(item for item in list_year("employer contributor") if item.obligation == obligation)
     assert deadline.get_state(date(2027, 12, 31), is_filed=False) == expected
 
 

@@ -63,4 +63,6 @@ def build_tax_profile(
         start_dates[TaxStatus.EMPLOYER] = change_dates[ActivityAction.BECAME_EMPLOYER]
     elif first_hire_date is not None:
         start_dates[TaxStatus.EMPLOYER] = first_hire_date
+    if contributor_since := start_dates.get(TaxStatus.LLC) or start_dates.get(TaxStatus.EMPLOYER):
+        start_dates[TaxStatus.CONTRIBUTOR] = contributor_since
     return {status: max(start_date, client_since) for status, start_date in start_dates.items()}

@@ -26,6 +26,7 @@ class TaxStatus(StrEnum):
     SIMPLIFIED = "simplified"
     PATENT = "patent"
     EMPLOYER = "employer"
+    CONTRIBUTOR = "contributor"  # Owes insurance contributions: an employer, or any LLC for its director.
 
 
 Obligation = ReportForm | TaxPayment
@@ -56,6 +57,7 @@ SOLE = {TaxStatus.SOLE}
 GENERAL = {TaxStatus.GENERAL}
 SIMPLIFIED = {TaxStatus.SIMPLIFIED}
 EMPLOYER = {TaxStatus.EMPLOYER}
+CONTRIBUTOR = {TaxStatus.CONTRIBUTOR}
 
 # A patent has no return, and its payment dates depend on its term, which a company's record does not hold.
 RULES = (
@@ -86,12 +88,12 @@ RULES = (
     Rule(TaxPayment.MONTH_END_TAX, EMPLOYER, JANUARY_TO_NOVEMBER, month_offset=1, day=5),
     Rule(ReportForm.MONTH_END_TAX_NOTICE, EMPLOYER, DECEMBER, month_offset=0, day=31),
     Rule(TaxPayment.MONTH_END_TAX, EMPLOYER, DECEMBER, month_offset=0, day=31),
-    Rule(TaxPayment.INSURANCE_CONTRIBUTIONS, EMPLOYER, MONTHS, month_offset=1, day=28),
-    Rule(ReportForm.CONTRIBUTIONS_REPORT, EMPLOYER, INTERIM_QUARTERS + YEAR, month_offset=1, day=25),
+    Rule(TaxPayment.INSURANCE_CONTRIBUTIONS, CONTRIBUTOR, MONTHS, month_offset=1, day=28),
+    Rule(ReportForm.CONTRIBUTIONS_REPORT, CONTRIBUTOR, INTERIM_QUARTERS + YEAR, month_offset=1, day=25),
     Rule(ReportForm.WITHHELD_TAX_REPORT, EMPLOYER, INTERIM_QUARTERS, month_offset=1, day=25),
     Rule(ReportForm.WITHHELD_TAX_REPORT, EMPLOYER, YEAR, month_offset=2, day=25),
-    Rule(ReportForm.PERSONAL_DATA_REPORT, EMPLOYER, MONTHS_BEFORE_QUARTER_END, month_offset=1, day=25),
-    Rule(ReportForm.INJURY_INSURANCE_REPORT, EMPLOYER, INTERIM_QUARTERS + YEAR, month_offset=1, day=25),
+    Rule(ReportForm.PERSONAL_DATA_REPORT, CONTRIBUTOR, MONTHS_BEFORE_QUARTER_END, month_offset=1, day=25),
+    Rule(ReportForm.INJURY_INSURANCE_REPORT, CONTRIBUTOR, INTERIM_QUARTERS + YEAR, month_offset=1, day=25),
     Rule(TaxPayment.INJURY_CONTRIBUTIONS, EMPLOYER, MONTHS, month_offset=1, day=15),
     Rule(ReportForm.SERVICE_RECORD_REPORT, EMPLOYER, YEAR, month_offset=1, day=25),
 )

@@ -2,7 +2,7 @@ from datetime import UTC, datetime
 
 import pytest
 
-from ajour.domain.companies import CompanyState
+from ajour.domain.companies import CompanyState, LegalForm
 from ajour.domain.roles import TEAM_ROLES, Role
 from tests.support.notices import post_report
 
@@ -73,8 +73,15 @@ async def test_new_tax_regime_adds_no_overdue_reports(api, clock, company, manag
     assert await list_overdue_forms(api(manager), company) == expected != []
 
 
-async def test_first_employee_adds_payroll_deadlines(api, database, company, owner):
+async def test_llc_without_employees_owes_contributions_and_no_withheld_tax(api, database, company, owner):
     await database.update_row(company, employee_count=0)
+    obligations = {item["form"] or item["payment"] for item in await list_calendar(api(owner), company)}
+    assert {"contributions_report", "insurance_contributions", "injury_insurance_report"} <= obligations
+    assert obligations.isdisjoint({"withheld_tax", "withheld_tax_report"})
+
+
+async def test_first_employee_adds_payroll_deadlines(api, database, company, owner):
+    await database.update_row(company, employee_count=0, legal_form=LegalForm.SOLE)
     assert "contributions_report" not in {item["form"] for item in await list_calendar(api(owner), company)}
     employee = {"fullName": "Белова Анна", "position": "Бариста", "hireDate": "2026-12-01"}
     await api(owner).post(f"/companies/{company.id}/employees", json=employee)
