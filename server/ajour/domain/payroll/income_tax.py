@@ -34,6 +34,6 @@ def withhold_tax(history: EmployeeHistory, entry: Entry) -> Entry:
     other_entries = list_year_entries(history, year)
     base_kopecks = sum(other.gross_kopecks - other.deduction_kopecks for other in [*other_entries, entry])
     due_kopecks = calculate_annual_tax(base_kopecks, year) - sum(other.tax_kopecks for other in other_entries)
-    # Tax Code, article 226(4): at most half of a payment is withheld. The next payment takes the rest.
+    # At most half of a payment is withheld (Tax Code, article 226; Labour Code, 138). The next one takes the rest.
     max_tax_kopecks = entry.gross_kopecks // 2 // KOPECKS_PER_RUBLE * KOPECKS_PER_RUBLE
     return replace(entry, tax_kopecks=max(0, min(due_kopecks, max_tax_kopecks)))

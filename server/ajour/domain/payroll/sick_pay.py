@@ -19,7 +19,7 @@ from ajour.domain.production_calendar import ONE_DAY, list_days
 PERIOD_DAY_COUNT = 730
 PERIOD_MONTH_COUNT = 24
 EMPLOYER_DAY_COUNT = 3
-# With less insured service than this, the benefit is the minimum wage.
+# With less insured service than this, the benefit is at most the minimum wage.
 MIN_SERVICE_MONTHS = 6
 FULL_SERVICE_MONTHS = 8 * 12
 # The least insured service in months: percent of average earnings.
@@ -50,9 +50,10 @@ def calculate_sick_pay(
     minimum_earnings_kopecks = PERIOD_MONTH_COUNT * minimum_wage_kopecks
     average_kopecks = round_to_kopeck(Fraction(max(earnings_kopecks, minimum_earnings_kopecks), PERIOD_DAY_COUNT))
     percent = next(percent for min_months, percent in SERVICE_PERCENTS.items() if service_months >= min_months)
-    has_min_service = service_months >= MIN_SERVICE_MONTHS
-    daily_kopecks = round_to_kopeck(Fraction(average_kopecks * percent, 100)) if has_min_service else 0
+    daily_kopecks = round_to_kopeck(Fraction(average_kopecks * percent, 100))
     periods = _build_periods(list_insured_days(history, illness), daily_kopecks, minimum_wage_kopecks)
+    if service_months < MIN_SERVICE_MONTHS:
+        periods = [_cap_at_minimum_wage(period) for period in periods]
 
     employer_periods = [period for period in periods if period.is_paid_by_employer]
     entry = build_absence_entry(
@@ -93,10 +94,11 @@ def _find_prior_employment_gaps(history: EmployeeHistory, years: tuple[int, ...]
 
 def _build_year(history: EmployeeHistory, year: int) -> EarningsYear:
     # Sick pay carries no insurance contributions, so it is not part of the earnings.
+    # A payment in advance, such as December's pay for a January vacation, is accrued no later than its pay day.
     earnings_kopecks = history.prior_earnings_by_year.get(year, 0) + sum(
         entry.gross_kopecks
         for entry in history.entries
-        if entry.accrual_month.year == year and entry.payment_type is not PaymentType.SICK_PAY
+        if min(entry.accrual_month, entry.paid_on).year == year and entry.payment_type is not PaymentType.SICK_PAY
     )
     cap_kopecks = get_earnings_cap(year)
     return EarningsYear(
@@ -125,3 +127,9 @@ def _build_periods(days: list[date], daily_kopecks: int, minimum_wage_kopecks: i
             )
         )
     return periods
+
+
+def _cap_at_minimum_wage(period: BenefitPeriod) -> BenefitPeriod:
+    """The ceiling uses the minimum wage in force during `period`; the floor keeps that of the first sick day."""
+    ceiling_kopecks = Fraction(get_minimum_wage(period.start_date), get_month_end(period.start_date).day)
+    return replace(period, daily_benefit_kopecks=min(period.daily_benefit_kopecks, round_to_kopeck(ceiling_kopecks)))

@@ -10,14 +10,13 @@ from ajour.domain.payroll.history import ABSENCE_PAYMENT_TYPES, EmployeeHistory,
 from ajour.domain.payroll.kinds import PaymentType
 from ajour.domain.payroll.salary import calculate_monthly_payment
 from ajour.domain.payroll.stored_entries import find_absence_entry
-from ajour.domain.payroll.vacation_pay import PERIOD_MONTH_COUNT, calculate_vacation_pay
+from ajour.domain.payroll.vacation_pay import calculate_vacation_pay
 
 
 def get_history_start(month: date, payment_type: PaymentType) -> date:
     """Return the earliest date of an entry that can affect the statement of `month`."""
-    if payment_type is PaymentType.VACATION_PAY:
-        return add_months(month, -2 * PERIOD_MONTH_COUNT)
-    return date(month.year, 1, 1)
+    # After a long absence, average earnings come from the months before it.
+    return date.min if payment_type is PaymentType.VACATION_PAY else date(month.year, 1, 1)
 
 
 def validate_pay_day(month: date, payment_type: PaymentType, paid_on: date) -> None:

@@ -73,19 +73,32 @@ def calculate_vacation_pay(
 
 
 def _list_earnings_months(history: EmployeeHistory, start_date: date, today: date) -> list[EarningsMonth]:
-    """Take the first of these with a worked day: the last 12 months, the 12 before them, the vacation's own month."""
+    """Take the base period or, without one, the days worked in the vacation's own month."""
     start_month = get_month(start_date)
-    for end_month in (start_month, add_months(start_month, -PERIOD_MONTH_COUNT)):
-        months = list_months(max(add_months(end_month, -PERIOD_MONTH_COUNT), get_month(history.hire_date)), end_month)
-        if any(map(history.has_worked_in, months)):
-            require_complete_data(find_income_gaps(history, months, today) + find_absence_date_gaps(history, months))
-            return [_build_month(history, get_month_end(month), _sum_earnings(history, month)) for month in months]
-    require_complete_data(find_income_gaps(history, [], today))
+    months = _list_base_months(history, start_month)
+    require_complete_data(find_income_gaps(history, months, today) + find_absence_date_gaps(history, months))
+    if months:
+        return [_build_month(history, get_month_end(month), _sum_earnings(history, month)) for month in months]
     worked_day_count = history.count_worked_days(start_month, start_date - ONE_DAY)
     if worked_day_count == 0:
         return []
     earnings_kopecks = prorate_salary(get_monthly_salary(history), worked_day_count, count_working_days(start_month))
     return [_build_month(history, start_date - ONE_DAY, earnings_kopecks)]
+
+
+def _list_base_months(history: EmployeeHistory, start_month: date) -> list[date]:
+    """List the 12 months before `start_month` or, if an absence covers them, the 12 before the absence began."""
+    hire_month = get_month(history.hire_date)
+    last_worked_month = next(filter(history.has_worked_in, reversed(list_months(hire_month, start_month))), None)
+    if last_worked_month is None:
+        return []
+    if last_worked_month >= add_months(start_month, -PERIOD_MONTH_COUNT):
+        end_month = start_month
+    elif last_worked_month == hire_month or history.is_present(get_month_end(last_worked_month)):
+        end_month = add_months(last_worked_month, 1)
+    else:
+        end_month = last_worked_month
+    return list_months(max(add_months(end_month, -PERIOD_MONTH_COUNT), hire_month), end_month)
 
 
 def _sum_earnings(history: EmployeeHistory, month: date) -> int:

@@ -84,7 +84,7 @@ def _build_calculation_page(notice: SickLeaveNotice, calculation: BenefitCalcula
         _build_period_table(calculation),
         build_paragraph(
             f"Пособие в день — {calculation.service_percent} % среднего дневного заработка, но не меньше МРОТ, "
-            "делённого на число календарных дней месяца. При стаже менее 6 месяцев оно не превышает этого минимума.",
+            "делённого на число календарных дней месяца. При стаже менее 6 месяцев оно не превышает МРОТ за месяц.",
             NOTE_STYLE,
         ),
         build_paragraph("4. За счёт работодателя", HEADING_STYLE),

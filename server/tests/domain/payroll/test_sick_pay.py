@@ -42,6 +42,12 @@ def test_service_under_six_months_pays_the_minimum_wage():
     assert entry.gross_kopecks == 964_50
 
 
+@pytest.mark.parametrize(("earnings_rubles", "expected_kopecks"), [((0, 0), 873_97), ((0, 2_000_000), 933_39)])
+def test_new_minimum_wage_raises_the_short_service_ceiling_and_not_the_floor(earnings_rubles, expected_kopecks):
+    _, benefit = calculate_benefit("2026-12-29", "2027-01-04", earnings_rubles, service_months=5)
+    assert [period.daily_benefit_kopecks for period in benefit.periods] == [873_97, expected_kopecks]
+
+
 def test_days_of_unpaid_leave_are_not_paid():
     leave = build_absence("unpaid", "2026-06-01", "2026-06-05")
     _, benefit = calculate_benefit("2026-06-01", "2026-06-10", absences=(leave,))
@@ -53,6 +59,14 @@ def test_days_of_unpaid_leave_are_not_paid():
 
 def test_employer_pays_on_the_next_pay_day():
     assert calculate_benefit("2026-06-01", "2026-06-10")[0].paid_on == date(2026, 6, 25)
+
+
+# eg-online.ru/consultation/299161
+def test_january_vacation_paid_in_december_is_earnings_of_december():
+    history = add_monthly_income(build_history(prior_service_months=0), 2026, [100_000_00] * 12)
+    history = add_payment(history, date(2027, 1, 1), 50_000_00, PaymentType.VACATION_PAY, paid_on=date(2026, 12, 30))
+    _, benefit = calculate_sick_pay(history, build_absence("sick", "2027-02-01", "2027-02-05"), today=TODAY)
+    assert benefit.years[-1].earnings_kopecks == 1_250_000_00
 
 
 def test_earlier_sick_pay_is_not_part_of_the_earnings():

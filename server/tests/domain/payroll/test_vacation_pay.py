@@ -58,6 +58,21 @@ def test_fully_excluded_period_uses_the_year_before_it():
     assert calculate_pay(add_monthly_income(history, 2025, [100_000_00] * 12)).average_daily_kopecks == 3_412_97
 
 
+# klerk.ru/user/2569282/673111
+def test_base_period_after_parental_leave_matches_a_published_example():
+    history = build_history("2023-01-01", absences=(build_absence("unpaid", "2024-10-01", "2025-11-30"),))
+    history = add_monthly_income(add_monthly_income(history, 2023, [50_000_00] * 12), 2024, [50_000_00] * 9)
+    pay = calculate_pay(history, build_absence("annual", "2025-12-10", "2025-12-23"))
+    assert (pay.months[0].month, pay.months[-1].month) == (date(2023, 10, 1), date(2024, 9, 1))
+
+
+@pytest.mark.parametrize("leave_start_date", ["2024-01-01", "2024-01-22"])
+def test_three_years_of_leave_use_the_twelve_months_before_the_leave(leave_start_date):
+    leave = build_absence("unpaid", leave_start_date, "2027-01-17")
+    history = build_history("2022-01-01", monthly_salary_kopecks=50_000_00, absences=(leave,))
+    assert calculate_pay(add_monthly_income(history, 2023, [100_000_00] * 12)).average_daily_kopecks == 3_412_97
+
+
 def test_vacation_in_the_month_of_hiring_uses_the_days_before_it():
     pay = calculate_pay(build_history("2027-01-11", monthly_salary_kopecks=60_000_00))
     assert (pay.earnings_kopecks, pay.average_daily_kopecks) == (20_000_00, 3_022_92)
