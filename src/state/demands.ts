@@ -11,13 +11,13 @@ import { hasPermission } from '@/domain/permissions';
 import {
   type CompanyResponse,
   createDemand,
+  type DemandCreate,
   type DemandResponse,
   type DemandTerm,
   type DemandUpdate,
   getDemand,
   listDemands,
   listDemandTerms,
-  type NewDemand,
   updateDemand,
 } from '@/generated';
 import { getData } from '@/net/http';
@@ -71,10 +71,10 @@ export function useDemandTerms(receivedAt: CalendarDate): DemandTerm[] {
   return query.data?.items ?? [];
 }
 
-export function useCreateDemand(companyId: string): UseMutationResult<DemandResponse, Error, NewDemand> {
+export function useCreateDemand(companyId: string): UseMutationResult<DemandResponse, Error, DemandCreate> {
   const getHeaders = useIdempotencyHeaders();
   return useMutation({
-    mutationFn: (body: NewDemand) =>
+    mutationFn: (body: DemandCreate) =>
       getData(createDemand({ path: { company_id: companyId }, body, headers: getHeaders(body) })),
     onSuccess: useStoreDemand(),
     meta: { isErrorHandled: true },

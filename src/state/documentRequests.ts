@@ -10,13 +10,13 @@ import {
   cancelDocumentRequest,
   createDocumentRequest,
   createRequestBatch,
+  type DocumentRequestCreate,
   type DocumentRequestDetails,
   type DocumentRequestResponse,
   getDocumentRequest,
   listDocumentRequests,
   type ListDocumentRequestsData,
-  type NewDocumentRequest,
-  type NewRequestBatch,
+  type RequestBatchCreate,
 } from '@/generated';
 import { getData } from '@/net/http';
 import { buildAgendaKey } from './agenda';
@@ -53,7 +53,7 @@ export function cacheDocumentRequest(queryClient: QueryClient, request: Document
   );
 }
 
-export function useCreateRequest(companyId: string): UseMutationResult<unknown, Error, NewDocumentRequest> {
+export function useCreateRequest(companyId: string): UseMutationResult<unknown, Error, DocumentRequestCreate> {
   const queryClient = useQueryClient();
   const getHeaders = useIdempotencyHeaders();
   return useMutation({
@@ -63,7 +63,7 @@ export function useCreateRequest(companyId: string): UseMutationResult<unknown, 
   });
 }
 
-export function useCreateRequestBatch(): UseMutationResult<unknown, Error, NewRequestBatch> {
+export function useCreateRequestBatch(): UseMutationResult<unknown, Error, RequestBatchCreate> {
   const getHeaders = useIdempotencyHeaders();
   return useMutation({
     mutationFn: (body) => createRequestBatch({ body, headers: getHeaders(body) }),

@@ -20,7 +20,7 @@ import {
   listOrders,
   type ListOrdersData,
   listPayees,
-  type NewOrder,
+  type OrderCreate,
   type OrderDetails,
   type OrderPreset,
   type OrderResponse,
@@ -106,10 +106,10 @@ function useOrderCacheUpdates(companyId: string) {
   };
 }
 
-export function useCreateOrder(companyId: string): UseMutationResult<OrderDetails, Error, NewOrder> {
+export function useCreateOrder(companyId: string): UseMutationResult<OrderDetails, Error, OrderCreate> {
   const getHeaders = useIdempotencyHeaders();
   return useMutation({
-    mutationFn: (body: NewOrder) =>
+    mutationFn: (body: OrderCreate) =>
       getData(createOrder({ path: { company_id: companyId }, body, headers: getHeaders(body) })),
     meta: { isErrorHandled: true },
     ...useOrderCacheUpdates(companyId),

@@ -10,7 +10,7 @@ import {
   getReport,
   listReports,
   type ListReportsData,
-  type NewReport,
+  type ReportCreate,
   type ReportResponse,
   retractReport,
 } from '@/generated';
@@ -48,10 +48,10 @@ export function usePrimeReport(): (report: ReportResponse) => void {
   return (report) => queryClient.setQueryData(buildReportKey(report.companyId, report.id), report, { updatedAt: 0 });
 }
 
-export function useCreateReport(companyId: string): UseMutationResult<ReportResponse, Error, NewReport> {
+export function useCreateReport(companyId: string): UseMutationResult<ReportResponse, Error, ReportCreate> {
   const getHeaders = useIdempotencyHeaders();
   return useMutation({
-    mutationFn: (body: NewReport) =>
+    mutationFn: (body: ReportCreate) =>
       getData(createReport({ path: { company_id: companyId }, body, headers: getHeaders(body) })),
     onSuccess: useStoreReport(),
     meta: { isErrorHandled: true },

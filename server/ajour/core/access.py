@@ -38,6 +38,10 @@ class CompanyAccess:
         if not self.has_permission(permission):
             raise ForbiddenError(f"{permission}_required", f"role={self.role} lacks permission={permission}")
 
+    def require_audience(self, *, is_confidential: bool) -> None:
+        """Require `user` to be among the readers of an item with this mark."""
+        self.require_permission(Permission.CONFIDENTIAL if is_confidential else Permission.MEMBER)
+
     def require_active_company(self) -> None:
         state = self.company.state
         if state is not CompanyState.ACTIVE:

@@ -23,7 +23,7 @@ from ajour.domain.demands import DemandState
 from ajour.domain.errors import InvalidInputError
 from ajour.domain.notifications import NotificationKind
 from ajour.domain.roles import Permission
-from ajour.schemas.demands import DemandListQuery, DemandUpdate, NewDemand
+from ajour.schemas.demands import DemandCreate, DemandListQuery, DemandUpdate
 
 STATE_ACTIONS = {
     DemandState.RECEIVED: ActivityAction.DEMAND_RECEIVED,
@@ -49,7 +49,7 @@ async def list_demands(session: AsyncSession, query: DemandListQuery, access: Co
 
 
 async def create_demand(
-    session: AsyncSession, access: CompanyAccess, fields: NewDemand, *, demand_id: UUID, now: datetime
+    session: AsyncSession, access: CompanyAccess, fields: DemandCreate, *, demand_id: UUID, now: datetime
 ) -> Demand:
     """Create the demand and post its card, or return the stored demand with this `demand_id`."""
     await lock_company(session, access.company)

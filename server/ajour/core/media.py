@@ -82,6 +82,5 @@ async def get_media(session: AsyncSession, media_id: UUID, user: User) -> Media:
     is_foreign_upload = media.visibility is MediaVisibility.UPLOADER and media.uploader_id != user.id
     if is_foreign_upload or media.visibility is MediaVisibility.REMOVED:
         raise build_not_found_error(Media, media_id)
-    if media.visibility is MediaVisibility.CONFIDENTIAL:
-        access.require_permission(Permission.CONFIDENTIAL)
+    access.require_audience(is_confidential=media.visibility is MediaVisibility.CONFIDENTIAL)
     return media

@@ -27,7 +27,7 @@ from ajour.domain.errors import InvalidInputError
 from ajour.domain.notifications import NotificationKind
 from ajour.domain.periods import list_contained_periods
 from ajour.domain.roles import Permission
-from ajour.schemas.reports import NewReport, ReportListQuery
+from ajour.schemas.reports import ReportCreate, ReportListQuery
 
 
 async def get_report(
@@ -56,7 +56,7 @@ async def list_reports(session: AsyncSession, query: ReportListQuery, access: Co
 
 
 async def create_report(
-    session: AsyncSession, access: CompanyAccess, fields: NewReport, *, report_id: UUID, now: datetime
+    session: AsyncSession, access: CompanyAccess, fields: ReportCreate, *, report_id: UUID, now: datetime
 ) -> Report:
     """Create the report and post its card, or return the stored report with this `report_id`."""
     await lock_company(session, access.company)

@@ -6,7 +6,7 @@ from ajour.schemas.base import ApiModel, CalendarDate, LongText, PageQuery, Shor
 from ajour.schemas.media import MediaResponse
 
 
-class NewDemand(ApiModel):
+class DemandCreate(ApiModel):
     authority: ShortText
     summary: LongText
     received_at: CalendarDate

@@ -24,11 +24,11 @@ class DocumentRequestFields(ApiModel):
     is_confidential: bool = False
 
 
-class NewDocumentRequest(DocumentRequestFields):
+class DocumentRequestCreate(DocumentRequestFields):
     demand_id: UUID | None = None
 
 
-class NewRequestBatch(DocumentRequestFields):
+class RequestBatchCreate(DocumentRequestFields):
     company_ids: list[UUID] = Field(min_length=1, max_length=MAX_BATCH_SIZE)
 
 

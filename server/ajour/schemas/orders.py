@@ -16,7 +16,7 @@ from ajour.schemas.users import UserSummary
 MAX_REASON_LENGTH = 500
 
 
-class NewOrder(ApiModel):
+class OrderCreate(ApiModel):
     payee: Annotated[str, Field(min_length=1, max_length=MAX_PAYEE_LENGTH)]
     payee_inn: Inn
     payee_kpp: Kpp | None = None

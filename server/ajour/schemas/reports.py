@@ -12,7 +12,7 @@ from ajour.schemas.media import MediaResponse
 ReportPeriod = Annotated[str, Field(pattern=PERIOD_PATTERN)]
 
 
-class NewReport(ApiModel):
+class ReportCreate(ApiModel):
     title: ShortText
     period: ReportPeriod
     authority: ReportAuthority

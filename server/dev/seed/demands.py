@@ -5,7 +5,7 @@ from uuid import UUID
 
 from ajour.core.demands import create_demand, update_demand
 from ajour.domain.demands import DemandState
-from ajour.schemas.demands import DemandUpdate, NewDemand
+from ajour.schemas.demands import DemandCreate, DemandUpdate
 from dev.seed.context import SeedContext
 from dev.seed.documents import upload_text_document
 
@@ -38,7 +38,7 @@ async def seed_demands(context: SeedContext) -> None:
 
 async def record_demand(context: SeedContext, sample: SampleDemand, demand_id: UUID, moment: datetime) -> None:
     access = await context.get_access(sample.company_key, "tax")
-    fields = NewDemand(
+    fields = DemandCreate(
         authority=sample.authority,
         summary=sample.summary,
         received_at=moment.date(),

@@ -13,7 +13,7 @@ from ajour.domain.document_requests import RequestState
 from ajour.domain.documents import DocType, ReviewState
 from ajour.schemas.attachments import AttachmentInput, AttachmentUpdate
 from ajour.schemas.chat import SendMessageRequest
-from ajour.schemas.document_requests import NewDocumentRequest
+from ajour.schemas.document_requests import DocumentRequestCreate
 from dev.seed.context import SeedContext
 from dev.seed.documents import WORDING, SampleDocument, upload_sample_document
 
@@ -64,7 +64,7 @@ async def seed_document_requests(context: SeedContext) -> None:
 
 async def create_request(context: SeedContext, sample: SampleRequest, request_id: UUID, moment: datetime) -> None:
     last_month_end = context.today.replace(day=1) - timedelta(days=1)
-    fields = NewDocumentRequest(
+    fields = DocumentRequestCreate(
         title=f"{WORDING[sample.doc_type][0]} от «{sample.counterparty}»",
         doc_type=sample.doc_type,
         month=last_month_end,

@@ -12,7 +12,7 @@ from ajour.db.orders import PaymentOrder
 from ajour.domain.documents import DocType
 from ajour.domain.orders import SINGLE_TAX_PAYEE, SINGLE_TAX_PURPOSE, OrderState, PayeePreset
 from ajour.file_formats.bank.statement_reader import parse_statement
-from ajour.schemas.orders import NewOrder, OrderDecision
+from ajour.schemas.orders import OrderCreate, OrderDecision
 from dev.sample_statement import SampleTransaction, build_order_transaction, format_statement
 from dev.seed.context import SeedContext
 from dev.seed.documents import SampleDocument, upload_sample_document
@@ -112,7 +112,7 @@ async def post_order(context: SeedContext, sample: SampleOrder, moment: datetime
     is_tax = sample.payee is SINGLE_TAX_PAYEE
     access = await context.get_access(sample.company_key, "tax" if is_tax else "primary")
     source = await upload_sample_document(context, access, sample.source, moment) if sample.source else None
-    fields = NewOrder(
+    fields = OrderCreate(
         **asdict(sample.payee),
         amount_kopecks=sample.amount_kopecks,
         purpose=sample.purpose,

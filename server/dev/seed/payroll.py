@@ -18,7 +18,7 @@ from ajour.domain.payroll.kinds import AbsenceKind, BotJobType, EntrySource, Pay
 from ajour.domain.payroll.salary import calculate_missing_entries
 from ajour.domain.production_calendar import has_calendar
 from ajour.schemas.payroll.bot_jobs import VacationJobRequest, VacationParams
-from ajour.schemas.payroll.employees import CreateEmployeeRequest
+from ajour.schemas.payroll.employees import EmployeeCreate
 from dev.seed.context import SeedContext
 
 VACATION_EMPLOYEE_NAME = "Белова Анна Сергеевна"
@@ -43,7 +43,7 @@ async def seed_payroll(context: SeedContext) -> None:
     for index, (company_key, name, position, month_count, salary_rubles, child_ages) in enumerate(EMPLOYEES):
         details = build_details(context.today, index, salary_rubles, child_ages) if salary_rubles else {}
         hire_date = add_months(context.today, -month_count).replace(day=10 + index)
-        request = CreateEmployeeRequest(full_name=name, position=position, hire_date=hire_date, **details)
+        request = EmployeeCreate(full_name=name, position=position, hire_date=hire_date, **details)
         company_id = context.companies[company_key].id
         employee = await create_employee(context.session, company_id, request, employee_id=uuid4())
         if name == VACATION_EMPLOYEE_NAME:

@@ -5,7 +5,7 @@ from uuid import uuid4
 from ajour.core.reports import create_report
 from ajour.domain.dates import format_date
 from ajour.domain.reports import ReportAuthority, ReportForm
-from ajour.schemas.reports import NewReport
+from ajour.schemas.reports import ReportCreate
 from dev.seed.context import SeedContext
 from dev.seed.documents import upload_text_document
 
@@ -47,7 +47,7 @@ async def file_report(context: SeedContext, company_key: str, form: ReportForm |
         f"Отчёт отправлен {format_date(moment.date())} и принят без замечаний.",
     ]
     media = await upload_text_document(context, access, TITLES[form], paragraphs)
-    fields = NewReport(
+    fields = ReportCreate(
         title=TITLES[form],
         form=form,
         authority=AUTHORITIES.get(form, ReportAuthority.TAX),

@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { getYear } from '@/domain/payroll';
-import type { CreateEmployeeRequest, EmployeeResponse } from '@/generated';
+import type { EmployeeCreate, EmployeeResponse } from '@/generated';
 import { useSaveEmployee } from '@/state/payroll/employees';
 import { Card, RowCard } from '@/ui/Card';
 import { showSuccess } from '@/ui/feedback';
@@ -35,7 +35,7 @@ export function EmployeeForm({ employee }: { employee?: EmployeeResponse }) {
     resetOptions: { keepDirtyValues: true },
   });
 
-  const saveEmployee = async (request: CreateEmployeeRequest) => {
+  const saveEmployee = async (request: EmployeeCreate) => {
     await saving.mutateAsync(request);
     showSuccess(t('employees.saved'));
     goBack();

@@ -2,7 +2,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
 import { listYears, MONTHS_PER_YEAR } from '@/domain/payroll';
-import type { CreateEmployeeRequest, EmployeeResponse } from '@/generated';
+import type { EmployeeCreate, EmployeeResponse } from '@/generated';
 import { i18n } from '@/i18n';
 import { formatAmountInput } from '@/i18n/format';
 import { buildTextSchema, dateSchema, digitsSchema, optionalAmountSchema } from '@/ui/form/schemas';
@@ -42,7 +42,7 @@ export const employeeSchema = z
     serviceMonths: buildCountSchema(MONTHS_PER_YEAR - 1),
     priorEarnings: z.array(z.object({ year: z.number(), amountKopecks: optionalAmountSchema })),
   })
-  .transform(({ serviceYears, serviceMonths, priorEarnings, ...fields }): CreateEmployeeRequest => ({
+  .transform(({ serviceYears, serviceMonths, priorEarnings, ...fields }): EmployeeCreate => ({
     ...fields,
     priorServiceMonths:
       serviceYears || serviceMonths ? Number(serviceYears) * MONTHS_PER_YEAR + Number(serviceMonths) : null,
@@ -54,7 +54,7 @@ export const employeeSchema = z
 type EmployeeValues = z.input<typeof employeeSchema>;
 
 export interface EmployeeSectionProps {
-  form: UseFormReturn<EmployeeValues, unknown, CreateEmployeeRequest>;
+  form: UseFormReturn<EmployeeValues, unknown, EmployeeCreate>;
 }
 
 export function buildEmployeeValues(employee: Partial<EmployeeResponse>, currentYear: number): EmployeeValues {

@@ -1,13 +1,13 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import {
+  type AbsenceCreate,
   type AbsenceResponse,
   archiveEmployee,
   cancelAbsence,
   createAbsence,
-  type CreateAbsenceRequest,
   createEmployee,
-  type CreateEmployeeRequest,
+  type EmployeeCreate,
   type EmployeeResponse,
   getEmployee,
   listAbsences,
@@ -51,11 +51,11 @@ export function useEmployee(employeeId: string): UseQueryResult<EmployeeResponse
 }
 
 /** Updates the employee with `employeeId`, or creates one without it. */
-export function useSaveEmployee(employeeId: string | undefined): PayrollMutation<CreateEmployeeRequest> {
+export function useSaveEmployee(employeeId: string | undefined): PayrollMutation<EmployeeCreate> {
   const company = useCurrentCompany();
   const getHeaders = useIdempotencyHeaders();
   return usePayrollMutation(
-    (body: CreateEmployeeRequest) =>
+    (body: EmployeeCreate) =>
       employeeId
         ? updateEmployee({ path: { employee_id: employeeId }, body })
         : createEmployee({ path: { company_id: company.id }, body, headers: getHeaders(body) }),
@@ -81,11 +81,10 @@ export function useAbsences(employeeId: string): UseQueryResult<AbsenceResponse[
   });
 }
 
-export function useCreateAbsence(employeeId: string): PayrollMutation<CreateAbsenceRequest> {
+export function useCreateAbsence(employeeId: string): PayrollMutation<AbsenceCreate> {
   const getHeaders = useIdempotencyHeaders();
   return usePayrollMutation(
-    (body: CreateAbsenceRequest) =>
-      createAbsence({ path: { employee_id: employeeId }, body, headers: getHeaders(body) }),
+    (body: AbsenceCreate) => createAbsence({ path: { employee_id: employeeId }, body, headers: getHeaders(body) }),
     { isErrorHandled: true },
   );
 }

@@ -11,7 +11,7 @@ from ajour.api.errors import describe_error
 from ajour.core.access import get_company_access
 from ajour.core.auth_sessions import get_valid_auth_session
 from ajour.core.chat.send_queue import SendQueue
-from ajour.core.chat.sending import announce_typing
+from ajour.core.chat.typing_events import announce_typing
 from ajour.core.events import commit_and_publish_events
 from ajour.core.services import Services
 from ajour.domain.errors import InvalidInputError

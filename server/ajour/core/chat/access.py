@@ -11,8 +11,7 @@ from ajour.domain.roles import Permission
 
 async def get_message(session: AsyncSession, message_id: UUID, user: User) -> tuple[Message, CompanyAccess]:
     message, access = await get_company_resource(session, Message, message_id, user, Permission.MEMBER)
-    if message.is_confidential:
-        access.require_permission(Permission.CONFIDENTIAL)
+    access.require_audience(is_confidential=message.is_confidential)
     return message, access
 
 

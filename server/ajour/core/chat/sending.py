@@ -8,7 +8,6 @@ from ajour.core.access import CompanyAccess, get_company_access
 from ajour.core.chat.access import build_thread_filter
 from ajour.core.document_requests.answers import answer_document_request, find_answered_request
 from ajour.core.documents.attachments import create_attachments, find_returned_attachment
-from ajour.core.events import get_company_audience, queue_event
 from ajour.core.locks import lock_company
 from ajour.core.thread import append_message
 from ajour.db.messages import Message
@@ -16,7 +15,7 @@ from ajour.domain.errors import InvalidInputError
 from ajour.domain.messages import MAX_QUOTE_LENGTH, MessageKind, TaskState
 from ajour.domain.roles import Permission
 from ajour.domain.task_routing import select_assignee_role
-from ajour.schemas.chat import SendMessageRequest, TypingEvent
+from ajour.schemas.chat import SendMessageRequest
 
 
 async def send_message(
@@ -29,8 +28,7 @@ async def send_message(
     if stored_message := await find_sent_message(session, access, request.client_temp_id):
         return stored_message
     access.require_active_company()
-    if request.is_confidential:
-        access.require_permission(Permission.CONFIDENTIAL)
+    access.require_audience(is_confidential=request.is_confidential)
 
     message = build_message(request, access)
     if request.reply_to_id is not None:
@@ -89,12 +87,3 @@ async def add_quote(session: AsyncSession, message: Message, reply_to_id: UUID, 
     message.quote_author_id = quoted_message.author_id
     message.quote_text = None if quoted_message.deleted_at else quoted_message.body[:MAX_QUOTE_LENGTH]
     message.is_confidential = message.is_confidential or quoted_message.is_confidential
-
-
-def announce_typing(session: AsyncSession, access: CompanyAccess, *, is_confidential: bool) -> None:
-    access.require_active_company()
-    if is_confidential:
-        access.require_permission(Permission.CONFIDENTIAL)
-    event = TypingEvent(company_id=access.company.id, user=access.user)
-    audience = get_company_audience(access.company.id, is_confidential=is_confidential)
-    queue_event(session, "typing:update", event, audience=audience)

@@ -23,15 +23,14 @@ from ajour.domain.document_requests import RequestState
 from ajour.domain.errors import ConflictError, InvalidInputError
 from ajour.domain.notifications import NotificationKind
 from ajour.domain.roles import Permission
-from ajour.schemas.document_requests import DocumentRequestListQuery, NewDocumentRequest, NewRequestBatch
+from ajour.schemas.document_requests import DocumentRequestCreate, DocumentRequestListQuery, RequestBatchCreate
 
 
 async def get_document_request(
     session: AsyncSession, request_id: UUID, user: User, permission: Permission
 ) -> tuple[DocumentRequest, CompanyAccess]:
     request, access = await get_company_resource(session, DocumentRequest, request_id, user, permission)
-    if request.is_confidential:
-        access.require_permission(Permission.CONFIDENTIAL)
+    access.require_audience(is_confidential=request.is_confidential)
     return request, access
 
 
@@ -55,7 +54,7 @@ async def list_document_requests(
 
 
 async def create_document_request(
-    session: AsyncSession, access: CompanyAccess, fields: NewDocumentRequest, *, request_id: UUID, now: datetime
+    session: AsyncSession, access: CompanyAccess, fields: DocumentRequestCreate, *, request_id: UUID, now: datetime
 ) -> DocumentRequest:
     """Create the request and post its card, or return the stored request with this `request_id`."""
     await lock_company(session, access.company)
@@ -87,10 +86,10 @@ async def create_document_request(
 
 
 async def create_request_batch(
-    session: AsyncSession, user: User, batch: NewRequestBatch, *, batch_id: UUID, now: datetime
+    session: AsyncSession, user: User, batch: RequestBatchCreate, *, batch_id: UUID, now: datetime
 ) -> list[DocumentRequest]:
     """Create the same request in each company of `batch`."""
-    fields = NewDocumentRequest.model_validate(batch)
+    fields = DocumentRequestCreate.model_validate(batch)
     requests = []
     # The order makes concurrent batches take the company locks in the same sequence.
     for company_id in sorted(set(batch.company_ids)):

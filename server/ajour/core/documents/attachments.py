@@ -25,8 +25,7 @@ async def get_attachment(
     session: AsyncSession, attachment_id: UUID, user: User, permission: Permission
 ) -> tuple[Attachment, CompanyAccess]:
     attachment, access = await get_company_resource(session, Attachment, attachment_id, user, permission)
-    if attachment.is_confidential:
-        access.require_permission(Permission.CONFIDENTIAL)
+    access.require_audience(is_confidential=attachment.is_confidential)
     return attachment, access
 
 
@@ -74,8 +73,8 @@ async def find_returned_attachment(
     returned = await session.scalar(
         select(Attachment).filter_by(id=attachment_id, company_id=access.company.id, review_state=ReviewState.RETURNED)
     )
-    if returned is not None and returned.is_confidential:
-        access.require_permission(Permission.CONFIDENTIAL)
+    if returned is not None:
+        access.require_audience(is_confidential=returned.is_confidential)
     return returned
 
 

@@ -28,8 +28,7 @@ async def get_order(
     session: AsyncSession, order_id: UUID, user: User, permission: Permission
 ) -> tuple[PaymentOrder, CompanyAccess]:
     order, access = await get_company_resource(session, PaymentOrder, order_id, user, permission)
-    if order.is_confidential:
-        access.require_permission(Permission.CONFIDENTIAL)
+    access.require_audience(is_confidential=order.is_confidential)
     return order, access
 
 

@@ -18,7 +18,7 @@ from ajour.domain.errors import ConflictError
 from ajour.domain.payroll.absences import MAX_ABSENCE_DAYS, validate_absence
 from ajour.domain.roles import Permission
 from ajour.schemas.base import PageQuery
-from ajour.schemas.payroll.employees import CreateAbsenceRequest
+from ajour.schemas.payroll.employees import AbsenceCreate
 
 
 async def get_absence(session: AsyncSession, absence_id: UUID, user: User) -> tuple[Absence, CompanyAccess]:
@@ -32,7 +32,7 @@ async def list_absences(session: AsyncSession, employee: Employee, query: PageQu
 
 
 async def create_absence(
-    session: AsyncSession, employee: Employee, request: CreateAbsenceRequest, *, absence_id: UUID
+    session: AsyncSession, employee: Employee, request: AbsenceCreate, *, absence_id: UUID
 ) -> Absence:
     """Record an absence whose documents were made elsewhere."""
     await lock_employee(session, employee)

@@ -13,7 +13,7 @@ from ajour.domain.errors import ConflictError, ErrorValues, InvalidInputError
 from ajour.domain.months import get_month
 from ajour.domain.roles import Permission
 from ajour.domain.text import fold_case
-from ajour.schemas.payroll.employees import CreateEmployeeRequest, EmployeeListQuery, UpdateEmployeeRequest
+from ajour.schemas.payroll.employees import EmployeeCreate, EmployeeListQuery, EmployeeUpdate
 
 REQUIRED_FIELD_NAMES = {"full_name", "position", "hire_date"}
 
@@ -33,19 +33,19 @@ async def list_employees(session: AsyncSession, company_id: UUID, query: Employe
 
 
 async def create_employee(
-    session: AsyncSession, company_id: UUID, request: CreateEmployeeRequest, *, employee_id: UUID
+    session: AsyncSession, company_id: UUID, request: EmployeeCreate, *, employee_id: UUID
 ) -> Employee:
     if stored_employee := await session.get(Employee, employee_id):
         return stored_employee
     employee = Employee(id=employee_id, company_id=company_id)
-    assign_fields(employee, request, set(CreateEmployeeRequest.model_fields))
+    assign_fields(employee, request, set(EmployeeCreate.model_fields))
     session.add(employee)
     await session.flush()
     queue_payroll_update(session, company_id)
     return employee
 
 
-async def update_employee(session: AsyncSession, employee: Employee, request: UpdateEmployeeRequest) -> None:
+async def update_employee(session: AsyncSession, employee: Employee, request: EmployeeUpdate) -> None:
     await lock_employee(session, employee)
     null_names = {name for name in REQUIRED_FIELD_NAMES if getattr(request, name) is None}
     assign_fields(employee, request, request.model_fields_set - null_names)
@@ -53,7 +53,7 @@ async def update_employee(session: AsyncSession, employee: Employee, request: Up
     queue_payroll_update(session, employee.company_id)
 
 
-def assign_fields(employee: Employee, request: CreateEmployeeRequest | UpdateEmployeeRequest, names: set[str]) -> None:
+def assign_fields(employee: Employee, request: EmployeeCreate | EmployeeUpdate, names: set[str]) -> None:
     for name in names:
         value = getattr(request, name)
         setattr(employee, name, [item.model_dump(mode="json") for item in value] if isinstance(value, list) else value)

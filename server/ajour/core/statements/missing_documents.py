@@ -19,7 +19,7 @@ from ajour.domain.document_requests import RequestState
 from ajour.domain.documents import DocType, ReviewState
 from ajour.domain.orders import MAX_PAYEE_LENGTH
 from ajour.schemas.bank_statements import PaymentDocumentRequests
-from ajour.schemas.document_requests import NewDocumentRequest
+from ajour.schemas.document_requests import DocumentRequestCreate
 
 MAX_DOCUMENT_DISTANCE_DAYS = 62
 
@@ -89,7 +89,7 @@ async def request_payment_documents(
     )
     for payment in payments.all():
         counterparty = (payment.payee or payment.payee_inn or payment.payee_account)[:MAX_PAYEE_LENGTH]
-        new_request = NewDocumentRequest(
+        new_request = DocumentRequestCreate(
             title=f"Акт или накладная от {counterparty}",
             due_date=fields.due_date,
             counterparty=counterparty,

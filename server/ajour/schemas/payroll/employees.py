@@ -59,13 +59,13 @@ class OptionalEmployeeFields(ApiModel):
     )
 
 
-class CreateEmployeeRequest(OptionalEmployeeFields):
+class EmployeeCreate(OptionalEmployeeFields):
     full_name: ShortText
     position: ShortText
     hire_date: CalendarDate
 
 
-class UpdateEmployeeRequest(OptionalEmployeeFields):
+class EmployeeUpdate(OptionalEmployeeFields):
     """An omitted field keeps its value. So does a required field that is null."""
 
     full_name: ShortText | None = None
@@ -74,7 +74,7 @@ class UpdateEmployeeRequest(OptionalEmployeeFields):
     archived: bool = False
 
 
-class EmployeeResponse(CreateEmployeeRequest):
+class EmployeeResponse(EmployeeCreate):
     id: UUID
     company_id: UUID
     archived: bool
@@ -85,7 +85,7 @@ class EmployeeListQuery(PageQuery):
     archived: bool = False
 
 
-class CreateAbsenceRequest(ApiModel):
+class AbsenceCreate(ApiModel):
     kind: AbsenceKind
     start_date: CalendarDate
     end_date: CalendarDate

@@ -87,6 +87,12 @@ async def test_bot_stops_for_a_suspended_company(payroll, database, company, emp
     assert get_status_and_code(await payroll.post_job(build_vacation(employee_id))) == (409, "company_suspended")
 
 
+async def test_suspended_company_cannot_retry_a_failed_job(payroll, database, company, employee_id):
+    job = await payroll.run_job(build_certificate(employee_id))
+    await database.update_row(company, state=CompanyState.SUSPENDED)
+    assert get_status_and_code(await payroll.http.post(f"/bot-jobs/{job['id']}/retry")) == (409, "company_suspended")
+
+
 async def test_vacation_preview_shows_the_amounts_of_the_pay_page(payroll, salaried_id):
     preview = await payroll.preview_job(build_vacation(salaried_id))
     assert preview["amounts"] == {"grossKopecks": 47_781_58, "taxKopecks": 6_212_00, "netKopecks": 41_569_58}

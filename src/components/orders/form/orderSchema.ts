@@ -11,7 +11,7 @@ import {
 } from '@/domain/bankDetails';
 import { addDays, type CalendarDate } from '@/domain/dates';
 import { MAX_PAYEE_LENGTH, MAX_PURPOSE_LENGTH } from '@/domain/orders';
-import type { MediaResponse, NewOrder, OrderDetails, PayeeResponse } from '@/generated';
+import type { MediaResponse, OrderCreate, OrderDetails, PayeeResponse } from '@/generated';
 import { i18n } from '@/i18n';
 import { formatAmountInput } from '@/i18n/format';
 import {
@@ -105,7 +105,7 @@ export function fillValues(form: OrderFormState, values: Partial<OrderValues>): 
   form.reset({ ...form.getValues(), ...values }, { keepDefaultValues: true });
 }
 
-export function buildNewOrder(values: OrderOutput, source: MediaResponse | null): NewOrder {
+export function buildNewOrder(values: OrderOutput, source: MediaResponse | null): OrderCreate {
   return {
     payee: values.payee,
     payeeInn: values.payeeInn,
