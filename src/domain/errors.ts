@@ -23,3 +23,8 @@ export function getErrorCode(error: unknown): string {
 export function isAccessError(error: unknown): boolean {
   return error instanceof AppError && (error.code === 'not_found' || error.status === 403);
 }
+
+/** Whether the request failed without an answer from the server. */
+export function isConnectionError(error: unknown): boolean {
+  return ['no_connection', 'server_unavailable'].includes(getErrorCode(error));
+}

@@ -1,9 +1,5 @@
 import type { NotificationKind, NotificationResponse } from '@/generated';
-
-import { getDemandPath } from './demands';
-import { getOrderPath } from './orders';
-import { getMessagePath } from './paths';
-import { getReportPath } from './reports';
+import { getDemandPath, getMessagePath, getOrderPath, getReportPath, getRequestPath } from './paths';
 
 export const NOTIFICATION_KINDS: NotificationKind[] = [
   'message',
@@ -21,7 +17,7 @@ export function getNotificationPath({ message }: NotificationResponse): string {
   if (message.order) return getOrderPath(message.order);
   if (message.demand) return getDemandPath(message.demand);
   if (message.report) return getReportPath(message.report);
-  if (message.documentRequest) return `/companies/${message.companyId}/requests/${message.documentRequest.id}`;
+  if (message.documentRequest) return getRequestPath(message.documentRequest);
   return getMessagePath(message.companyId, message.id);
 }
 

@@ -1,5 +1,4 @@
 import type { OrderResponse, OrderState } from '@/generated';
-
 import type { CalendarDate } from './dates';
 
 export const MAX_PAYEE_LENGTH = 160;
@@ -12,8 +11,4 @@ export type OrderStatus = OrderState | 'paid';
 export function getOrderStatus(order: OrderResponse, today: CalendarDate): OrderStatus {
   if (order.paidAt) return 'paid';
   return order.state === 'awaiting' && order.dueDate < today ? 'expired' : order.state;
-}
-
-export function getOrderPath(order: Pick<OrderResponse, 'companyId' | 'id'>): string {
-  return `/companies/${order.companyId}/orders/${order.id}`;
 }

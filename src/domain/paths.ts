@@ -1,11 +1,40 @@
 import type { CompanyResponse } from '@/generated';
 
+interface CompanyResource {
+  id: string;
+  companyId: string;
+}
+
 export function getChatPath(companyId: string): string {
   return `/companies/${companyId}/chat`;
 }
 
+export function isChatPath(path: string): boolean {
+  return /^\/companies\/[^/]+\/chat(\?|$)/.test(path);
+}
+
 export function getMessagePath(companyId: string, messageId: string): string {
   return `${getChatPath(companyId)}?messageId=${messageId}`;
+}
+
+export function getDemandPath({ companyId, id }: CompanyResource): string {
+  return `/companies/${companyId}/demands/${id}`;
+}
+
+export function getDocumentPath({ companyId, id }: CompanyResource): string {
+  return `/companies/${companyId}/documents/${id}`;
+}
+
+export function getOrderPath({ companyId, id }: CompanyResource): string {
+  return `/companies/${companyId}/orders/${id}`;
+}
+
+export function getReportPath({ companyId, id }: CompanyResource): string {
+  return `/companies/${companyId}/reports/${id}`;
+}
+
+export function getRequestPath({ companyId, id }: CompanyResource): string {
+  return `/companies/${companyId}/requests/${id}`;
 }
 
 /** Returns the screen that a client starts on. */

@@ -1,5 +1,4 @@
 import dayjs from 'dayjs';
-
 import { type CalendarDate, toCalendarDate } from './dates';
 
 const MONTH_COUNTS = { month: 1, quarter: 3, year: 12 };

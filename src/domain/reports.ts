@@ -1,12 +1,10 @@
 import dayjs from 'dayjs';
-
-import type { CompanyResponse, ReportAuthority, ReportForm, ReportResponse } from '@/generated';
-
-import { type CalendarDate, getToday, toCalendarDate } from './dates';
+import type { CompanyResponse, ReportAuthority, ReportForm } from '@/generated';
+import { type CalendarDate, getToday } from './dates';
+import { getCalendarPeriod, getQuarter } from './periods';
 
 // An audit covers three earlier years, so the team may file corrections that far back for a new client.
 const CORRECTION_YEAR_COUNT = 3;
-const MONTHS_PER_QUARTER = 3;
 
 export const REPORT_AUTHORITIES = ['tax', 'pension_social', 'statistics', 'other'] satisfies ReportAuthority[];
 
@@ -33,10 +31,6 @@ const MONTH_SUFFIXES = Array.from({ length: 12 }, (_, index) => `-${String(index
 /** A report's period is a year followed by one of these: `2027`, `2027-Q1` or `2027-03`. */
 export const PERIOD_SUFFIXES = ['', ...QUARTER_SUFFIXES, ...MONTH_SUFFIXES];
 
-export function getReportPath(report: ReportResponse): string {
-  return `/companies/${report.companyId}/reports/${report.id}`;
-}
-
 export function splitReportPeriod(period: string): { year: string; suffix: string } {
   return { year: period.slice(0, 4), suffix: period.slice(4) };
 }
@@ -58,10 +52,6 @@ export function listFilterPeriods(company: CompanyResponse): string[] {
 }
 
 export function getPreviousQuarter(today: CalendarDate): string {
-  const date = toCalendarDate(dayjs(today).subtract(MONTHS_PER_QUARTER, 'month'));
+  const date = getCalendarPeriod(today, 'quarter', -1).dateFrom;
   return `${dayjs(date).year()}-Q${getQuarter(date)}`;
-}
-
-function getQuarter(date: CalendarDate): number {
-  return Math.floor(dayjs(date).month() / MONTHS_PER_QUARTER) + 1;
 }

@@ -1,13 +1,11 @@
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
-
+import { isConnectionError } from '@/domain/errors';
 import { getHealth } from '@/generated';
-
 import { subscribeToHttpErrors } from './http';
 
 const OFFLINE_PROBE_INTERVAL_MS = 5000;
-const CONNECTION_ERROR_CODES = ['no_connection', 'server_unavailable'];
 
 /** Whether this product's server answers. The operating system's opinion only prompts a new probe. */
 export const useConnectivityStore = create(() => ({ isOnline: true, isProbing: false }));
@@ -31,7 +29,7 @@ export function monitorConnectivity(): () => void {
   NetInfo.configure({ reachabilityShouldRun: () => false });
   const unsubscribeFromNetInfo = NetInfo.addEventListener(probeServer);
   const unsubscribeFromErrors = subscribeToHttpErrors((error) => {
-    if (CONNECTION_ERROR_CODES.includes(error.code)) probeServer();
+    if (isConnectionError(error)) probeServer();
   });
   const appStateSubscription = AppState.addEventListener('change', (state) => {
     if (state === 'active') probeServer();

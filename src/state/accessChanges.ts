@@ -1,12 +1,11 @@
 import { hashKey, type Query, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-
 import { getGrantedAccess, type GrantedAccess } from '@/generated';
 import { getData } from '@/net/http';
-import type { UserFiles } from '@/storage/UserFiles';
-
+import { Drafts } from './chat/Drafts';
+import { useChatServices } from './chat/services';
 import { buildCompanyKey } from './companies';
-import { useUserFiles } from './files';
+import { MEDIA_KEY } from './files';
 import { useProfile } from './profile';
 import { type Session, useSession } from './session';
 
@@ -18,7 +17,7 @@ const RECORD_NAME = 'grantedAccess';
  */
 export function useRevokedDataCleanup(): void {
   const session = useSession();
-  const userFiles = useUserFiles();
+  const { drafts } = useChatServices();
   const { data: access } = useQuery({
     queryKey: [RECORD_NAME],
     queryFn: ({ signal }) => getData(getGrantedAccess({ signal })),
@@ -27,23 +26,30 @@ export function useRevokedDataCleanup(): void {
     meta: { isTransient: true },
   });
   useEffect(() => {
-    if (access) void deleteRevokedData(session, userFiles, access);
-  }, [session, userFiles, access]);
+    // A failed cleanup runs again at the next start.
+    if (access) deleteRevokedData(session, drafts, access).catch(() => undefined);
+  }, [session, drafts, access]);
 }
 
 async function deleteRevokedData(
-  { storage, queryClient }: Session,
-  userFiles: UserFiles,
+  { storage, userFiles, queryClient }: Session,
+  drafts: Drafts,
   access: GrantedAccess,
 ): Promise<void> {
   const companyIds = listChangedCompanyIds(await storage.readRecord<GrantedAccess>(RECORD_NAME), access);
   if (companyIds.length > 0) {
-    const queries = queryClient
-      .getQueryCache()
-      .findAll({ predicate: (query) => refersToCompany(query, companyIds) && !isOpenCompany(query, access) });
+    const queryCache = queryClient.getQueryCache();
+    const queries = [
+      ...queryCache.findAll({
+        predicate: (query) => refersToCompany(query, companyIds) && !isOpenCompany(query, access),
+      }),
+      // The details of a file do not name its company.
+      ...queryCache.findAll({ queryKey: MEDIA_KEY }),
+    ];
     void queryClient.resetQueries({ predicate: (query) => queries.includes(query) });
     await Promise.all(queries.map((query) => storage.deleteCacheEntry(query.queryHash)));
     await userFiles.clearCache();
+    await Promise.all(companyIds.map((companyId) => drafts.removeQuote(companyId)));
   }
   // Written last, so an interrupted cleanup runs again.
   await storage.writeRecord(RECORD_NAME, access);

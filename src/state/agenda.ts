@@ -1,7 +1,4 @@
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import debounce from 'lodash.debounce';
-import { useEffect, useMemo, useState } from 'react';
-
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import {
   type AgendaResponse,
   type DeadlineResponse,
@@ -12,12 +9,12 @@ import {
   type TaxCalendarResponse,
 } from '@/generated';
 import { getData } from '@/net/http';
-
 import { buildCompanyKey } from './companies';
 import { type PagedQuery, usePagedQuery } from './usePagedQuery';
 import { useServerEvent } from './useServerEvent';
+import { useThrottledInvalidation } from './useThrottledInvalidation';
 
-const REFRESH_DELAY_MS = 300;
+const REFRESH_INTERVAL_MS = 300;
 const STAFF_DEADLINES_KEY = ['staffDeadlines'] as const;
 
 /** Also the prefix of the company's tax calendar, requests and activity log, which the same events change. */
@@ -46,25 +43,12 @@ export function useStaffDeadlines(query: string): PagedQuery<DeadlineResponse> {
 }
 
 export function useAgendaLiveUpdates(): void {
-  const queryClient = useQueryClient();
-  const [changedCompanyIds] = useState(() => new Set<string>());
-  // One action can update many messages, so a burst causes at most two requests for a company.
-  const refreshAgendas = useMemo(() => {
-    const invalidateChanged = () => {
-      changedCompanyIds.forEach((id) => void queryClient.invalidateQueries({ queryKey: buildAgendaKey(id) }));
-      changedCompanyIds.clear();
-    };
-    return debounce(invalidateChanged, REFRESH_DELAY_MS, { leading: true, maxWait: REFRESH_DELAY_MS });
-  }, [changedCompanyIds, queryClient]);
-  useEffect(() => () => refreshAgendas.cancel(), [refreshAgendas]);
-
-  const refreshDeadlines = () => void queryClient.invalidateQueries({ queryKey: STAFF_DEADLINES_KEY });
+  // One action can update many messages.
+  const invalidateQueries = useThrottledInvalidation(REFRESH_INTERVAL_MS);
+  const refreshDeadlines = () => invalidateQueries(STAFF_DEADLINES_KEY);
   const handleMessage = ({ companyId, documentRequest, order, demand, report, kind }: MessageResponse) => {
     if (report) refreshDeadlines();
-    if (documentRequest || order || demand || report || kind === 'file') {
-      changedCompanyIds.add(companyId);
-      refreshAgendas();
-    }
+    if (documentRequest || order || demand || report || kind === 'file') invalidateQueries(buildAgendaKey(companyId));
   };
   useServerEvent('message:new', handleMessage);
   useServerEvent('message:update', handleMessage);

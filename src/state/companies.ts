@@ -1,6 +1,5 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import debounce from 'lodash.debounce';
-import { createContext, use, useEffect, useMemo } from 'react';
+import { createContext, use } from 'react';
 import {
   type CompanyCounts,
   type CompanyListItem,
@@ -13,8 +12,9 @@ import {
 import { getData } from '@/net/http';
 import { type ListFilter, type PagedQuery, usePagedQuery } from './usePagedQuery';
 import { useServerEvent } from './useServerEvent';
+import { useThrottledInvalidation } from './useThrottledInvalidation';
 
-const LIST_REFRESH_DELAY_MS = 500;
+const REFRESH_INTERVAL_MS = 500;
 
 export type CompanyFilter = ListFilter<ListCompaniesData>;
 
@@ -55,15 +55,9 @@ export function useCompanyCounts(): UseQueryResult<CompanyCounts> {
 
 export function useCompanyLiveUpdates(): void {
   const queryClient = useQueryClient();
-  // Staff receive the messages of many companies, so a burst of them causes one request.
-  const refreshList = useMemo(
-    () =>
-      debounce(() => void queryClient.invalidateQueries({ queryKey: COMPANY_LIST_KEY }), LIST_REFRESH_DELAY_MS, {
-        maxWait: LIST_REFRESH_DELAY_MS,
-      }),
-    [queryClient],
-  );
-  useEffect(() => () => refreshList.cancel(), [refreshList]);
+  // Staff receive the messages of many companies.
+  const invalidateQueries = useThrottledInvalidation(REFRESH_INTERVAL_MS);
+  const refreshList = () => invalidateQueries(COMPANY_LIST_KEY);
 
   useServerEvent('message:new', refreshList);
   useServerEvent('message:update', refreshList);

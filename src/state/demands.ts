@@ -1,11 +1,11 @@
 import {
+  type QueryClient,
   useMutation,
   type UseMutationResult,
   useQuery,
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-
 import type { CalendarDate } from '@/domain/dates';
 import { hasPermission } from '@/domain/permissions';
 import {
@@ -21,7 +21,6 @@ import {
   updateDemand,
 } from '@/generated';
 import { getData } from '@/net/http';
-
 import { buildCompanyKey } from './companies';
 import { useIdempotencyHeaders } from './useIdempotencyHeaders';
 import { type PagedQuery, usePagedQuery } from './usePagedQuery';
@@ -56,10 +55,9 @@ export function useDemand(companyId: string, demandId: string): UseQueryResult<D
   });
 }
 
-/** Returns a function that caches a listed demand as stale data, so that its screen opens at once and offline. */
-export function usePrimeDemand(): (demand: DemandResponse) => void {
-  const queryClient = useQueryClient();
-  return (demand) => queryClient.setQueryData(buildDemandKey(demand.companyId, demand.id), demand, { updatedAt: 0 });
+/** Caches `demand` as stale data, so that its screen opens at once and offline. */
+export function cacheDemand(queryClient: QueryClient, demand: DemandResponse): void {
+  queryClient.setQueryData(buildDemandKey(demand.companyId, demand.id), demand, { updatedAt: 0 });
 }
 
 export function useDemandTerms(receivedAt: CalendarDate): DemandTerm[] {

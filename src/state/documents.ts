@@ -6,6 +6,7 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import {
   type AttachmentDetails,
   type AttachmentResponse,
@@ -60,6 +61,18 @@ export function useReviewQueue(searchQuery: string): PagedQuery<AttachmentDetail
     fetchPage: (cursor, signal) => listReviewQueue({ query: { query: searchQuery || undefined, cursor }, signal }),
     isTransient: searchQuery !== '',
   });
+}
+
+/** Returns the document after `attachmentId` in the review queue, or after the last one the first. */
+export function useNextInQueue(attachmentId: string, searchQuery: string): AttachmentDetails | undefined {
+  const { data: queue = [], hasNextPage, isFetching, isError, fetchNextPage } = useReviewQueue(searchQuery);
+  const next = queue[queue.findIndex(({ id }) => id === attachmentId) + 1];
+  const needsNextPage = !next && hasNextPage && !isFetching && !isError;
+
+  useEffect(() => {
+    if (needsNextPage) void fetchNextPage();
+  }, [needsNextPage, fetchNextPage]);
+  return next ?? queue.find(({ id }) => id !== attachmentId);
 }
 
 export function useReviewQueueCount(): number {

@@ -1,6 +1,5 @@
 import { skipToken, useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
-
 import { useAdapters } from '@/adapters';
 import { getMediaPath, type LocalFile, type OutboxFile } from '@/domain/files';
 import { getMediaDetails, type MediaResponse } from '@/generated';
@@ -12,24 +11,13 @@ import {
   uploadFile,
 } from '@/net/fileTransfer';
 import { getData } from '@/net/http';
-import { UserFiles } from '@/storage/UserFiles';
-
-import { type Session, useSession } from './session';
+import { useSession } from './session';
 
 // A URI is looked up again on every mount, because the file may have been evicted.
 const URI_QUERY_OPTIONS = { staleTime: 0, gcTime: 60_000, meta: { isTransient: true } };
 
-const userFilesBySession = new WeakMap<Session, UserFiles>();
-
-export const buildMediaKey = (mediaId: string) => ['media', mediaId] as const;
-
-export function useUserFiles(): UserFiles {
-  const { fileStore } = useAdapters();
-  const session = useSession();
-  const userFiles = userFilesBySession.get(session) ?? new UserFiles(fileStore, session.user.id);
-  userFilesBySession.set(session, userFiles);
-  return userFiles;
-}
+export const MEDIA_KEY = ['media'] as const;
+export const buildMediaKey = (mediaId: string) => [...MEDIA_KEY, mediaId] as const;
 
 export function useMedia(mediaId: string): UseQueryResult<MediaResponse> {
   return useQuery({
@@ -40,8 +28,7 @@ export function useMedia(mediaId: string): UseQueryResult<MediaResponse> {
 
 function useCachedDownloader(): (path: string, options?: TransferOptions) => Promise<string> {
   const { fileStore } = useAdapters();
-  const { token } = useSession();
-  const userFiles = useUserFiles();
+  const { token, userFiles } = useSession();
   return (path, options) =>
     userFiles.getCachedFile(path, (destination) => downloadFile(fileStore, { path, token }, destination, options));
 }
@@ -64,7 +51,7 @@ export function useAuthenticatedUri(path: string | null): string | undefined {
 }
 
 export function useOutboxFileUri(file: OutboxFile): string | undefined {
-  const userFiles = useUserFiles();
+  const { userFiles } = useSession();
   const query = useQuery({
     ...URI_QUERY_OPTIONS,
     queryKey: ['outboxFiles', file.storedName],
@@ -138,8 +125,7 @@ function useCancellableMutation<Variables>(
 /** Downloads a fresh copy and opens the share sheet. */
 export function useShareDownload(): CancellableMutation<SharedDownload> & { receivedBytes: number } {
   const { fileStore } = useAdapters();
-  const { token } = useSession();
-  const userFiles = useUserFiles();
+  const { token, userFiles } = useSession();
   const [receivedBytes, setReceivedBytes] = useState(0);
   const mutation = useCancellableMutation(({ path, fileName, mime }: SharedDownload, signal) => {
     setReceivedBytes(0);
@@ -153,7 +139,7 @@ export function useShareDownload(): CancellableMutation<SharedDownload> & { rece
 /** Shares a stored file under its own name. A file that was opened before needs no connection. */
 export function useShareMedia(): CancellableMutation<MediaResponse> {
   const { fileStore } = useAdapters();
-  const userFiles = useUserFiles();
+  const { userFiles } = useSession();
   const getCachedDownload = useCachedDownloader();
   return useCancellableMutation(async ({ mediaId, fileName, mime }, signal) => {
     const uri = await getCachedDownload(getMediaPath(mediaId), { signal });

@@ -2,11 +2,10 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
-
 import type { Language } from '@/generated';
 import { getDeviceLanguage, getLanguage, i18n } from '@/i18n';
+import { useIsOnline } from '@/net/connectivity';
 import { readLanguagePreference, writeLanguagePreference } from '@/storage/languagePreference';
-
 import { useProfile, useUpdateProfile } from './profile';
 
 /** A null `preference` follows the device's language. */
@@ -37,10 +36,11 @@ export function useRestoredLanguage(): boolean {
 export function useAccountLanguageSync(): void {
   const appLanguage = useTranslation().i18n.language;
   const accountLanguage = useProfile().language;
+  const isOnline = useIsOnline();
   const { mutate: updateProfile } = useUpdateProfile();
   useEffect(() => {
-    if (appLanguage !== accountLanguage) updateProfile({ language: getLanguage() });
-  }, [appLanguage, accountLanguage, updateProfile]);
+    if (isOnline && appLanguage !== accountLanguage) updateProfile({ language: getLanguage() });
+  }, [isOnline, appLanguage, accountLanguage, updateProfile]);
 }
 
 function applyPreference(preference: Language | null): void {

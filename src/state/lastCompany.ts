@@ -1,7 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
-
 import { useSession } from './session';
 
 const RECORD_NAME = 'lastCompanyId';
@@ -19,5 +18,8 @@ export function useLastCompanyId(): UseQueryResult<string | null> {
 /** Makes the app start in `companyId` next time. */
 export function useRememberCompany(companyId: string): void {
   const { storage } = useSession();
-  useFocusEffect(useCallback(() => void storage.writeRecord(RECORD_NAME, companyId), [storage, companyId]));
+  // After a failed write the app starts on the company picker.
+  useFocusEffect(
+    useCallback(() => void storage.writeRecord(RECORD_NAME, companyId).catch(() => undefined), [storage, companyId]),
+  );
 }

@@ -7,8 +7,6 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import debounce from 'lodash.debounce';
-import { useEffect, useState } from 'react';
 import { useAdapters } from '@/adapters';
 import {
   cancelOrder,
@@ -35,9 +33,9 @@ import { buildCompanyKey } from './companies';
 import { useIdempotencyHeaders } from './useIdempotencyHeaders';
 import { type ListFilter, type PagedQuery, usePagedQuery } from './usePagedQuery';
 import { useServerEvent } from './useServerEvent';
+import { useThrottledInvalidation } from './useThrottledInvalidation';
 
-const REFRESH_DELAY_MS = 50;
-const MAX_REFRESH_DELAY_MS = 1000;
+const REFRESH_INTERVAL_MS = 1000;
 
 export type OrderFilter = ListFilter<ListOrdersData>;
 
@@ -148,26 +146,11 @@ export function useCancelOrder(order: OrderResponse): UseMutationResult<OrderDet
 }
 
 export function usePaymentLiveUpdates(): void {
-  const queryClient = useQueryClient();
-  // One statement can mark hundreds of orders paid, so a burst of events causes one refresh of each company.
-  const [{ companyIds, refreshCompanies }] = useState(() => {
-    const changedIds = new Set<string>();
-    const refreshChanged = () => {
-      changedIds.forEach((companyId) => void invalidatePayments(queryClient, companyId));
-      changedIds.clear();
-    };
-    return {
-      companyIds: changedIds,
-      refreshCompanies: debounce(refreshChanged, REFRESH_DELAY_MS, { maxWait: MAX_REFRESH_DELAY_MS }),
-    };
-  });
-  useEffect(() => () => refreshCompanies.cancel(), [refreshCompanies]);
-  const scheduleRefresh = ({ companyId }: CompanyEvent) => {
-    companyIds.add(companyId);
-    refreshCompanies();
-  };
+  // One statement can mark hundreds of orders paid.
+  const invalidateQueries = useThrottledInvalidation(REFRESH_INTERVAL_MS);
+  const refreshPayments = ({ companyId }: CompanyEvent) => invalidateQueries(buildPaymentsKey(companyId));
 
-  useServerEvent('order:new', scheduleRefresh);
-  useServerEvent('order:update', scheduleRefresh);
-  useServerEvent('reconciliation:update', scheduleRefresh);
+  useServerEvent('order:new', refreshPayments);
+  useServerEvent('order:update', refreshPayments);
+  useServerEvent('reconciliation:update', refreshPayments);
 }

@@ -1,4 +1,5 @@
 import {
+  type QueryClient,
   useMutation,
   type UseMutationResult,
   useQuery,
@@ -42,10 +43,9 @@ export function useReport(companyId: string, reportId: string): UseQueryResult<R
   });
 }
 
-/** Returns a function that caches a listed report as stale data, so that its screen opens at once and offline. */
-export function usePrimeReport(): (report: ReportResponse) => void {
-  const queryClient = useQueryClient();
-  return (report) => queryClient.setQueryData(buildReportKey(report.companyId, report.id), report, { updatedAt: 0 });
+/** Caches `report` as stale data, so that its screen opens at once and offline. */
+export function cacheReport(queryClient: QueryClient, report: ReportResponse): void {
+  queryClient.setQueryData(buildReportKey(report.companyId, report.id), report, { updatedAt: 0 });
 }
 
 export function useCreateReport(companyId: string): UseMutationResult<ReportResponse, Error, ReportCreate> {

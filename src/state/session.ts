@@ -1,15 +1,13 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import { create } from 'zustand';
-
 import type { Adapters } from '@/adapters';
 import type { UserResponse, VerifyResponse } from '@/generated';
 import { configureHttp } from '@/net/http';
 import { ServerSocket } from '@/net/ServerSocket';
 import { deleteSignedInUser, readSignedInUser, writeSignedInUser } from '@/storage/signedInUser';
-import { deleteUserFiles } from '@/storage/UserFiles';
+import { deleteUserFiles, UserFiles } from '@/storage/UserFiles';
 import { deleteUserData, UserStorage } from '@/storage/UserStorage';
-
 import { createQueryClient, restoreQueries } from './queryClient';
 
 /** Everything that belongs to one sign-in. The next user gets new objects, so a late response cannot reach them. */
@@ -18,6 +16,7 @@ export interface Session {
   /** The user as of sign-in; `useProfile` has the current one. */
   user: UserResponse;
   storage: UserStorage;
+  userFiles: UserFiles;
   queryClient: QueryClient;
   socket: ServerSocket;
 }
@@ -51,12 +50,17 @@ export async function startSession(adapters: Adapters, credentials: VerifyRespon
   await openSession(adapters, credentials);
 }
 
-/** Forgets the token and the cache. Unsent messages stay, and resume if the same user signs in again. */
+/** Deletes the token and the cached data and files. The outbox resumes if the same user signs in again. */
 export async function closeSession(adapters: Adapters): Promise<void> {
   const { session } = useSessionStore.getState();
   configureHttp(adapters.apiUrl, undefined);
   useSessionStore.setState({ isRestored: true, session: null });
-  await Promise.all([session?.storage.close(), adapters.tokenStore.deleteToken(), deleteSignedInUser()]);
+  await Promise.all([
+    session?.storage.close(),
+    session?.userFiles.clearCache(),
+    adapters.tokenStore.deleteToken(),
+    deleteSignedInUser(),
+  ]);
 }
 
 /** Deletes what this device holds for every user except `keptUserId`. */
@@ -67,9 +71,10 @@ export async function deleteDeviceData(adapters: Adapters, keptUserId: string | 
 
 async function openSession(adapters: Adapters, { token, user }: VerifyResponse): Promise<void> {
   const storage = new UserStorage(user.id);
+  const userFiles = new UserFiles(adapters.fileStore, user.id);
   const queryClient = createQueryClient();
   await restoreQueries(queryClient, storage);
   configureHttp(adapters.apiUrl, token);
   const socket = new ServerSocket(adapters.apiUrl, token);
-  useSessionStore.setState({ isRestored: true, session: { token, user, storage, queryClient, socket } });
+  useSessionStore.setState({ isRestored: true, session: { token, user, storage, userFiles, queryClient, socket } });
 }

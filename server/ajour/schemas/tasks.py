@@ -19,3 +19,4 @@ class TaskUpdate(ApiModel):
 
 class TaskResponse(MessageResponse):
     company_name: str
+    company_time_zone: str

@@ -1,13 +1,12 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-
 import { LinkRow } from '@/components/common/LinkRow';
 import { ApplicationForm } from '@/components/company/ApplicationForm';
-import { openCompany } from '@/components/company/openCompany';
 import { getDeviceTimeZone } from '@/components/company/timeZones';
 import { ProfileButton } from '@/components/profile/ProfileButton';
 import { useCompanies } from '@/state/companies';
 import { useCreateCompany } from '@/state/companyChanges';
+import { openCompany } from '@/state/navigation';
 import { useProfile } from '@/state/profile';
 import { RowCard } from '@/ui/Card';
 

@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-
 import { getToday } from '@/domain/dates';
-import { getOrderPath } from '@/domain/orders';
+import { getOrderPath } from '@/domain/paths';
 import type { OrderResponse } from '@/generated';
 import { formatDate, formatMoney } from '@/i18n/format';
 import { useCurrentCompany } from '@/state/companies';

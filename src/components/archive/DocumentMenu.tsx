@@ -1,8 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-
-import { getDocumentPath } from '@/components/files/openViewer';
-import { getMessagePath } from '@/domain/paths';
+import { getDocumentPath, getMessagePath } from '@/domain/paths';
 import type { AttachmentResponse } from '@/generated';
 import { useRemoveAttachment } from '@/state/documents';
 import { useProfile } from '@/state/profile';
@@ -55,7 +53,7 @@ export function DocumentMenu({ attachment, chatNavigation, onRemoved }: Document
           duplicateOfId !== null && {
             icon: 'copy',
             title: t('documents.actions.openOriginal'),
-            onPress: () => router.push(getDocumentPath(companyId, duplicateOfId)),
+            onPress: () => router.push(getDocumentPath({ companyId, id: duplicateOfId })),
           },
           staff && {
             icon: 'delete',

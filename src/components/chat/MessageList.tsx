@@ -4,19 +4,18 @@ import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type NativeScrollEvent, type NativeSyntheticEvent, StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
-import { useReducedMotion } from 'react-native-reanimated';
-
+import Animated, { FadeInDown, useReducedMotion } from 'react-native-reanimated';
 import { isOwnMessage, isReadByRecipient } from '@/domain/chat/messages';
 import type { OutboxEntry } from '@/domain/chat/outbox';
 import { buildRows, type ChatRow } from '@/domain/chat/rows';
-import type { MessageWindow } from '@/domain/chat/thread';
+import { isAfter, type MessageWindow } from '@/domain/chat/thread';
+import type { MessageKind } from '@/generated';
 import { useMarkRead, useReadState } from '@/state/chat/readState';
 import { useChatServices } from '@/state/chat/services';
 import { useCurrentCompany } from '@/state/companies';
 import { useSession } from '@/state/session';
 import { Button } from '@/ui/Button';
 import { spacing } from '@/ui/theme';
-
 import { JumpButton } from './JumpButton';
 import type { MessageActions } from './message/MessageActions';
 import { MessageRow } from './message/MessageRow';
@@ -27,15 +26,18 @@ import type { ThreadNavigation } from './useThreadNavigation';
 /** Within this fraction of the list's height from the end, the list follows new messages. */
 const FOLLOW_THRESHOLD = 0.2;
 const PAGE_LOAD_THRESHOLD = 1;
+const ENTERING_ANIMATION = FadeInDown.duration(200);
 
 interface MessageListProps {
   window: MessageWindow;
   entries: OutboxEntry[];
+  /** The `createdAt` of the thread's last message, which may be outside `window`. */
+  latestTimestamp: string | null;
   navigation: ThreadNavigation;
   actions: MessageActions;
 }
 
-export function MessageList({ window, entries, navigation, actions }: MessageListProps) {
+export function MessageList({ window, entries, latestTimestamp, navigation, actions }: MessageListProps) {
   const { firstUnreadId, highlightedId, scrollTarget } = navigation;
   const { id: companyId } = useCurrentCompany();
   const { id: userId } = useSession().user;
@@ -63,6 +65,9 @@ export function MessageList({ window, entries, navigation, actions }: MessageLis
   const handleViewableRows = ({ viewableItems }: { viewableItems: ViewToken<ChatRow | undefined>[] }) =>
     setSeenUntil(viewableItems.flatMap(({ item }) => item?.message?.createdAt ?? []).at(-1) ?? null);
 
+  const [initialTimestamp] = useState(latestTimestamp);
+  const isNewRow = ({ message }: ChatRow) => !message || isAfter(message.createdAt, initialTimestamp);
+
   const renderRow = ({ message, entry, position }: ChatRow) => {
     if (entry) return <UnsentRow {...position} entry={entry} actions={actions} />;
     const status = readState && isReadByRecipient(message, readState) ? 'read' : 'sent';
@@ -77,16 +82,29 @@ export function MessageList({ window, entries, navigation, actions }: MessageLis
     );
   };
 
+  const renderCell = ({ item, index }: { item: ChatRow; index: number }) => {
+    const isLast = index === rows.length - 1;
+    // A recycled cell does not mount again, so a row that may animate needs a key of its own.
+    const key = isAnimated && isNewRow(item) ? item.key : undefined;
+    return (
+      <Animated.View
+        key={key}
+        entering={key && isLast ? ENTERING_ANIMATION : undefined}
+        style={isLast && styles.lastRow}
+      >
+        {renderRow(item)}
+      </Animated.View>
+    );
+  };
+
   return (
     <View style={styles.container}>
       <FlashList
         ref={listRef}
         data={rows}
-        renderItem={({ item, index }) => (
-          <View style={index === rows.length - 1 && styles.lastRow}>{renderRow(item)}</View>
-        )}
+        renderItem={renderCell}
         keyExtractor={(row) => row.key}
-        getItemType={({ message }) => message?.kind ?? 'unsent'}
+        getItemType={getRowKind}
         initialScrollIndex={initialIndex}
         maintainVisibleContentPosition={{
           startRenderingFromBottom: true,
@@ -110,6 +128,12 @@ export function MessageList({ window, entries, navigation, actions }: MessageLis
       )}
     </View>
   );
+}
+
+/** An unsent row has the kind of its future message, so that it keeps its cell and animates only once. */
+function getRowKind({ message, entry }: ChatRow): MessageKind {
+  if (message) return message.kind;
+  return entry.files.length > 0 ? 'file' : 'text';
 }
 
 type PageRequest = UseMutationResult<void, Error, void>;

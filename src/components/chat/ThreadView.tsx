@@ -1,6 +1,5 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { ErrorNotice } from '@/components/common/QueryView';
 import type { OutboxEntry } from '@/domain/chat/outbox';
 import { getVisibleWindow, type MessageWindow } from '@/domain/chat/thread';
@@ -12,7 +11,6 @@ import { useCurrentCompany } from '@/state/companies';
 import { playTapHaptic } from '@/ui/feedback';
 import { ScreenNotice } from '@/ui/ScreenNotice';
 import { useSheet } from '@/ui/useSheet';
-
 import type { MessageActions } from './message/MessageActions';
 import { MessageList } from './MessageList';
 import { EntryMenu, MessageMenu } from './MessageMenu';
@@ -74,7 +72,15 @@ function ThreadContent(props: { navigation: ThreadNavigation; actions: MessageAc
 
   if (hasRows && !isAccessError(error)) {
     // Another window shares no rows with this one, so the list starts over instead of keeping its scroll position.
-    return <MessageList {...props} key={thread ? window.anchorId : 'unloaded'} window={window} entries={entries} />;
+    return (
+      <MessageList
+        {...props}
+        key={thread ? window.anchorId : 'unloaded'}
+        window={window}
+        entries={entries}
+        latestTimestamp={thread?.latest.messages.at(-1)?.createdAt ?? null}
+      />
+    );
   }
   if (error) return <ErrorNotice error={error} onRetry={() => void refetch()} />;
   if (!thread) return <ThreadSkeleton />;

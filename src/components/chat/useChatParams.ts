@@ -1,8 +1,7 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect } from 'react';
-
 import { prefillDraft } from '@/domain/chat/draft';
-import type { DraftStore } from '@/state/chat/draft';
+import type { DraftStore } from '@/state/chat/Drafts';
 
 type ChatParams = Partial<Record<'messageId' | 'draft' | 'taskTopic', string>>;
 

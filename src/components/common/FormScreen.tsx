@@ -5,13 +5,12 @@ import { type FieldValues, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
+import { useIsPreparingFiles } from '@/components/files/useFilePicker';
 import { ActionBar } from '@/ui/ActionBar';
 import { ConfirmSheet } from '@/ui/ConfirmSheet';
 import { SubmitButton, type SubmitProps } from '@/ui/form/SubmitButton';
 import { spacing } from '@/ui/theme';
 import { useSheet } from '@/ui/useSheet';
-
 import { Screen, type ScreenProps } from './Screen';
 
 interface FormScreenProps<Values extends FieldValues, Output> extends ScreenProps, SubmitProps<Values, Output> {
@@ -27,6 +26,8 @@ export function FormScreen<Values extends FieldValues, Output>(
   const insets = useSafeAreaInsets();
   const [barHeight, setBarHeight] = useState(0);
   const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control });
+  // A picked file becomes a value of the form only after its conversion, so an earlier submission would omit it.
+  const isPreparingFiles = useIsPreparingFiles();
 
   return (
     <Screen {...screenProps}>
@@ -42,7 +43,12 @@ export function FormScreen<Values extends FieldValues, Output>(
         onLayout={(event) => setBarHeight(event.nativeEvent.layout.height)}
       >
         <ActionBar>
-          <SubmitButton form={form} onSubmit={onSubmit} label={submitLabel} disabled={isSubmitDisabled} />
+          <SubmitButton
+            form={form}
+            onSubmit={onSubmit}
+            label={submitLabel}
+            disabled={isSubmitDisabled || isPreparingFiles}
+          />
         </ActionBar>
       </KeyboardStickyView>
       <DiscardGuard isActive={isDirty && !isSubmitting && !isSubmitSuccessful} />

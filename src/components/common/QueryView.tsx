@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { getErrorCode, isAccessError } from '@/domain/errors';
 import { getErrorText } from '@/i18n/errors';
 import { ListSkeleton } from '@/ui/ListSkeleton';
@@ -11,9 +10,21 @@ interface QueryViewProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
+/** Returns the data of `query`, unless the server has since refused access to it. */
+export function getVisibleData<Data>({
+  data,
+  error,
+}: {
+  data: Data | undefined;
+  error: Error | null;
+}): Data | undefined {
+  return isAccessError(error) ? undefined : data;
+}
+
 /** Shows the data of `query`, or its loading or failure state. A failed refresh keeps the cached data visible. */
 export function QueryView<Data>({ query, children }: QueryViewProps<Data>): ReactNode {
-  if (query.data !== undefined && !isAccessError(query.error)) return children(query.data);
+  const data = getVisibleData(query);
+  if (data !== undefined) return children(data);
   if (query.error) return <ErrorNotice error={query.error} onRetry={() => query.refetch()} />;
   return <ListSkeleton />;
 }

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import type { CompanyListItem, CompanyResponse } from '@/generated';
 import { i18n } from '@/i18n';
 import { joinParts } from '@/i18n/format';
+import { openCompany } from '@/state/navigation';
 import { Avatar } from '@/ui/Avatar';
 import { Badge, CountBadge } from '@/ui/Badge';
 import { BadgeRow } from '@/ui/BadgeRow';
 import { Row } from '@/ui/Row';
-import { openCompany } from './openCompany';
 
 export function formatInnAndRole({ inn, role }: CompanyResponse): string {
   return joinParts(i18n.t('company.inn', { inn }), i18n.t(`common.roles.${role}`));

@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { FormScreen } from '@/components/common/FormScreen';
 import { FileField, optionalFileSchema } from '@/components/files/FileField';
 import { getToday } from '@/domain/dates';
-import { getDemandPath } from '@/domain/demands';
+import { getDemandPath } from '@/domain/paths';
 import { i18n } from '@/i18n';
 import { useCurrentCompany } from '@/state/companies';
 import { useCreateDemand, useDemandTerms } from '@/state/demands';

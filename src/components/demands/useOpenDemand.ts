@@ -1,13 +1,13 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
-
-import { getDemandPath } from '@/domain/demands';
+import { getDemandPath } from '@/domain/paths';
 import type { DemandResponse } from '@/generated';
-import { usePrimeDemand } from '@/state/demands';
+import { cacheDemand } from '@/state/demands';
 
 export function useOpenDemand(demand: DemandResponse): () => void {
-  const primeDemand = usePrimeDemand();
+  const queryClient = useQueryClient();
   return () => {
-    primeDemand(demand);
+    cacheDemand(queryClient, demand);
     router.push(getDemandPath(demand));
   };
 }

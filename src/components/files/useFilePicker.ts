@@ -1,14 +1,15 @@
-import { useMutation } from '@tanstack/react-query';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-
 import { useAdapters } from '@/adapters';
 import type { PickedFile } from '@/adapters/FilePicker';
 import { AppError } from '@/domain/errors';
 import { type AcceptedFiles, type FileSource, type LocalFile, MAX_FILE_COUNT } from '@/domain/files';
-import { useUserFiles } from '@/state/files';
 import { getPickedName, prepareFile } from '@/state/prepareFile';
+import { useSession } from '@/state/session';
 import { playErrorHaptic, showError } from '@/ui/feedback';
 import { type SheetController, useSheet } from '@/ui/useSheet';
+
+const PICK_MUTATION_KEY = ['pickFiles'];
 
 interface FilePickerOptions {
   /** Receives the files that can be sent, if there are any. A rejection is shown as a toast. */
@@ -38,7 +39,7 @@ export interface FilePickerController {
 export function useFilePicker(options: FilePickerOptions): FilePickerController {
   const { onPick, maxCount = MAX_FILE_COUNT, accept = 'documents' } = options;
   const { fileStore, filePicker } = useAdapters();
-  const userFiles = useUserFiles();
+  const { userFiles } = useSession();
   const sheets = { source: useSheet(), permission: useSheet(), rejection: useSheet() };
   const [rejectedFiles, setRejectedFiles] = useState<RejectedFile[]>([]);
 
@@ -58,6 +59,7 @@ export function useFilePicker(options: FilePickerOptions): FilePickerController 
   };
 
   const mutation = useMutation({
+    mutationKey: PICK_MUTATION_KEY,
     mutationFn: async (source: FileSource) => {
       if (maxCount < 1) throw buildCountError();
       const result = await filePicker.pickFiles(source, { accept, maxCount });
@@ -87,6 +89,10 @@ export function useFilePicker(options: FilePickerOptions): FilePickerController 
     rejectedFiles,
     sheets,
   };
+}
+
+export function useIsPreparingFiles(): boolean {
+  return useIsMutating({ mutationKey: PICK_MUTATION_KEY }) > 0;
 }
 
 function buildCountError(): AppError {

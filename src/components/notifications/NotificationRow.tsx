@@ -1,18 +1,17 @@
 import dayjs from 'dayjs';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { UserAvatar } from '@/components/common/UserAvatar';
 import { getNotificationPath } from '@/domain/notifications';
 import type { NotificationResponse } from '@/generated';
 import { formatDate, formatDay, formatMonth, formatTime, joinParts } from '@/i18n/format';
 import { describeNotification } from '@/i18n/notificationText';
+import { openNotificationPath } from '@/state/navigation';
+import { useSession } from '@/state/session';
 import { IconBox } from '@/ui/IconBox';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 import { radius, useColors } from '@/ui/theme';
-
 import { KIND_ICONS } from './kindIcons';
 
 const LEADING_SIZE = 44;
@@ -25,6 +24,7 @@ export function getInboxSectionTitle({ createdAt }: NotificationResponse): strin
 }
 
 export function NotificationRow({ notification }: { notification: NotificationResponse }) {
+  const { user } = useSession();
   const { kind, company, message, isRead, createdAt } = notification;
   const { title, details } = describeNotification(notification);
   return (
@@ -38,7 +38,7 @@ export function NotificationRow({ notification }: { notification: NotificationRe
         )
       }
       trailing={!isRead && <UnreadDot />}
-      onPress={() => router.push(getNotificationPath(notification))}
+      onPress={() => openNotificationPath(getNotificationPath(notification), user)}
     >
       <Text color={isRead ? 'textSecondary' : 'text'} numberOfLines={2}>
         {details}

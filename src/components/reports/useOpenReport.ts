@@ -1,13 +1,13 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
-
-import { getReportPath } from '@/domain/reports';
+import { getReportPath } from '@/domain/paths';
 import type { ReportResponse } from '@/generated';
-import { usePrimeReport } from '@/state/reports';
+import { cacheReport } from '@/state/reports';
 
 export function useOpenReport(report: ReportResponse): () => void {
-  const primeReport = usePrimeReport();
+  const queryClient = useQueryClient();
   return () => {
-    primeReport(report);
+    cacheReport(queryClient, report);
     router.push(getReportPath(report));
   };
 }

@@ -1,9 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
-
 import { getToday } from '@/domain/dates';
 import { isOutstanding } from '@/domain/documentRequests';
 import type { FileSource } from '@/domain/files';
+import { getRequestPath } from '@/domain/paths';
 import { hasPermission } from '@/domain/permissions';
 import type { DocumentRequestResponse, RequestState } from '@/generated';
 import { useCurrentCompany } from '@/state/companies';
@@ -29,6 +29,6 @@ export function useOpenRequest(request: DocumentRequestResponse): (source?: File
   const queryClient = useQueryClient();
   return (source) => {
     cacheDocumentRequest(queryClient, request);
-    router.push({ pathname: `/companies/${request.companyId}/requests/${request.id}`, params: source && { source } });
+    router.push({ pathname: getRequestPath(request), params: source && { source } });
   };
 }

@@ -2,8 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
-
-import { getErrorCode } from '@/domain/errors';
+import { isConnectionError } from '@/domain/errors';
 import { CODE_LENGTH, formatIdentifier } from '@/domain/identifiers';
 import { formatWaitTime, getRetryTime } from '@/domain/waitTime';
 import { getErrorText } from '@/i18n/errors';
@@ -13,10 +12,7 @@ import { Button } from '@/ui/Button';
 import { playErrorHaptic } from '@/ui/feedback';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
-
 import { CodeInput } from './CodeInput';
-
-const RETRYABLE_ERROR_CODES = ['no_connection', 'server_unavailable'];
 
 interface CodeEntryProps {
   sentCode: SentCode;
@@ -38,7 +34,7 @@ export function CodeEntry({ sentCode, onVerify }: CodeEntryProps) {
     playErrorHaptic();
     setErrorText(getErrorText(error));
     setResendAt((current) => getRetryTime(error, Date.now()) ?? current);
-    if (!RETRYABLE_ERROR_CODES.includes(getErrorCode(error))) setCode('');
+    if (!isConnectionError(error)) setCode('');
   };
   const runRequest = (request: Promise<unknown>) => {
     isRunning.current = true;

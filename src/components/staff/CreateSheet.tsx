@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-
 import { Sheet } from '@/ui/Sheet';
 import { Tile, TileGrid } from '@/ui/Tile';
 import type { SheetController } from '@/ui/useSheet';
@@ -29,10 +28,10 @@ export function CreateSheet({ sheet, subtitle, onSelect }: CreateSheetProps) {
   return (
     <Sheet sheet={sheet} title={t('staff.create.title')} subtitle={subtitle}>
       <TileGrid>
-        {TILES.map(({ resource, ...look }) => (
+        {TILES.map(({ resource, ...iconProps }) => (
           <Tile
             key={resource}
-            {...look}
+            {...iconProps}
             title={t(`staff.create.${resource}.title`)}
             subtitle={t(`staff.create.${resource}.hint`)}
             onPress={() => sheet.closeThen(() => onSelect(resource))}

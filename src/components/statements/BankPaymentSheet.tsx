@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
 import { formatAccount } from '@/domain/bankDetails';
-import { getOrderPath } from '@/domain/orders';
+import { getOrderPath } from '@/domain/paths';
 import type { BankPaymentResponse } from '@/generated';
 import { formatMoney, joinParts } from '@/i18n/format';
 import { Banner } from '@/ui/Banner';

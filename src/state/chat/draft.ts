@@ -1,37 +1,26 @@
 import debounce from 'lodash.debounce';
 import { useEffect, useState } from 'react';
-import { createStore, type StoreApi } from 'zustand';
-
-import { type Draft, EMPTY_DRAFT } from '@/domain/chat/draft';
-import type { UserStorage } from '@/storage/UserStorage';
-
-import { useSession } from '../session';
+import type { Draft } from '@/domain/chat/draft';
+import type { DraftStore } from './Drafts';
+import { useChatServices } from './services';
 
 const WRITE_DELAY_MS = 300;
-
-export type DraftStore = StoreApi<Draft>;
 
 /**
  * Returns the company's draft, or null until it is read from the device. It is a store rather than React state so that
  * a keystroke renders only the composer.
  */
 export function useDraftStore(companyId: string): DraftStore | null {
-  const { storage } = useSession();
+  const { drafts } = useChatServices();
   const [draftStore, setDraftStore] = useState<DraftStore | null>(null);
-  const recordName = `draft:${companyId}`;
 
-  useEffect(() => {
-    void storage
-      .readRecord<Draft>(recordName)
-      .catch(() => null)
-      .then((draft) => setDraftStore(createStore(() => ({ ...EMPTY_DRAFT, ...draft }))));
-  }, [storage, recordName]);
+  useEffect(() => void drafts.openStore(companyId).then(setDraftStore), [drafts, companyId]);
 
   useEffect(() => {
     if (!draftStore) return;
-    const saveDraft = debounce((draft: Draft) => void writeDraft(storage, recordName, draft), WRITE_DELAY_MS, {
-      maxWait: WRITE_DELAY_MS,
-    });
+    // After a failed write the draft is still in memory, and sending it reports the storage error.
+    const writeDraft = (draft: Draft) => void drafts.writeDraft(companyId, draft).catch(() => undefined);
+    const saveDraft = debounce(writeDraft, WRITE_DELAY_MS, { maxWait: WRITE_DELAY_MS });
     const unsubscribe = draftStore.subscribe((draft) => {
       saveDraft(draft);
       // A sent text must not return as a draft if the app is closed right away.
@@ -41,13 +30,7 @@ export function useDraftStore(companyId: string): DraftStore | null {
       unsubscribe();
       saveDraft.flush();
     };
-  }, [draftStore, storage, recordName]);
+  }, [draftStore, drafts, companyId]);
 
   return draftStore;
-}
-
-/** Picked files are not stored: they are in the cache directory, which the system may empty. */
-function writeDraft(storage: UserStorage, recordName: string, draft: Draft): Promise<void> {
-  if (draft.body === '' && !draft.quote) return storage.deleteRecord(recordName);
-  return storage.writeRecord(recordName, { ...draft, files: [] });
 }

@@ -1,19 +1,18 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-
 import { type Adapters, useAdapters } from '@/adapters';
 import { type Thread, trimThread } from '@/domain/chat/thread';
 import { getMessageContext, listMessages } from '@/generated';
 import { uploadMediaFile } from '@/net/fileTransfer';
 import { getData } from '@/net/http';
-import { UserFiles } from '@/storage/UserFiles';
-
 import { buildCompanyKey } from '../companies';
 import { type Session, useSession } from '../session';
+import { Drafts } from './Drafts';
 import { Outbox } from './Outbox';
 import { ThreadSync, type ThreadSyncDependencies } from './ThreadSync';
 
 interface ChatServices {
+  drafts: Drafts;
   outbox: Outbox;
   threadSync: ThreadSync;
 }
@@ -38,7 +37,10 @@ function getChatServices(session: Session, adapters: Adapters): ChatServices {
   return services;
 }
 
-function createChatServices({ user, storage, socket, queryClient }: Session, { fileStore }: Adapters): ChatServices {
+function createChatServices(
+  { user, storage, userFiles, socket, queryClient }: Session,
+  { fileStore }: Adapters,
+): ChatServices {
   const threadSync: ThreadSync = new ThreadSync({
     cache: createThreadCache(queryClient),
     http: {
@@ -51,7 +53,7 @@ function createChatServices({ user, storage, socket, queryClient }: Session, { f
   });
   const outbox = new Outbox({
     storage,
-    files: new UserFiles(fileStore, user.id),
+    files: userFiles,
     socket,
     uploadFile: (companyId, file, options) => uploadMediaFile(fileStore, companyId, file, options),
     onSent: (message) => threadSync.receiveMessage(message),
@@ -59,7 +61,7 @@ function createChatServices({ user, storage, socket, queryClient }: Session, { f
     getTime: Date.now,
     getRandom: Math.random,
   });
-  return { outbox, threadSync };
+  return { drafts: new Drafts(storage), outbox, threadSync };
 }
 
 /** Threads live in the query cache, which stores them on the device. Only an open chat keeps its whole history. */

@@ -1,21 +1,20 @@
 import { QueryObserver, useQuery } from '@tanstack/react-query';
-import { router, usePathname } from 'expo-router';
-import debounce from 'lodash.debounce';
-import { useEffect, useEffectEvent, useMemo } from 'react';
+import { usePathname } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { useAdapters } from '@/adapters';
 import type { Push } from '@/adapters/PushGateway';
 import { isNotificationTarget } from '@/domain/notifications';
 import { updateProfile } from '@/generated';
-
 import { buildCompanyKey } from '../companies';
+import { openNotificationPath } from '../navigation';
 import { useSession, useSessionStore } from '../session';
 import { useServerEvent } from '../useServerEvent';
+import { useThrottledInvalidation } from '../useThrottledInvalidation';
 import { INBOX_KEY, unreadQueryOptions, useMarkNotificationRead, useUnreadNotifications } from './inbox';
 import { usePermissionPrompt } from './permission';
 import { updateTray } from './tray';
-import { isAppVisible, useIsAppVisible } from './visibility';
+import { useIsAppVisible } from './visibility';
 
 const REFRESH_INTERVAL_MS = 1000;
 
@@ -57,17 +56,9 @@ function useDeviceRegistration(): void {
 }
 
 function useInboxEvents(): void {
-  const { queryClient, user } = useSession();
-  const scheduleRefresh = useMemo(() => {
-    const invalidateInbox = () => void queryClient.invalidateQueries({ queryKey: INBOX_KEY });
-    return debounce(invalidateInbox, REFRESH_INTERVAL_MS, { leading: true, maxWait: REFRESH_INTERVAL_MS });
-  }, [queryClient]);
-  useEffect(() => () => scheduleRefresh.cancel(), [scheduleRefresh]);
-  const refreshInbox = () => {
-    scheduleRefresh();
-    // Android suspends timers in the background.
-    if (!isAppVisible()) scheduleRefresh.flush();
-  };
+  const { user } = useSession();
+  const invalidateQueries = useThrottledInvalidation(REFRESH_INTERVAL_MS);
+  const refreshInbox = () => invalidateQueries(INBOX_KEY);
 
   useServerEvent('notification:update', refreshInbox);
   useServerEvent(
@@ -84,13 +75,14 @@ function useTrayUpdates(): void {
   // An observer is notified synchronously, whereas `useQuery` renders after a timer.
   useEffect(() => {
     const observer = new QueryObserver(queryClient, { ...unreadQueryOptions, notifyOnChangeProps: ['data'] });
-    return observer.subscribe(({ data }) => data && void updateTray(data, pushGateway, storage));
+    // The inbox still lists a notification that the tray fails to show.
+    return observer.subscribe(({ data }) => data && void updateTray(data, pushGateway, storage).catch(() => undefined));
   }, [queryClient, pushGateway, storage]);
 }
 
 function usePushEvents(): void {
   const { pushGateway } = useAdapters();
-  const { queryClient } = useSession();
+  const { queryClient, user } = useSession();
   const isStarting = usePathname() === '/';
   const refreshQueries = useEffectEvent((push: Push) => {
     for (const queryKey of [INBOX_KEY, buildCompanyKey(push.companyId)]) {
@@ -112,9 +104,9 @@ function usePushEvents(): void {
     if (isStarting) return;
     return pushGateway.onOpen((push) => {
       refreshQueries(push);
-      router.push(push.path);
+      openNotificationPath(push.path, user);
     });
-  }, [pushGateway, isStarting]);
+  }, [pushGateway, isStarting, user]);
 }
 
 /** Marks a card's notification as read when its item is on screen, however the user got there. */

@@ -1,9 +1,7 @@
 import { useMutation, type UseMutationResult, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
-
 import { useAdapters } from '@/adapters';
 import type { PushPermission } from '@/adapters/PushGateway';
-
 import { useSession } from '../session';
 import { useServerEvent } from '../useServerEvent';
 import { isAppVisible } from './visibility';
@@ -35,12 +33,14 @@ export function usePermissionPrompt(): void {
   const requestPermission = useRequestPushPermission();
   const isChecked = useRef(false);
 
-  useServerEvent('message:new', async () => {
+  const promptOnce = async () => {
     if (isChecked.current || !isAppVisible()) return;
     isChecked.current = true;
     if ((await pushGateway.getPermission()) !== 'undetermined') return;
     if (await storage.readRecord(PROMPT_RECORD_NAME)) return;
     await storage.writeRecord(PROMPT_RECORD_NAME, true);
     requestPermission.mutate();
-  });
+  };
+  // After a failure the inbox still offers the permission.
+  useServerEvent('message:new', () => promptOnce().catch(() => undefined));
 }

@@ -43,10 +43,14 @@ async def list_tasks(session: AsyncSession, query: TaskListQuery, user: User) ->
         session, statement, query, sort_columns=SORT_COLUMNS[query.state], is_descending=query.state is TaskState.DONE
     )
     company_ids = {task.company_id for task in page.items}
-    rows = await session.execute(select(Company.id, Company.name).where(Company.id.in_(company_ids)))
-    company_names = {row.id: row.name for row in rows}
+    rows = await session.execute(select(Company.id, Company.name, Company.time_zone).where(Company.id.in_(company_ids)))
+    companies = {row.id: row for row in rows}
     items = [
-        TaskResponse(**dict(MessageResponse.model_validate(task)), company_name=company_names[task.company_id])
+        TaskResponse(
+            **dict(MessageResponse.model_validate(task)),
+            company_name=companies[task.company_id].name,
+            company_time_zone=companies[task.company_id].time_zone,
+        )
         for task in page.items
     ]
     return Page(items=items, next_cursor=page.next_cursor)

@@ -34,10 +34,10 @@ async def test_my_tasks_are_those_of_every_role_that_i_hold(api, factory, create
     assert await list_bodies(api(accountant), isMine=True) == ["primary", "tax"]
 
 
-async def test_task_names_its_company(api, create_task, company, accountant):
+async def test_task_has_the_name_and_time_zone_of_its_company(api, create_task, company, accountant):
     await create_task()
     [task] = (await api(accountant).get("/tasks")).json()["items"]
-    assert task["companyName"] == company.name
+    assert (task["companyName"], task["companyTimeZone"]) == (company.name, company.time_zone)
 
 
 async def test_client_employee_does_not_see_a_confidential_task(api, create_task, client_employee):

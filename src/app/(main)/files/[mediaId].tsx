@@ -1,19 +1,17 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-
-import { QueryView } from '@/components/common/QueryView';
+import { getVisibleData, QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
 import { describeFile } from '@/components/files/describeFile';
 import { FilePreview } from '@/components/files/FilePreview';
 import { ShareButton } from '@/components/files/ShareButton';
-import { isAccessError } from '@/domain/errors';
 import { useMedia } from '@/state/files';
 
 export default function FileScreen() {
   const { t } = useTranslation();
   const { mediaId } = useLocalSearchParams<{ mediaId: string }>();
   const mediaQuery = useMedia(mediaId);
-  const media = isAccessError(mediaQuery.error) ? undefined : mediaQuery.data;
+  const media = getVisibleData(mediaQuery);
   return (
     <Screen
       title={media?.fileName ?? t('documents.document')}

@@ -1,4 +1,4 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { buildUser, COMPANY_ID, COMPANY_PATH } from '@tests/builders/accounts';
 import { buildAttachment, buildLocalFile, buildMedia } from '@tests/builders/documents';
 import { buildMessage, buildMessagePage, buildTimestamp } from '@tests/builders/messages';
@@ -7,10 +7,13 @@ import { fakeSocket } from '@tests/fakes/socket';
 import { buildErrorBody, buildPage, httpMock, matchPath } from '@tests/httpMock';
 import { fillField, pressButton, renderApp, setServerReachable } from '@tests/renderApp';
 import * as Clipboard from 'expo-clipboard';
-
+import { useReducedMotion } from 'react-native-reanimated';
+import { EMPTY_DRAFT } from '@/domain/chat/draft';
 import { addDays, getToday } from '@/domain/dates';
 import type { MessageResponse, ReadState } from '@/generated';
-
+import { translateCode } from '@/i18n';
+import { Drafts } from '@/state/chat/Drafts';
+import { UserStorage } from '@/storage/UserStorage';
 import * as messageText from '../message/MessageText';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
@@ -47,6 +50,7 @@ async function openMenu(text: string) {
 const findStatus = (status: string) => screen.findByRole('button', { name: new RegExp(`, ${status}$`) });
 
 beforeEach(() => {
+  jest.mocked(useReducedMotion).mockReturnValue(true);
   serveThread([]);
   httpMock.onPost(matchPath('/media')).reply(201, buildMedia());
   fakeSocket.emitWithAck.mockImplementation(async (_name, { body, clientTempId }) => ({
@@ -87,6 +91,26 @@ describe('reading', () => {
     expect(screen.getByText('Marina is typing…')).toBeOnTheScreen();
     await fakeSocket.receiveEvent('message:new', buildMessage(1, 'primary'));
     expect(screen.getByText('Your accounting team')).toBeOnTheScreen();
+  });
+
+  test.each([
+    [false, 'Message 2'],
+    [true, ''],
+  ])('with reduced motion %s, animates the entry of "%s"', async (isMotionReduced, expectedText) => {
+    const getAnimatedText = () =>
+      screen
+        .getByTestId('list')
+        .findAll(({ type, props }) => typeof type === 'string' && props.entering)
+        .map((row) => within(row).getByText(/^Message/).props.children)
+        .join();
+    jest.mocked(useReducedMotion).mockReturnValue(isMotionReduced);
+    serveThread([buildMessage(1)]);
+    await renderApp(CHAT_PATH);
+    await screen.findByText('Message 1');
+    expect(getAnimatedText()).toBe('');
+    await fakeSocket.receiveEvent('message:new', buildMessage(2));
+    await screen.findByText('Message 2');
+    expect(getAnimatedText()).toBe(expectedText);
   });
 
   test('opens a search result among its neighbors', async () => {
@@ -184,6 +208,48 @@ describe('sending', () => {
     await pressButton('Send without this file');
     await findStatus('Sent');
     expect(listSendRequests()).toMatchObject([{ body: 'Taxi receipt', attachments: [] }]);
+  });
+
+  test.each([
+    ['an empty', { sizeBytes: 0 }, 'file_empty'],
+    ['a disguised', { mime: 'text/html' }, 'file_type_unsupported'],
+  ])('refuses %s file and keeps the typed text', async (_description, content, errorCode) => {
+    const filePicker = createFakeFilePicker([buildLocalFile({ name: 'scan.pdf', ...content })]);
+    await renderApp(CHAT_PATH, { adapters: { filePicker } });
+    await fillField('Message', 'The lease');
+    await pressButton('Attach files');
+    await pressButton('Files');
+    expect(await screen.findByText(translateCode('errors', errorCode))).toBeOnTheScreen();
+    await pressButton('Close');
+    await pressButton('Send');
+    await findStatus('Sent');
+    expect(listSendRequests()).toMatchObject([{ body: 'The lease', attachments: [] }]);
+  });
+
+  test('keeps a picked photo while staff leave the chat', async () => {
+    await renderApp('/staff/clients', {
+      role: 'tax',
+      adapters: { filePicker: createFakeFilePicker([buildLocalFile()]) },
+    });
+    await pressButton(/Zerno Coffee/);
+    await pressButton('Take a photo');
+    await screen.findByRole('button', { name: /receipt\.jpg/ });
+    await pressButton('Back');
+    await pressButton(/Zerno Coffee/);
+    expect(await screen.findByRole('button', { name: /receipt\.jpg/ })).toBeOnTheScreen();
+  });
+
+  test('lets a former owner clear the Confidential flag of their draft', async () => {
+    await new Drafts(new UserStorage('user-employee')).writeDraft(COMPANY_ID, {
+      ...EMPTY_DRAFT,
+      body: 'Hello',
+      isConfidential: true,
+    });
+    await renderApp(CHAT_PATH, { role: 'employee' });
+    await userEvent.press(await screen.findByRole('checkbox', { name: 'Confidential' }));
+    await pressButton('Send');
+    await findStatus('Sent');
+    expect(listSendRequests()).toMatchObject([{ body: 'Hello', isConfidential: false }]);
   });
 
   test('sends a refused message on Retry', async () => {

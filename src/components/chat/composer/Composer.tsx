@@ -13,7 +13,7 @@ import {
 } from '@/domain/chat/draft';
 import { MAX_BODY_LENGTH } from '@/domain/chat/messages';
 import { MAX_FILE_COUNT } from '@/domain/files';
-import type { DraftStore } from '@/state/chat/draft';
+import type { DraftStore } from '@/state/chat/Drafts';
 import { useSendMessage } from '@/state/chat/hooks';
 import { useAnnounceTyping } from '@/state/chat/typing';
 import { useCurrentCompany } from '@/state/companies';

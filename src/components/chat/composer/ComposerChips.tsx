@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-
 import { listDocTypeOptions } from '@/components/archive/docTypes';
 import { BotButton } from '@/components/bot/BotButton';
 import { CreateChip } from '@/components/staff/CreateChip';
@@ -8,7 +7,6 @@ import { isImage } from '@/domain/files';
 import { hasPermission } from '@/domain/permissions';
 import { useCurrentCompany } from '@/state/companies';
 import { Chip, ChipRow } from '@/ui/Chip';
-
 import { OptionChip } from './OptionChip';
 import { type DraftProps, TaskChips } from './TaskChips';
 
@@ -16,7 +14,8 @@ import { type DraftProps, TaskChips } from './TaskChips';
 export function ComposerChips({ draft, onChange }: DraftProps) {
   const { t } = useTranslation();
   const company = useCurrentCompany();
-  const canSeeConfidential = hasPermission(company, 'confidential');
+  // A user who has lost the permission must be able to clear the flag, or the server would refuse every message.
+  const hasConfidentialChip = hasPermission(company, 'confidential') || draft.isConfidential;
   const hasShortcuts = !draft.isTask && draft.files.length === 0;
   return (
     <ChipRow>
@@ -31,7 +30,7 @@ export function ComposerChips({ draft, onChange }: DraftProps) {
         onPress={() => onChange({ isTask: !draft.isTask })}
       />
       {draft.isTask && <TaskChips draft={draft} onChange={onChange} />}
-      {canSeeConfidential && (
+      {hasConfidentialChip && (
         <Chip
           role="checkbox"
           icon="confidential"

@@ -1,12 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { buildUser, COMPANY_PATH } from '@tests/builders/accounts';
-import { buildMessage } from '@tests/builders/messages';
+import { buildCompany, buildUser, COMPANY_PATH } from '@tests/builders/accounts';
+import { buildMessage, buildMessagePage } from '@tests/builders/messages';
 import { buildDemand, buildDemandNotification, buildNotification } from '@tests/builders/notices';
 import { FakePushGateway } from '@tests/fakes/pushGateway';
 import { fakeSocket } from '@tests/fakes/socket';
 import { buildErrorBody, buildPage, httpMock, listRequestBodies, matchPath } from '@tests/httpMock';
 import { pressButton, renderApp } from '@tests/renderApp';
-
 import { closeSession } from '@/state/session';
 
 const demandPush = { id: 'message-1', companyId: 'company-1', path: `${COMPANY_PATH}/demands/demand-1` };
@@ -73,6 +72,22 @@ test.each(['owner', 'tax'])('opens the tapped item on a cold start for the role 
   await renderAt('/', role);
   expect(await screen.findByText('Explain the rent expenses')).toBeOnTheScreen();
 });
+
+test.each(['company-1', 'company-2'])(
+  'leaves a client with one chat after opening a message of %s',
+  async (companyId) => {
+    httpMock.onGet('/companies/company-2').reply(200, buildCompany('owner', { id: 'company-2' }));
+    const message = buildMessage(1, 'tax', { companyId });
+    httpMock.onGet(matchPath(`/companies/${companyId}/messages`)).reply(200, buildMessagePage([message]));
+    inbox = [buildNotification(message)];
+    await renderAt(`${COMPANY_PATH}/chat`);
+    await pressButton(/^Notifications/);
+    await pressButton(/Message 1/);
+    await screen.findByRole('button', { name: 'Search messages' });
+    expect(await screen.findByText('Message 1')).toBeOnTheScreen();
+    expect(screen.getAllByLabelText('Message', { includeHiddenElements: true })).toHaveLength(1);
+  },
+);
 
 test('marks a notification as read when its item opens', async () => {
   inbox = [buildDemandNotification()];

@@ -1,15 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { buildCompany, buildUser, COMPANY_ID, COMPANY_PATH } from '@tests/builders/accounts';
-import { buildLocalFile } from '@tests/builders/documents';
+import { buildLocalFile, buildMedia } from '@tests/builders/documents';
 import { createFakeFilePicker } from '@tests/fakes/files';
 import { fakeSocket } from '@tests/fakes/socket';
 import { buildErrorBody, buildPage, httpMock, listRequestBodies } from '@tests/httpMock';
 import { fillField, pressButton, renderApp, setServerReachable } from '@tests/renderApp';
-
 import { listDevices } from '@/generated';
 import { buildThreadKey } from '@/state/chat/services';
 import { buildCompanyKey } from '@/state/companies';
+import { buildMediaKey } from '@/state/files';
 import { useSessionStore } from '@/state/session';
 
 const SALARY = 'salary of 90,000';
@@ -112,6 +112,14 @@ describe('sign-out', () => {
   });
 });
 
+test('a session that another device ends leaves no list or downloaded file', async () => {
+  const { fileStore } = await renderWithPayrollData();
+  await fakeSocket.receiveEvent('connect_error', new Error('session_invalid'));
+  await screen.findByText('Get a code');
+  expect(await readStoredText()).not.toContain(SALARY);
+  expect(fileStore.files.size).toBe(0);
+});
+
 describe('access changes', () => {
   const OWNER_ACCESS = { [COMPANY_ID]: ['member', 'confidential', 'owner'] };
 
@@ -136,6 +144,20 @@ describe('access changes', () => {
     expect(getSession().queryClient.getQueryData(PAYROLL_KEY)).toBeUndefined();
     expect(await readStoredText()).not.toContain(SALARY);
     expect(fileStore.files.size).toBe(0);
+  });
+
+  test('removal deletes the message that a draft quotes', async () => {
+    await renderWithPayrollData();
+    await getSession().storage.writeRecord(`draft:${COMPANY_ID}`, { body: 'Yes', quote: { text: SALARY } });
+    await changeAccess({});
+    expect(await readStoredText()).not.toContain(SALARY);
+  });
+
+  test('removal deletes the name of an opened file', async () => {
+    await renderWithPayrollData();
+    getSession().queryClient.setQueryData(buildMediaKey('media-1'), buildMedia());
+    await changeAccess({});
+    expect(getSession().queryClient.getQueryData(buildMediaKey('media-1'))).toBeUndefined();
   });
 
   test('removal from one company keeps the lists of another', async () => {

@@ -39,6 +39,16 @@ describe('answer', () => {
     expect(await screen.findByText('Sending')).toBeOnTheScreen();
   });
 
+  test('cannot be sent while a further page is being prepared', async () => {
+    const adapters = buildAdapters();
+    await renderApp(AGENDA_PATH, { adapters });
+    await pressButton(CAMERA_LABEL);
+    await screen.findByText('Page 2');
+    adapters.filePicker.pickFiles.mockReturnValue(new Promise(() => {}));
+    await pressButton('Add a page');
+    expect(screen.getByRole('button', { name: 'Send to the accountant' })).toBeDisabled();
+  });
+
   test('removes a page', async () => {
     await renderApp(AGENDA_PATH, { adapters: buildAdapters() });
     await pressButton(CAMERA_LABEL);

@@ -108,6 +108,15 @@ test('asks before skipping a document with unsaved details', async () => {
   expect(await screen.findByRole('heading', { name: 'StroyMaster' })).toBeOnTheScreen();
 });
 
+test('skips to a document on the next page of the queue', async () => {
+  httpMock.onGet('/review-queue').reply(200, buildPage([INVOICE], 'next'));
+  httpMock.onGet('/review-queue?cursor=next').reply(200, buildPage([WAYBILL]));
+  await renderApp('/staff/documents', { role: 'primary' });
+  await pressButton(/Invoice 418/);
+  await pressButton('Skip');
+  expect(await screen.findByRole('heading', { name: 'StroyMaster' })).toBeOnTheScreen();
+});
+
 test('warns about a duplicate', async () => {
   await openReview([{ ...INVOICE, duplicateOfId: 'attachment-0' }]);
   expect(await screen.findByText('The same file was sent earlier.')).toBeOnTheScreen();

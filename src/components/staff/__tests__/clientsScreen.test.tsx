@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { buildCompany, COMPANY_ID } from '@tests/builders/accounts';
 import { fakeSocket } from '@tests/fakes/socket';
 import { buildErrorBody, buildPage, httpMock } from '@tests/httpMock';
@@ -52,4 +52,20 @@ test('updates the list when a company changes', async () => {
   httpMock.onGet('/companies').reply(200, buildPage([buildCompany('primary', { name: 'Renamed' })]));
   await fakeSocket.receiveEvent('company:update', { companyId: COMPANY_ID });
   expect(await screen.findByText('Renamed')).toBeOnTheScreen();
+});
+
+test('finishes a refresh before it loads the next page', async () => {
+  const secondCompany = buildCompany('primary', { id: 'company-2', name: 'Nord Wood' });
+  httpMock.onGet('/companies').reply(200, buildPage([buildCompany('primary')], 'next'));
+  httpMock.onGet('/companies?cursor=next').reply(200, buildPage([secondCompany]));
+  await renderApp(PATH, { role: 'primary' });
+  const list = await screen.findByTestId('list');
+
+  let deliverResponse;
+  httpMock.onGet('/companies').reply(() => new Promise((resolve) => (deliverResponse = resolve)));
+  await fakeSocket.receiveEvent('company:update', { companyId: COMPANY_ID });
+  await act(async () => fireEvent(list, 'endReached'));
+  deliverResponse([200, buildPage([buildCompany('primary', { name: 'Renamed' })], 'next')]);
+
+  await waitFor(() => expect(list).toHaveTextContent(/Renamed.*Nord Wood/));
 });

@@ -13,6 +13,7 @@ describe('tasks', () => {
       assigneeRole: 'payroll',
     }),
     companyName: 'Zerno Coffee',
+    companyTimeZone: 'Europe/Moscow',
   };
   const taskPath = `/tasks/${task.id}`;
 

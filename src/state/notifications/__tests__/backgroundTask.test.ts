@@ -1,14 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { buildUser, COMPANY_PATH } from '@tests/builders/accounts';
+import { buildRequest } from '@tests/builders/agenda';
 import { buildMessage } from '@tests/builders/messages';
 import { buildDemand, buildNotification, buildReport } from '@tests/builders/notices';
 import { createFakeAdapters } from '@tests/fakes/adapters';
 import { buildPage, httpMock, matchPath } from '@tests/httpMock';
-
 import { i18n } from '@/i18n';
 import { writeLanguagePreference } from '@/storage/languagePreference';
 import { writeSignedInUser } from '@/storage/signedInUser';
-
 import { fetchNotificationsInBackground } from '../backgroundTask';
 
 const CHAT_PATH = `${COMPANY_PATH}/chat?messageId=message-1`;
@@ -52,7 +51,7 @@ describe('after the first run', () => {
     ['bot_job', { botJob: { type: 'vacation', employeeName: 'Anna' } }, 'Document ready: Vacation · Anna', CHAT_PATH],
     [
       'document_request',
-      { documentRequest: { id: 'request-1' }, body: 'December act' },
+      { documentRequest: buildRequest(), body: 'December act' },
       'Document request: December act',
       `${COMPANY_PATH}/requests/request-1`,
     ],

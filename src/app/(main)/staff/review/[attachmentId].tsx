@@ -3,15 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
 import { DocumentMenu } from '@/components/archive/DocumentMenu';
-import { QueryView } from '@/components/common/QueryView';
+import { getVisibleData, QueryView } from '@/components/common/QueryView';
 import { goBack, Screen } from '@/components/common/Screen';
 import { FilePreview } from '@/components/files/FilePreview';
 import { ReviewBanners } from '@/components/review/ReviewBanners';
 import { ReviewForm } from '@/components/review/ReviewForm';
 import { type ReviewParams, useOpenReview } from '@/components/review/useOpenReview';
-import { useAttachment, useReviewQueue } from '@/state/documents';
+import { useAttachment, useNextInQueue } from '@/state/documents';
 import { HeaderButton } from '@/ui/Header';
 
 // Part of the document stays visible above the keyboard while its details are typed.
@@ -22,13 +21,12 @@ export default function ReviewScreen() {
   const insets = useSafeAreaInsets();
   const { attachmentId, companyId, source, searchQuery = '' } = useLocalSearchParams<ReviewParams>();
   const attachmentQuery = useAttachment(companyId, attachmentId);
-  const { data: queue = [] } = useReviewQueue(searchQuery);
+  const nextInQueue = useNextInQueue(attachmentId, searchQuery);
   const openReview = useOpenReview('replace');
 
-  const nextIndex = queue.findIndex(({ id }) => id === attachmentId) + 1;
-  const next = source === 'queue' && (queue[nextIndex] ?? queue.find(({ id }) => id !== attachmentId));
+  const next = source === 'queue' && nextInQueue;
   const showNext = () => (next ? openReview(next, { source, searchQuery }) : goBack());
-  const attachment = attachmentQuery.data;
+  const attachment = getVisibleData(attachmentQuery);
   const actions = (
     <>
       {next && <HeaderButton icon="skip" label={t('documents.review.skip')} onPress={showNext} />}

@@ -1,14 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-
 import { DocumentMenu } from '@/components/archive/DocumentMenu';
 import { DocumentPanel } from '@/components/archive/DocumentPanel';
-import { QueryView } from '@/components/common/QueryView';
+import { getVisibleData, QueryView } from '@/components/common/QueryView';
 import { goBack, Screen } from '@/components/common/Screen';
 import { describeFile } from '@/components/files/describeFile';
 import { FilePreview } from '@/components/files/FilePreview';
 import { ShareButton } from '@/components/files/ShareButton';
-import { isAccessError } from '@/domain/errors';
 import { useCurrentCompany } from '@/state/companies';
 import { useAttachment } from '@/state/documents';
 
@@ -16,7 +14,7 @@ export default function DocumentScreen() {
   const { t } = useTranslation();
   const { attachmentId } = useLocalSearchParams<{ attachmentId: string }>();
   const attachmentQuery = useAttachment(useCurrentCompany().id, attachmentId);
-  const attachment = isAccessError(attachmentQuery.error) ? undefined : attachmentQuery.data;
+  const attachment = getVisibleData(attachmentQuery);
   const actions = attachment && (
     <>
       <ShareButton media={attachment} />

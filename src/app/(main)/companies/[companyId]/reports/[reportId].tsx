@@ -1,12 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-
-import { QueryView } from '@/components/common/QueryView';
+import { getVisibleData, QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
 import { FilePreview } from '@/components/files/FilePreview';
 import { ShareButton } from '@/components/files/ShareButton';
 import { RetractButton } from '@/components/reports/RetractButton';
-import { isAccessError } from '@/domain/errors';
 import { hasPermission } from '@/domain/permissions';
 import type { ReportResponse } from '@/generated';
 import { joinParts } from '@/i18n/format';
@@ -21,7 +19,7 @@ export default function ReportScreen() {
   const company = useCurrentCompany();
   const { reportId } = useLocalSearchParams<{ reportId: string }>();
   const reportQuery = useReport(company.id, reportId);
-  const report = isAccessError(reportQuery.error) ? undefined : reportQuery.data;
+  const report = getVisibleData(reportQuery);
   const actions = report?.media && (
     <>
       {hasPermission(company, 'team') && <RetractButton reportId={reportId} companyName={company.name} />}
