@@ -1,16 +1,11 @@
 import { randomInt, randomUUID } from 'node:crypto';
-
 import type { Page } from '@playwright/test';
-
+import { getButton, pressButton } from './support/actions';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
 
 const buildAddress = () => `${randomUUID().slice(0, 8)}@example.com`;
 const buildInn = () => String(randomInt(10 ** 9, 7 * 10 ** 9));
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function typeAddress(page: Page, address: string) {
   await page.getByRole('tab', { name: 'E-mail' }).click();
@@ -19,7 +14,7 @@ async function typeAddress(page: Page, address: string) {
 
 async function signInByCode(page: Page, address: string) {
   await typeAddress(page, address);
-  await getButton(page, 'Get a code').click();
+  await pressButton(page, 'Get a code');
   await expect(page.getByText('Enter the code')).toBeVisible();
   const { code } = await (await page.request.get(`${API_URL}/dev/codes/${address}`)).json();
   await page.getByLabel('Code', { exact: true }).fill(`Код: ${code}`);
@@ -30,13 +25,13 @@ async function submitApplication(page: Page, { name, inn }: { name: string; inn:
   await page.getByRole('radio', { name: 'LLC' }).click();
   await page.getByLabel('INN', { exact: true }).fill(inn);
   await page.getByLabel('Company name').fill(name);
-  await getButton(page, 'Industry').click();
+  await pressButton(page, 'Industry');
   await page.getByRole('radio', { name: 'Retail' }).click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await page.getByLabel('Number of employees').fill('5');
   await page.getByLabel('Operations a month').fill('120');
   await expect(page.getByText('7,800 ₽ a month')).toBeVisible();
-  await getButton(page, 'Send the application').click();
+  await pressButton(page, 'Send the application');
 }
 
 test('onboarding refuses an 11-digit INN and creates a pending company with 10 digits', async ({
@@ -53,7 +48,7 @@ test('onboarding refuses an 11-digit INN and creates a pending company with 10 d
   expect((await (await api.get('/companies')).json()).items).toEqual([]);
 
   await page.getByLabel('INN', { exact: true }).fill('1234567890');
-  await getButton(page, 'Send the application').click();
+  await pressButton(page, 'Send the application');
   await expect(page.getByText('A manager will contact you')).toBeVisible();
   expect((await (await api.get('/companies')).json()).items).toMatchObject([{ inn: '1234567890', state: 'pending' }]);
 });
@@ -66,12 +61,12 @@ test('the pending screen moves on when a manager assigns a team and activates', 
 
   const managerPage = await openApp(company.identifiers.manager);
   await managerPage.getByText(`Shop ${inn}`).click();
-  await getButton(managerPage, 'Assign a team automatically').click();
-  await getButton(managerPage, 'Activate').click();
+  await pressButton(managerPage, 'Assign a team automatically');
+  await pressButton(managerPage, 'Activate');
 
-  await getButton(ownerPage, 'Company').click();
+  await pressButton(ownerPage, 'Company');
   await expect(getButton(ownerPage, /, (Personal manager|\w+ accountant)$/)).toHaveCount(4);
-  await getButton(managerPage, 'Open the chat').click();
+  await pressButton(managerPage, 'Open the chat');
   await expect(managerPage).toHaveURL(/\/chat$/);
 });
 
@@ -95,20 +90,20 @@ test('an invited employee joins, and loses the open company when the owner remov
 }) => {
   const address = buildAddress();
   const ownerPage = await openApp(company.identifiers.owner, `${company.path}/users`);
-  await getButton(ownerPage, 'Invite a user').click();
+  await pressButton(ownerPage, 'Invite a user');
   await typeAddress(ownerPage, address);
-  await getButton(ownerPage, 'Give access').click();
+  await pressButton(ownerPage, 'Give access');
   await expect(ownerPage.getByText('Invited, has not joined yet')).toBeVisible();
 
   const employeePage = await openApp(address);
   await employeePage.getByLabel('Your name').fill('Nina Frolova');
-  await getButton(employeePage, 'Continue').click();
+  await pressButton(employeePage, 'Continue');
   await expect(getButton(employeePage, 'Archive')).toBeVisible();
 
   await ownerPage.getByText('Nina Frolova').click();
-  await getButton(ownerPage, 'Remove access').click();
+  await pressButton(ownerPage, 'Remove access');
   await ownerPage.getByLabel('Remove access?').getByRole('button', { name: 'Remove access' }).click();
-  await getButton(employeePage, 'Go to the main screen').click();
+  await pressButton(employeePage, 'Go to the main screen');
   await expect(getButton(employeePage, 'Send the application')).toBeVisible();
 });
 
@@ -140,17 +135,17 @@ test('an open chat gains and loses confidential messages with the role', async (
 
 test('a test login picks a company, switches to another and signs out without a trace', async ({ openApp }) => {
   const page = await openApp(null);
-  await getButton(page, 'Test logins').click();
+  await pressButton(page, 'Test logins');
   await page.getByText('Owner of three companies').click();
-  await getButton(page, /ТехДеталь/).click();
-  await getButton(page, 'Company').click();
-  await getButton(page, 'Switch or add company').click();
-  await getButton(page, /Норд Вуд/).click();
-  await getButton(page, 'Company').click();
+  await pressButton(page, /ТехДеталь/);
+  await pressButton(page, 'Company');
+  await pressButton(page, 'Switch or add company');
+  await pressButton(page, /Норд Вуд/);
+  await pressButton(page, 'Company');
   await expect(page.getByText('INN 7804567890 · Owner')).toBeVisible();
 
-  await getButton(page, 'Sign out').click();
-  await getButton(page, 'Yes, sign out').click();
+  await pressButton(page, 'Sign out');
+  await pressButton(page, 'Yes, sign out');
   await expect(getButton(page, 'Get a code')).toBeVisible();
   await expect.poll(() => page.evaluate(() => Object.keys(localStorage))).toEqual(['preview.apiUrl']);
 });

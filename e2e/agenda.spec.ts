@@ -1,16 +1,9 @@
 import { readFile } from 'node:fs/promises';
-
-import type { APIRequestContext, Locator } from '@playwright/test';
-
+import type { APIRequestContext } from '@playwright/test';
+import { chooseFiles } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 const REQUEST = { title: 'Act from CleanPro', dueDate: '2099-01-12' };
-
-async function takePhoto(button: Locator, path: string) {
-  const chooser = button.page().waitForEvent('filechooser');
-  await button.click();
-  await (await chooser).setFiles(path);
-}
 
 async function listAttachments(api: APIRequestContext, companyPath: string) {
   return (await (await api.get(`${companyPath}/attachments`)).json()).items;
@@ -30,8 +23,8 @@ test('two pages photographed offline answer a request as one PDF', async ({ comp
 
   await owner.context().setOffline(true);
   await owner.getByText('Needs you: 1 document').click();
-  await takePhoto(owner.getByLabel(`Take a photo: ${REQUEST.title}`), 'assets/icon.png');
-  await takePhoto(owner.getByText('Add a page'), 'assets/adaptive-icon.png');
+  await chooseFiles(owner.getByLabel(`Take a photo: ${REQUEST.title}`), 'assets/icon.png');
+  await chooseFiles(owner.getByText('Add a page'), 'assets/adaptive-icon.png');
   await expect(owner.getByText('Page 2')).toBeVisible();
   await owner.getByRole('button', { name: 'Send to the accountant' }).click();
   await expect(owner.getByRole('button', { name: /CleanPro.*Sending/ })).toBeVisible();
@@ -51,7 +44,7 @@ test('a returned answer reopens the request and an accepted one closes it', asyn
   await api.post(`${company.path}/document-requests`, { data: REQUEST });
   const page = await openApp(company.identifiers.employee, `${company.path}/chat`);
   const answerAndReview = async (photoPath: string, review: object) => {
-    await takePhoto(page.getByText('Take a photo'), photoPath);
+    await chooseFiles(page.getByText('Take a photo'), photoPath);
     await page.getByRole('button', { name: 'Send to the accountant' }).click();
     await expect(page.getByRole('button', { name: /Document request.*In review/ })).toBeVisible();
     const [attachment] = await listAttachments(api, company.path);
@@ -70,7 +63,7 @@ test('a report uploaded from the staff deadlines is filed, exported and logged',
   const accountant = await openApp(company.identifiers.tax, '/staff/deadlines');
   await accountant.getByRole('button', { name: 'Payroll tax notice' }).first().click();
   await accountant.getByRole('button', { name: 'Choose a file' }).click();
-  await takePhoto(accountant.getByText('Camera'), 'assets/icon.png');
+  await chooseFiles(accountant.getByText('Camera'), 'assets/icon.png');
   await expect(accountant.getByText(/^Photo · /)).toBeVisible();
   await accountant.getByRole('button', { name: 'Add to the archive' }).click();
   await expect(owner.getByRole('button', { name: /Payroll tax notice.*Filed/ })).toBeVisible();

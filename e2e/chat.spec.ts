@@ -1,8 +1,7 @@
 import { readFileSync } from 'node:fs';
-
 import type { Page } from '@playwright/test';
 import { io } from 'socket.io-client';
-
+import { chooseFiles, getButton, getComposer, pressButton, sendText } from './support/actions';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
 
@@ -13,20 +12,12 @@ const buildPdf = (sizeBytes: number) => ({
   mimeType: 'application/pdf',
   buffer: Buffer.alloc(sizeBytes, '%PDF-1.7\n'),
 });
-const getComposer = (page: Page) => page.getByRole('textbox', { name: 'Message' });
+
 const getStatus = (page: Page, status: string) => page.getByRole('button', { name: new RegExp(`, ${status}$`) });
-const pressButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
 
 async function attachFile(page: Page, source: string, file: typeof PHOTO) {
   await pressButton(page, 'Attach files');
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, source);
-  await (await fileChooser).setFiles(file);
-}
-
-async function sendText(page: Page, text: string) {
-  await getComposer(page).fill(text);
-  await pressButton(page, 'Send');
+  await chooseFiles(getButton(page, source), file);
 }
 
 /** Sends "Note 1" to "Note <count>" over the API's socket. */

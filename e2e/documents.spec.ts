@@ -1,8 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
-
 import type { Page } from '@playwright/test';
-
+import { chooseFiles, getButton, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 /** Builds a file with a call to the server's tests.support.sample_files. */
@@ -12,19 +11,9 @@ function buildSampleFile(name: string, pythonCall: string) {
   return { name, buffer, mimeType: name.endsWith('.pdf') ? 'application/pdf' : 'image/jpeg' };
 }
 
-async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name, exact: true }).click();
-}
-
-async function chooseFiles(page: Page, source: string, files: ReturnType<typeof buildSampleFile>[]) {
-  const chooser = page.waitForEvent('filechooser');
-  await pressButton(page, source);
-  await (await chooser).setFiles(files);
-}
-
 async function sendAndOpenArchive(page: Page, files: ReturnType<typeof buildSampleFile>[]) {
   await pressButton(page, 'Attach files');
-  await chooseFiles(page, 'Files', files);
+  await chooseFiles(getButton(page, 'Files'), files);
   await pressButton(page, 'Send');
   await pressButton(page, 'Archive');
   await expect(page.getByRole('button', { name: /In review/ })).toHaveCount(files.length);
@@ -53,7 +42,7 @@ test('the accountant reviews the queue and the owner resends a returned document
   await expect(owner.getByRole('button', { name: /waybill\.jpg.*Returned.*Pages are missing/ })).toBeVisible();
   await pressButton(owner, 'Resend');
   const largePhoto = buildSampleFile('scan.jpg', 'build_image(size=(4000, 3000))');
-  await chooseFiles(owner, 'Gallery', [largePhoto, buildSampleFile('page 2.jpg', 'build_image()')]);
+  await chooseFiles(getButton(owner, 'Gallery'), [largePhoto, buildSampleFile('page 2.jpg', 'build_image()')]);
   await pressButton(owner, 'Send');
   await expect(owner.getByRole('button', { name: /scan\.pdf.*2 pages/ })).toBeVisible();
   await expect(owner.getByRole('button', { name: /waybill\.jpg.*Replaced/ })).toBeVisible();

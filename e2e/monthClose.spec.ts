@@ -1,20 +1,8 @@
 import { readFile } from 'node:fs/promises';
-
-import type { Locator, Page } from '@playwright/test';
-
+import { chooseFiles, getButton, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 const PAYEE_ACCOUNT = '40702810101300049173';
-
-function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
-
-async function chooseFile(button: Locator, file: { name: string; mimeType: string; buffer: Buffer }) {
-  const chooser = button.page().waitForEvent('filechooser');
-  await button.click();
-  await (await chooser).setFiles(file);
-}
 
 /** Returns the statement that a bank issues after it executes `bankFile`: the same document with its debit date. */
 function buildStatement(bankFile: Buffer): Buffer {
@@ -28,35 +16,35 @@ test('a month runs from a document request to a paid order and an empty agenda',
   const owner = await openApp(company.identifiers.owner, `${company.path}/chat`);
 
   await test.step('the accountant requests a document', async () => {
-    await getButton(accountant, 'Create').click();
-    await getButton(accountant, /Document request/).click();
+    await pressButton(accountant, 'Create');
+    await pressButton(accountant, /Document request/);
     await accountant.getByLabel('Which document').fill('Act from CleanPro');
     await accountant.getByLabel('Counterparty').fill('CleanPro');
     await accountant.getByLabel('Amount, ₽').fill('12 500,50');
-    await getButton(accountant, 'Send request').click();
+    await pressButton(accountant, 'Send request');
   });
 
   await test.step('the owner answers with a photo while offline', async () => {
-    await getButton(owner, 'Needs you: 1 document').click();
+    await pressButton(owner, 'Needs you: 1 document');
     const photo = { name: 'act.jpg', mimeType: 'image/jpeg', buffer: await owner.screenshot({ type: 'jpeg' }) };
     await owner.context().setOffline(true);
-    await chooseFile(getButton(owner, 'Take a photo: Act from CleanPro'), photo);
-    await getButton(owner, 'Send to the accountant').click();
+    await chooseFiles(getButton(owner, 'Take a photo: Act from CleanPro'), photo);
+    await pressButton(owner, 'Send to the accountant');
     await expect(getButton(owner, /Act from CleanPro.*Sending/)).toBeVisible();
     await owner.context().setOffline(false);
   });
 
   await test.step('the accountant accepts the document', async () => {
     await accountant.goto('/staff/documents');
-    await getButton(accountant, /\.jpg/).click();
-    await getButton(accountant, 'Accept').click();
+    await pressButton(accountant, /\.jpg/);
+    await pressButton(accountant, 'Accept');
     await expect(accountant.getByRole('heading', { name: 'Everything is reviewed' })).toBeVisible();
   });
 
   await test.step('the accountant prepares an order from the document', async () => {
     await accountant.goto(`${company.path}/orders/new`);
-    await getButton(accountant, 'Choose from the archive').click();
-    await getButton(accountant, /CleanPro/).click();
+    await pressButton(accountant, 'Choose from the archive');
+    await pressButton(accountant, /CleanPro/);
     await expect(accountant.getByRole('searchbox')).toBeHidden();
     const values = {
       INN: '7814672300',
@@ -67,38 +55,38 @@ test('a month runs from a document request to a paid order and an empty agenda',
     };
     for (const [label, value] of Object.entries(values))
       await accountant.getByLabel(label, { exact: true }).fill(value);
-    await getButton(accountant, 'Send for approval').click();
+    await pressButton(accountant, 'Send for approval');
     await expect(accountant.getByRole('heading', { name: 'Payment order No. 1' })).toBeVisible();
   });
 
   await test.step('the owner approves the order from the agenda', async () => {
-    await getButton(owner, /^CleanPro.*12,500.50/).click();
+    await pressButton(owner, /^CleanPro.*12,500.50/);
     await expect(owner.getByText('First payment to this payee.')).toBeVisible();
-    await getButton(owner, 'Approve').click();
-    await getButton(owner, 'Approve 12,500.50 ₽').click();
+    await pressButton(owner, 'Approve');
+    await pressButton(owner, 'Approve 12,500.50 ₽');
   });
 
   const bankFile = await test.step('the owner shares the bank file', async () => {
     const download = owner.waitForEvent('download');
-    await getButton(owner, /Bank file/).click();
+    await pressButton(owner, /Bank file/);
     return readFile(await (await download).path());
   });
 
   await test.step('the owner uploads the statement', async () => {
     await owner.goto(`${company.path}/approvals`);
-    await getButton(owner, /Bank statements/).click();
+    await pressButton(owner, /Bank statements/);
     const statement = { name: 'kl_to_1c.txt', mimeType: 'text/plain', buffer: buildStatement(bankFile) };
-    await chooseFile(getButton(owner, 'Upload a statement'), statement);
-    await getButton(owner, 'Done').click();
+    await chooseFiles(getButton(owner, 'Upload a statement'), statement);
+    await pressButton(owner, 'Done');
     await expect(owner.getByText('Everything matches')).toBeVisible();
   });
 
   await test.step('the order is paid and the agenda is empty', async () => {
     await expect(accountant.getByText('Paid', { exact: true })).toBeVisible();
-    await getButton(owner, 'Back').click();
+    await pressButton(owner, 'Back');
     await expect(getButton(owner, /CleanPro.*Paid/)).toBeVisible();
-    await getButton(owner, /^Chat/).click();
-    await getButton(owner, 'Nothing needs you').click();
+    await pressButton(owner, /^Chat/);
+    await pressButton(owner, 'Nothing needs you');
     await expect(owner.getByText('We will let you know as soon as something does.')).toBeVisible();
   });
 });

@@ -1,7 +1,6 @@
 import type { APIRequestContext, Page } from '@playwright/test';
-
 import type { Push } from '@/adapters/PushGateway';
-
+import { chooseFiles, getButton, sendText } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 const DEMAND = { authority: 'Tax office', summary: 'Explain the rent expenses', receivedAt: '2026-12-28' };
@@ -26,11 +25,6 @@ async function setVisibility(page: Page, visibilityState: 'visible' | 'hidden') 
   }, visibilityState);
 }
 
-async function sendMessage(page: Page, text: string) {
-  await page.getByRole('textbox', { name: 'Message' }).fill(text);
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
-}
-
 async function createDemand(api: APIRequestContext, companyPath: string) {
   return (await api.post(`${companyPath}/demands`, { data: DEMAND })).json();
 }
@@ -48,9 +42,7 @@ test('an uploaded report reaches the owner as a push and is listed until it is r
   await accountant.getByRole('radio', { name: 'VAT return' }).click();
   await expect(accountant.getByLabel('Title')).toHaveValue('VAT return');
   await accountant.getByRole('button', { name: 'Choose a file' }).click();
-  const fileChooser = accountant.waitForEvent('filechooser');
-  await accountant.getByRole('button', { name: /^Files/ }).click();
-  await (await fileChooser).setFiles('assets/icon.png');
+  await chooseFiles(getButton(accountant, /^Files/), 'assets/icon.png');
   await expect(accountant.getByRole('button', { name: 'Choose a file' })).toBeHidden();
   await accountant.getByRole('button', { name: 'Add to the archive' }).click();
 
@@ -110,7 +102,7 @@ test('a push received in the background opens the other company at its message',
   await waitForInbox(owner);
   await setVisibility(owner, 'hidden');
 
-  await sendMessage(await openApp(otherCompany.identifiers.tax, `${otherPath}/chat`), 'Please check the rent');
+  await sendText(await openApp(otherCompany.identifiers.tax, `${otherPath}/chat`), 'Please check the rent');
   const push = await waitForPush(owner);
   await setVisibility(owner, 'visible');
   await tapPush(owner, push);
@@ -132,7 +124,7 @@ test('a push opens its item from a cold start', async ({ company, openApp, conne
 
 test('the bell counts a notification until its item is opened', async ({ company, openApp }) => {
   const accountant = await openApp(company.identifiers.tax, '/staff/clients');
-  await sendMessage(await openApp(company.identifiers.owner, `${company.path}/chat`), 'When is the tax due?');
+  await sendText(await openApp(company.identifiers.owner, `${company.path}/chat`), 'When is the tax due?');
   await accountant.getByRole('button', { name: 'Notifications, 1' }).click();
   const readMarkerResponse = accountant.waitForResponse(/read-marker/);
   await accountant.getByRole('button', { name: /When is the tax due.*Unread/ }).click();

@@ -1,11 +1,11 @@
+import { sendText } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 test('a task reaches the payroll accountant, and the owner sees who closed it', async ({ company, openApp }) => {
   const accountant = await openApp(company.identifiers.payroll, '/staff/tasks');
   const owner = await openApp(company.identifiers.owner);
   await owner.getByRole('checkbox', { name: 'Task' }).click();
-  await owner.getByRole('textbox', { name: 'Message' }).fill('Calculate the December salary');
-  await owner.getByRole('button', { name: 'Send', exact: true }).click();
+  await sendText(owner, 'Calculate the December salary');
 
   await accountant.getByRole('button', { name: 'Calculate the December salary' }).click();
   await accountant.getByRole('button', { name: 'Close task' }).click();

@@ -24,7 +24,7 @@ export type FileSource = 'camera' | 'gallery' | 'files';
 /** `documents` are images and PDFs. `any` is for imports, whose content the server checks. */
 export type AcceptedFiles = 'documents' | 'images' | 'any';
 
-export interface FileDetails {
+interface FileDetails {
   name: string;
   mime: string;
   sizeBytes: number;

@@ -1,7 +1,5 @@
 import dayjs from 'dayjs';
-
 import type { PayAmounts, PayrollEntryDetails } from '@/generated';
-
 import type { CalendarDate } from './dates';
 
 /** A month as `YYYY-MM`. */
@@ -10,7 +8,7 @@ export type Month = string;
 export const MAX_VACATION_REQUEST_DAYS = 28;
 export const MAX_STATEMENT_EMPLOYEE_COUNT = 250;
 /** The first year for which the server has tax figures. */
-export const FIRST_PAYROLL_YEAR = 2020;
+const FIRST_PAYROLL_YEAR = 2020;
 export const MONTHS_PER_YEAR = 12;
 const LATEST_SALARY_DAY = 15;
 
@@ -68,7 +66,7 @@ export function groupConsecutiveMonths(months: Month[]): { firstMonth: Month; la
 export function getUpcomingPayment(today: CalendarDate): { paymentType: 'salary' | 'advance'; period: Month } {
   return dayjs(today).date() <= LATEST_SALARY_DAY
     ? { paymentType: 'salary', period: addMonths(today, -1) }
-    : { paymentType: 'advance', period: addMonths(today, 0) };
+    : { paymentType: 'advance', period: getMonth(today) };
 }
 
 export function sumEntries(entries: Pick<PayrollEntryDetails, 'grossKopecks' | 'taxKopecks'>[]): PayAmounts {

@@ -1,9 +1,8 @@
 import 'dayjs/locale/ru';
 
 import dayjs from 'dayjs';
-
 import { KOPECKS_PER_RUBLE } from '@/domain/money';
-
+import type { Period } from '@/domain/periods';
 import { getLanguage, i18n } from '.';
 
 export const NO_BREAK_SPACE = '\u00A0';
@@ -54,6 +53,16 @@ export function formatFullDate(value: string): string {
 /** "8 Jan", with the year unless the date is within half a year of today. */
 export function formatDate(value: string): string {
   return Math.abs(dayjs().diff(value, 'month')) < 6 ? formatMoment(value, 'D MMM') : formatFullDate(value);
+}
+
+/** "8 Jan" on one line, where the context gives the year. */
+export function formatDayAndMonth(value: string): string {
+  return formatMoment(value, `D${NO_BREAK_SPACE}MMM`);
+}
+
+/** "1 Jan – 12 Jan" */
+export function formatPeriod({ dateFrom, dateTo }: Period): string {
+  return dateFrom === dateTo ? formatDate(dateTo) : `${formatDate(dateFrom)} – ${formatDate(dateTo)}`;
 }
 
 /** "Today", "Yesterday" or "8 Jan" */

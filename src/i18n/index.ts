@@ -4,9 +4,7 @@ import 'intl-pluralrules';
 import { getLocales } from 'expo-localization';
 import { createInstance, type ParseKeys } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-
 import type { Language } from '@/generated';
-
 import * as en from './en';
 import * as ru from './ru';
 
@@ -34,7 +32,7 @@ export function getLanguage(): Language {
   return i18n.language === 'en' ? 'en' : 'ru';
 }
 
-/** Words a code from the server. Each area lists its codes under `errors` and `system`. */
+/** Translates a code from the server. Each area lists its codes under `errors` and `system`. */
 export function translateCode(section: 'errors' | 'system', code: string, values: object | null = null): string {
   const keys = [...Object.keys(en).map((area) => `${area}.${section}.${code}`), `common.${section}.unknown`];
   return i18n.t(keys as ParseKeys[], { ...values });

@@ -1,10 +1,9 @@
 import type { MessageResponse, NotificationKind, NotificationResponse } from '@/generated';
-
 import { i18n } from '.';
 import { formatMoney, joinParts } from './format';
 import { formatReportPeriod } from './reportPeriods';
 
-/** Words a notification for the inbox and the system's tray. */
+/** Returns the texts of a notification for the inbox and the system's tray. */
 export function describeNotification({ kind, message }: NotificationResponse): { title: string; details: string } {
   return { title: getTitle(kind, message), details: describeContent(message) };
 }

@@ -1,7 +1,6 @@
 import type { CalendarDate } from '@/domain/dates';
 import { getMonth, getYear, groupConsecutiveMonths, type Month } from '@/domain/payroll';
 import type { BotJobResponse, PayrollGap } from '@/generated';
-
 import { getLanguage, i18n } from '.';
 import { formatDate, formatMoment, formatMonth, joinParts } from './format';
 
@@ -13,7 +12,7 @@ export function formatDateRange(startDate: CalendarDate, endDate: CalendarDate):
 }
 
 /** "January – March 2026, May 2026", for the middle of a sentence. */
-export function formatMonthList(months: Month[]): string {
+function formatMonthList(months: Month[]): string {
   const runs = groupConsecutiveMonths(months).map(({ firstMonth, lastMonth }) => {
     if (firstMonth === lastMonth) return formatMonth(lastMonth);
     const isOneYear = getYear(firstMonth) === getYear(lastMonth);

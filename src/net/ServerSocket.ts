@@ -1,8 +1,6 @@
 import { io, type Socket } from 'socket.io-client';
-
 import { AppError } from '@/domain/errors';
 import type { ClientEventAcks, ClientEvents, ErrorResponse, ServerEvents } from '@/generated';
-
 import { probeServer, useConnectivityStore } from './connectivity';
 import { REQUEST_TIMEOUT_MS } from './http';
 
@@ -22,7 +20,7 @@ export class ServerSocket {
     return this.socket.connected;
   }
 
-  /** Stays connected whenever the server answers. Returns the function that disconnects for good. */
+  /** Stays connected whenever the server answers. Returns the function that disconnects permanently. */
   keepConnected(onSessionInvalid: () => void): () => void {
     const { socket } = this;
     let retryTimer: ReturnType<typeof setTimeout> | undefined;

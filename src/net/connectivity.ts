@@ -7,7 +7,7 @@ import { subscribeToHttpErrors } from './http';
 
 const OFFLINE_PROBE_INTERVAL_MS = 5000;
 
-/** Whether this product's server answers. The operating system's opinion only prompts a new probe. */
+/** Whether this product's server answers. A NetInfo event only triggers a new probe. */
 export const useConnectivityStore = create(() => ({ isOnline: true, isProbing: false }));
 
 export function useIsOnline(): boolean {

@@ -2,7 +2,7 @@ import { type ActivityEntryResponse, listActivity, type ListActivityData } from 
 import { buildAgendaKey } from './agenda';
 import { type ListFilter, type PagedQuery, usePagedQuery } from './usePagedQuery';
 
-export type ActivityFilter = ListFilter<ListActivityData>;
+type ActivityFilter = ListFilter<ListActivityData>;
 
 export function useActivity(companyId: string, filter: ActivityFilter): PagedQuery<ActivityEntryResponse> {
   return usePagedQuery({

@@ -6,7 +6,6 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-
 import { AppError } from '@/domain/errors';
 import {
   type ArticleResponse,
@@ -15,13 +14,12 @@ import {
   createArticle,
   deleteArticle,
   getArticleSource,
-  type Language,
   listArticles,
   updateArticle,
 } from '@/generated';
 import { getLanguage } from '@/i18n';
 import { getData } from '@/net/http';
-
+import { fetchAllPages } from './fetchAllPages';
 import { useSession } from './session';
 import { useIdempotencyHeaders } from './useIdempotencyHeaders';
 
@@ -51,7 +49,8 @@ export function useArticles(): LibraryQuery<ArticleResponse[]> {
   const { data, error, isFetching, refetch } = useQuery({
     queryKey: [...ARTICLES_KEY, i18n.language],
     queryFn: async ({ signal }) => {
-      const articles = await fetchArticles(getLanguage(), null, signal);
+      const language = getLanguage();
+      const articles = await fetchAllPages(({ cursor }) => listArticles({ query: { language, cursor }, signal }));
       queryClient.setQueryData(storedKey, articles);
       // A failed write costs only offline reading, so it does not hide the articles.
       await storage.writeRecord(RECORD_NAME, articles).catch(() => undefined);
@@ -107,13 +106,4 @@ export function useDeleteArticle(): UseMutationResult<unknown, Error, string> {
     mutationFn: (articleId) => deleteArticle({ path: { article_id: articleId } }),
     onSuccess: () => void queryClient.invalidateQueries({ queryKey: ARTICLES_KEY }),
   });
-}
-
-async function fetchArticles(
-  language: Language,
-  cursor: string | null,
-  signal: AbortSignal,
-): Promise<ArticleResponse[]> {
-  const { items, nextCursor } = await getData(listArticles({ query: { language, cursor }, signal }));
-  return nextCursor ? [...items, ...(await fetchArticles(language, nextCursor, signal))] : items;
 }

@@ -24,7 +24,7 @@ import { useOutboxEntries } from './chat/hooks';
 import { useIdempotencyHeaders } from './useIdempotencyHeaders';
 import { type ListFilter, type PagedQuery, usePagedQuery } from './usePagedQuery';
 
-export type RequestFilter = ListFilter<ListDocumentRequestsData>;
+type RequestFilter = ListFilter<ListDocumentRequestsData>;
 
 // Under the agenda's key, whose live updates cover requests too.
 const buildRequestsKey = (companyId: string) => [...buildAgendaKey(companyId), 'requests'] as const;

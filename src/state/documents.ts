@@ -25,7 +25,7 @@ import { buildCompanyKey } from './companies';
 import { type ListFilter, type PagedQuery, usePagedQuery } from './usePagedQuery';
 import { useServerEvent } from './useServerEvent';
 
-export type ArchiveFilter = ListFilter<ListAttachmentsData>;
+type ArchiveFilter = ListFilter<ListAttachmentsData>;
 
 /** An attachment that was opened from the chat lacks the details until they are fetched. */
 export type OpenedAttachment = AttachmentResponse & Partial<AttachmentDetails>;

@@ -1,7 +1,7 @@
-import { skipToken, useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useAdapters } from '@/adapters';
-import { getMediaPath, type LocalFile, type OutboxFile } from '@/domain/files';
+import type { LocalFile, OutboxFile } from '@/domain/files';
 import { getMediaDetails, type MediaResponse } from '@/generated';
 import {
   buildMediaUploadCall,
@@ -26,7 +26,7 @@ export function useMedia(mediaId: string): UseQueryResult<MediaResponse> {
   });
 }
 
-function useCachedDownloader(): (path: string, options?: TransferOptions) => Promise<string> {
+export function useCachedDownloader(): (path: string, options?: TransferOptions) => Promise<string> {
   const { fileStore } = useAdapters();
   const { token, userFiles } = useSession();
   return (path, options) =>
@@ -60,7 +60,7 @@ export function useOutboxFileUri(file: OutboxFile): string | undefined {
   return query.data?.uri;
 }
 
-export interface FileUpload<Data> {
+interface FileUpload<Data> {
   uploadFile: (file: LocalFile) => Promise<Data>;
   /** From 0 to 1 while an upload runs. */
   progress: number | null;
@@ -90,59 +90,4 @@ export function useMediaUpload(companyId: string): FileUpload<MediaResponse> {
       return media;
     },
   };
-}
-
-export interface SharedDownload {
-  /** An API path with its query string. */
-  path: string;
-  fileName: string;
-  mime: string;
-}
-
-type CancellableMutation<Variables> = UseMutationResult<void, Error, Variables> & { cancel: () => void };
-
-/** Leaving the screen or signing out cancels the mutation too. A cancellation is no error. */
-function useCancellableMutation<Variables>(
-  runMutation: (variables: Variables, signal: AbortSignal) => Promise<void>,
-): CancellableMutation<Variables> {
-  const controller = useRef<AbortController>(null);
-  useEffect(() => () => controller.current?.abort(), []);
-  const mutation = useMutation({
-    mutationFn: async (variables: Variables) => {
-      controller.current?.abort();
-      controller.current = new AbortController();
-      const { signal } = controller.current;
-      try {
-        await runMutation(variables, signal);
-      } catch (error) {
-        if (!signal.aborted) throw error;
-      }
-    },
-  });
-  return { ...mutation, cancel: () => controller.current?.abort() };
-}
-
-/** Downloads a fresh copy and opens the share sheet. */
-export function useShareDownload(): CancellableMutation<SharedDownload> & { receivedBytes: number } {
-  const { fileStore } = useAdapters();
-  const { token, userFiles } = useSession();
-  const [receivedBytes, setReceivedBytes] = useState(0);
-  const mutation = useCancellableMutation(({ path, fileName, mime }: SharedDownload, signal) => {
-    setReceivedBytes(0);
-    return userFiles.shareFile(fileName, mime, (destination) =>
-      downloadFile(fileStore, { path, token }, destination, { signal, onProgress: setReceivedBytes }),
-    );
-  });
-  return { ...mutation, receivedBytes };
-}
-
-/** Shares a stored file under its own name. A file that was opened before needs no connection. */
-export function useShareMedia(): CancellableMutation<MediaResponse> {
-  const { fileStore } = useAdapters();
-  const { userFiles } = useSession();
-  const getCachedDownload = useCachedDownloader();
-  return useCancellableMutation(async ({ mediaId, fileName, mime }, signal) => {
-    const uri = await getCachedDownload(getMediaPath(mediaId), { signal });
-    await userFiles.shareFile(fileName, mime, (path) => fileStore.copyFile(uri, path));
-  });
 }

@@ -37,7 +37,7 @@ import { useThrottledInvalidation } from './useThrottledInvalidation';
 
 const REFRESH_INTERVAL_MS = 1000;
 
-export type OrderFilter = ListFilter<ListOrdersData>;
+type OrderFilter = ListFilter<ListOrdersData>;
 
 /** Orders and bank statements share one prefix, because a change of either can change the other. */
 export const buildPaymentsKey = (companyId: string) => [...buildCompanyKey(companyId), 'payments'] as const;

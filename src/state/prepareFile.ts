@@ -1,5 +1,4 @@
 import dayjs from 'dayjs';
-
 import type { FilePicker, PickedFile } from '@/adapters/FilePicker';
 import type { FileStore } from '@/adapters/FileStore';
 import { AppError } from '@/domain/errors';
@@ -26,7 +25,7 @@ const MAX_UNCONVERTED_BYTES: Record<string, number> = {
   [PNG_MIME]: MAX_FILE_SIZE_BYTES,
 };
 
-export interface FileServices {
+interface FileServices {
   fileStore: FileStore;
   filePicker: FilePicker;
   userFiles: UserFiles;

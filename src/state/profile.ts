@@ -1,5 +1,4 @@
 import { useMutation, type UseMutationResult, useQuery, useQueryClient } from '@tanstack/react-query';
-
 import {
   confirmIdentifier,
   deleteProfilePhoto,
@@ -10,10 +9,9 @@ import {
   type UserResponse,
 } from '@/generated';
 import { getData } from '@/net/http';
-
 import { useSession } from './session';
 
-export const PROFILE_KEY = ['profile'] as const;
+const PROFILE_KEY = ['profile'] as const;
 
 export function useProfile(): UserResponse {
   const { user } = useSession();

@@ -1,15 +1,13 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
-
 import { getInitials } from '@/domain/names';
-
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { radius, type Tone, useColors } from './theme';
 
 const NAME_TONES: Tone[] = ['info', 'success', 'warning', 'violet', 'error'];
 
-export interface AvatarProps {
+interface AvatarProps {
   name: string;
   photoUri?: string;
   /** By default the name selects one. `header` is for the screen header's background. */

@@ -1,12 +1,11 @@
 import type { PropsWithChildren } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { MIN_TARGET_SIZE, radius, spacing, useColors } from './theme';
 import { Touchable } from './Touchable';
 
-export interface ChipProps {
+interface ChipProps {
   label: string;
   onPress: () => void;
   /** `radio` for one choice of several, `checkbox` for a toggle. */

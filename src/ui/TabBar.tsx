@@ -1,7 +1,6 @@
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
 import { CountBadge } from './Badge';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -9,7 +8,7 @@ import { fontFamilies, radius, spacing, useColors } from './theme';
 import { Touchable } from './Touchable';
 
 /** Without the bottom safe area. */
-export const TAB_BAR_HEIGHT = 58;
+const TAB_BAR_HEIGHT = 58;
 
 export interface Tab {
   name: string;

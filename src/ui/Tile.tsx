@@ -1,13 +1,12 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import type { IconName } from './Icon';
 import { IconBox } from './IconBox';
 import { Text } from './Text';
 import { radius, spacing, type Tone, useColors } from './theme';
 import { Touchable } from './Touchable';
 
-export interface TileProps {
+interface TileProps {
   icon: IconName;
   tone: Tone;
   title: string;

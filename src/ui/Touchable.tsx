@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import type { AccessibilityProps, StyleProp, ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-
 import { DISABLED_OPACITY } from './theme';
 
-export interface TouchableProps extends AccessibilityProps {
+interface TouchableProps extends AccessibilityProps {
   onPress?: () => void;
   onLongPress?: () => void;
   disabled?: boolean;

@@ -44,8 +44,6 @@ const fixedColors = {
   highlight: 'rgba(31, 102, 242, 0.25)',
   alertFill: '#D92329',
   backdrop: 'rgba(0, 0, 0, 0.5)',
-  paper: '#FFFFFF',
-  ink: '#000000',
 };
 
 const lightColors = {
@@ -106,7 +104,7 @@ const darkColors: Colors = {
   neutralBackground: '#2C2C2E',
 };
 
-export type AppTheme = MD3Theme & { colors: Colors };
+type AppTheme = MD3Theme & { colors: Colors };
 
 function buildTheme(base: MD3Theme, colors: Colors): AppTheme {
   return {

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { type CalendarDate, getToday } from '@/domain/dates';
 import { getCalendarPeriod, getQuarter, type Period, type PeriodUnit } from '@/domain/periods';
 import { i18n } from '@/i18n';
-import { formatDate, formatMoment, formatMonth } from '@/i18n/format';
+import { formatMoment, formatMonth, formatPeriod } from '@/i18n/format';
 import { useCurrentCompany } from '@/state/companies';
 import { Chip } from '@/ui/Chip';
 import { ChipGroup } from '@/ui/ChipGroup';
@@ -45,7 +45,7 @@ export function PeriodFilter({ value, onChange }: PeriodFilterProps) {
   const selected = options.find(
     ({ period }) => period?.dateFrom === value?.dateFrom && period?.dateTo === value?.dateTo,
   );
-  const customLabel = value ? `${formatDate(value.dateFrom)} – ${formatDate(value.dateTo)}` : '';
+  const customLabel = value ? formatPeriod(value) : '';
   const selectPeriod = (period: Period | null) => {
     sheet.close();
     onChange(period);

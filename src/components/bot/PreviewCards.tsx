@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import type { BotJobPreview, BotJobType, StatementLine } from '@/generated';
-import { formatDate, formatFullDate, formatMoment, formatMoney, joinParts } from '@/i18n/format';
+import { formatDate, formatDayAndMonth, formatFullDate, formatMoney, joinParts } from '@/i18n/format';
 import { Amount } from '@/ui/Amount';
 import { Card, Divider, RowCard } from '@/ui/Card';
+import { FigureLine } from '@/ui/FigureLine';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
@@ -12,7 +12,7 @@ import { spacing } from '@/ui/theme';
 export function PreviewCards({ type, preview }: { type: BotJobType; preview: BotJobPreview }) {
   const { t } = useTranslation();
   const { paidDayCount, holidays, amounts, fundKopecks, payBy, lines } = preview;
-  const holidayList = holidays.map((date) => formatMoment(date, 'D\u00A0MMM')).join(', ');
+  const holidayList = holidays.map((date) => formatDayAndMonth(date)).join(', ');
   const netLabel = t(type === 'ndfl2' ? 'bot.preview.received' : 'bot.preview.net');
   const isReprint = lines.length > 0 && lines.every((line) => line.isRecorded);
   if (!amounts && paidDayCount === null) return null;
@@ -68,26 +68,6 @@ function StatementLineRow({ line }: { line: StatementLine }) {
   );
 }
 
-function FigureLine({ label, value, note }: { label: string; value: string; note?: string }) {
-  return (
-    <View accessible>
-      <View style={styles.line}>
-        <Text color="textSecondary" style={styles.label}>
-          {label}
-        </Text>
-        <Text variant="row">{value}</Text>
-      </View>
-      {note ? (
-        <Text variant="caption" color="textSecondary">
-          {note}
-        </Text>
-      ) : null}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  line: { flexDirection: 'row', gap: spacing.md },
-  label: { flex: 1 },
 });

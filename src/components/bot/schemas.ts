@@ -1,10 +1,9 @@
 /** Each schema validates one bot form and turns its values into the job's request. */
 import { z } from 'zod';
-
 import { countDays, MAX_STATEMENT_EMPLOYEE_COUNT, MAX_VACATION_REQUEST_DAYS } from '@/domain/payroll';
 import { i18n } from '@/i18n';
 import type { BotJobRequest } from '@/state/payroll/botJobs';
-import { dateSchema, digitsSchema } from '@/ui/form/schemas';
+import { convertEmptyToNull, dateSchema, digitsSchema } from '@/ui/form/schemas';
 
 export const VACATION_TYPES = ['annual', 'unpaid', 'study'] as const;
 export const STATEMENT_PAYMENT_TYPES = ['salary', 'advance', 'vacation_pay'] as const;
@@ -44,7 +43,7 @@ export const paymentsSchema = z
       .max(MAX_STATEMENT_EMPLOYEE_COUNT, {
         error: () => i18n.t('bot.validation.tooManyEmployees', { maxCount: MAX_STATEMENT_EMPLOYEE_COUNT }),
       }),
-    paidOn: z.string().transform((date) => date || null),
+    paidOn: z.string().transform(convertEmptyToNull),
   })
   .transform((params): BotJobRequest => ({ type: 'payments', params }));
 

@@ -12,7 +12,7 @@ import { callPhone, composeEmail } from '@/ui/systemActions';
 import { Text } from '@/ui/Text';
 import { spacing, useColors } from '@/ui/theme';
 
-/** Takes the composer's place while the company is not active. */
+/** Replaces the composer while the company is not active. */
 export function ReadOnlyBanner() {
   const { t } = useTranslation();
   const colors = useColors();

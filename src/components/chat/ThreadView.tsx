@@ -71,7 +71,7 @@ function ThreadContent(props: { navigation: ThreadNavigation; actions: MessageAc
   const hasRows = entries.length > 0 || window.hasOlder || window.messages.some(({ deletedAt }) => !deletedAt);
 
   if (hasRows && !isAccessError(error)) {
-    // Another window shares no rows with this one, so the list starts over instead of keeping its scroll position.
+    // Another window shares no rows with this one, so the list remounts instead of keeping its scroll position.
     return (
       <MessageList
         {...props}

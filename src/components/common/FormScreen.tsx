@@ -1,16 +1,12 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
-import { type PropsWithChildren, useRef, useState } from 'react';
+import { type PropsWithChildren, useState } from 'react';
 import { type FieldValues, useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsPreparingFiles } from '@/components/files/useFilePicker';
 import { ActionBar } from '@/ui/ActionBar';
-import { ConfirmSheet } from '@/ui/ConfirmSheet';
 import { SubmitButton, type SubmitProps } from '@/ui/form/SubmitButton';
 import { spacing } from '@/ui/theme';
-import { useSheet } from '@/ui/useSheet';
+import { DiscardGuard } from './DiscardGuard';
 import { Screen, type ScreenProps } from './Screen';
 
 interface FormScreenProps<Values extends FieldValues, Output> extends ScreenProps, SubmitProps<Values, Output> {
@@ -53,26 +49,5 @@ export function FormScreen<Values extends FieldValues, Output>(
       </KeyboardStickyView>
       <DiscardGuard isActive={isDirty && !isSubmitting && !isSubmitSuccessful} />
     </Screen>
-  );
-}
-
-export function DiscardGuard({ isActive }: { isActive: boolean }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const sheet = useSheet();
-  const leaveScreen = useRef<() => void>(null);
-  usePreventRemove(isActive, ({ data }) => {
-    leaveScreen.current = () => navigation.dispatch(data.action);
-    sheet.open();
-  });
-  return (
-    <ConfirmSheet
-      sheet={sheet}
-      title={t('common.discard.title')}
-      subtitle={t('common.discard.message')}
-      confirmLabel={t('common.discard.confirm')}
-      isDestructive
-      onConfirm={() => leaveScreen.current?.()}
-    />
   );
 }

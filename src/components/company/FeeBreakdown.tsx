@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import type { FeeLineKind, FeeQuote } from '@/generated';
 import { formatMoney } from '@/i18n/format';
 import { Amount } from '@/ui/Amount';
-import { Text } from '@/ui/Text';
+import { FigureLine } from '@/ui/FigureLine';
 import { spacing } from '@/ui/theme';
 
 export function FeeBreakdown({ quote }: { quote: FeeQuote }) {
@@ -20,12 +19,13 @@ export function FeeBreakdown({ quote }: { quote: FeeQuote }) {
     <View style={styles.lines}>
       <Amount kopecks={quote.monthlyFeeKopecks} unit={t('company.fee.unit')} />
       {quote.feeLines.map(({ kind, amountKopecks }) => (
-        <View key={kind} accessible testID="fee-line" style={styles.line}>
-          <Text color="textSecondary" style={styles.label}>
-            {labels[kind]}
-          </Text>
-          <Text>{formatMoney(amountKopecks)}</Text>
-        </View>
+        <FigureLine
+          key={kind}
+          testID="fee-line"
+          label={labels[kind]}
+          value={formatMoney(amountKopecks)}
+          valueVariant="body"
+        />
       ))}
     </View>
   );
@@ -33,6 +33,4 @@ export function FeeBreakdown({ quote }: { quote: FeeQuote }) {
 
 const styles = StyleSheet.create({
   lines: { gap: spacing.sm },
-  line: { flexDirection: 'row', gap: spacing.md },
-  label: { flex: 1 },
 });

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-
 import { BIK_PATTERN, isValidCorrespondentAccount, isValidSettlementAccount, KPP_PATTERN } from '@/domain/bankDetails';
 import { INN_LENGTHS, isWellFormedInn } from '@/domain/inn';
 import type { Industry, LegalForm, TaxRegime } from '@/generated';
@@ -9,6 +8,7 @@ import {
   buildOptionalTextSchema,
   buildTextSchema,
   choiceSchema,
+  convertEmptyToNull,
   digitsSchema,
   optionalAmountSchema,
 } from '@/ui/form/schemas';
@@ -34,8 +34,6 @@ export const INDUSTRIES = [
 const MAX_EMPLOYEE_COUNT = 10_000;
 const MAX_MONTHLY_OPS = 1_000_000;
 const OKTMO_PATTERN = /^(\d{8}|\d{11})$/;
-
-const convertEmptyToNull = (text: string) => text || null;
 
 function buildCountSchema(maxCount: number) {
   const getMessage = () => i18n.t('company.validation.count', { maxCount: formatInteger(maxCount) });
@@ -81,7 +79,7 @@ const descriptionSchema = z.object({
   industry: choiceSchema.pipe(z.enum(INDUSTRIES)),
 });
 
-export const feeFactorsSchema = z.object({
+const feeFactorsSchema = z.object({
   legalForm,
   employeeCount: buildCountSchema(MAX_EMPLOYEE_COUNT),
   monthlyOps: buildCountSchema(MAX_MONTHLY_OPS),

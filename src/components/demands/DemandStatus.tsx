@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { getToday } from '@/domain/dates';
 import { hasPermission } from '@/domain/permissions';
 import type { DemandResponse, DemandState } from '@/generated';
@@ -18,7 +17,7 @@ export function DemandBadge({ state }: { state: DemandState }) {
   return <Badge tone={STATE_TONES[state]} label={t(`demands.states.${state}`)} />;
 }
 
-/** The date that matters now, and whether the client has anything to do. */
+/** The due date of an open demand or else its date of receipt, and whether the client has to send documents. */
 export function DemandStatus({ demand }: { demand: DemandResponse }) {
   const { t } = useTranslation();
   const company = useCurrentCompany();

@@ -1,14 +1,12 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-
 import { getEmployeePath } from '@/domain/payroll';
 import type { GapKind, PayrollGap } from '@/generated';
 import { describeGap } from '@/i18n/payrollFormat';
 import { useCurrentCompany } from '@/state/companies';
 import { Banner } from '@/ui/Banner';
 import { Chip } from '@/ui/Chip';
-import { spacing } from '@/ui/theme';
+import { ChipGroup } from '@/ui/ChipGroup';
 
 /** The employee's screen on which each kind of missing data is entered. */
 const ENTRY_SCREENS: Record<GapKind, string | null> = {
@@ -37,7 +35,7 @@ export function GapNotice({ gap, isNameShown }: { gap: PayrollGap; isNameShown?:
   return (
     <Banner tone="warning" title={isNameShown ? `${gap.employeeName}.` : undefined} text={describeGap(gap)}>
       {entryScreen && (
-        <View style={styles.actions}>
+        <ChipGroup>
           {gap.kind === 'income' && (
             <Chip
               label={t('bot.missingData.fill')}
@@ -48,10 +46,8 @@ export function GapNotice({ gap, isNameShown }: { gap: PayrollGap; isNameShown?:
             label={t('bot.missingData.enter')}
             onPress={() => router.push({ pathname: `${path}/${entryScreen}`, params })}
           />
-        </View>
+        </ChipGroup>
       )}
     </Banner>
   );
 }
-
-const styles = StyleSheet.create({ actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm } });

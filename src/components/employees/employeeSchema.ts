@@ -1,17 +1,14 @@
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
-
 import { listYears, MONTHS_PER_YEAR } from '@/domain/payroll';
 import type { EmployeeCreate, EmployeeResponse } from '@/generated';
 import { i18n } from '@/i18n';
 import { formatAmountInput } from '@/i18n/format';
-import { buildTextSchema, dateSchema, digitsSchema, optionalAmountSchema } from '@/ui/form/schemas';
+import { buildTextSchema, convertEmptyToNull, dateSchema, digitsSchema, optionalAmountSchema } from '@/ui/form/schemas';
 
 const MAX_SERVICE_YEARS = 69;
 // Enough for an illness that began last year.
 const PAST_EARNINGS_YEAR_COUNT = 3;
-
-const replaceEmptyWithNull = (text: string) => text || null;
 
 function buildCountSchema(max: number) {
   return digitsSchema.refine((text) => /^\d*$/.test(text) && Number(text) <= max, {
@@ -26,16 +23,16 @@ export const employeeSchema = z
     hireDate: dateSchema,
     inn: digitsSchema
       .regex(/^(\d{12})?$/, { error: () => i18n.t('employees.form.innLength') })
-      .transform(replaceEmptyWithNull),
+      .transform(convertEmptyToNull),
     monthlySalaryKopecks: optionalAmountSchema.refine((kopecks) => kopecks !== 0, {
       error: () => i18n.t('common.validation.amount'),
     }),
     isTaxResident: z.boolean(),
-    birthDate: z.string().transform(replaceEmptyWithNull),
+    birthDate: z.string().transform(convertEmptyToNull),
     passportNumber: digitsSchema
       .regex(/^(\d{10})?$/, { error: () => i18n.t('employees.form.passportLength') })
-      .transform(replaceEmptyWithNull),
-    dismissalDate: z.string().transform(replaceEmptyWithNull),
+      .transform(convertEmptyToNull),
+    dismissalDate: z.string().transform(convertEmptyToNull),
     children: z.array(z.object({ birthDate: dateSchema, isStudent: z.boolean(), isDisabled: z.boolean() })),
     isSingleParent: z.boolean(),
     serviceYears: buildCountSchema(MAX_SERVICE_YEARS),

@@ -1,16 +1,15 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import type { Period } from '@/domain/periods';
 import { formatFileSize, joinParts } from '@/i18n/format';
 import { useIsOnline } from '@/net/connectivity';
 import { buildExportDownload } from '@/state/archiveExport';
 import { useCurrentCompany } from '@/state/companies';
-import { useShareDownload } from '@/state/files';
+import { useShareDownload } from '@/state/sharing';
 import { ActionBar } from '@/ui/ActionBar';
 import { Button } from '@/ui/Button';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Text } from '@/ui/Text';
-import { useState } from 'react';
 
 export function ExportBar({ period, sizeBytes }: { period: Period; sizeBytes: number }) {
   const { t } = useTranslation();

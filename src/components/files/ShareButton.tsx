@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-
 import type { MediaResponse } from '@/generated';
-import { useShareMedia } from '@/state/files';
+import { useShareMedia } from '@/state/sharing';
 import { HeaderButton } from '@/ui/Header';
 
 export function ShareButton({ media }: { media: MediaResponse }) {

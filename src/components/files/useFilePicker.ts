@@ -19,7 +19,7 @@ interface FilePickerOptions {
   accept?: AcceptedFiles;
 }
 
-export interface RejectedFile {
+interface RejectedFile {
   name: string;
   error: unknown;
 }

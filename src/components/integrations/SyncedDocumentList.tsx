@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { PagedList } from '@/components/common/PagedList';
 import type { IntegrationSystem, SyncedDocumentResponse, SyncedDocumentType } from '@/generated';
-import { formatMoment, formatMoney, formatMonth, joinParts } from '@/i18n/format';
+import { formatDayAndMonth, formatMoney, formatMonth, joinParts } from '@/i18n/format';
 import { useCurrentCompany } from '@/state/companies';
 import { useSyncedDocuments } from '@/state/integrations';
 import { Badge } from '@/ui/Badge';
@@ -65,7 +64,7 @@ function SyncedDocumentRow({ document }: { document: SyncedDocumentResponse }) {
   return (
     <Row
       title={document.counterparty ?? t('integrations.documents.noCounterparty')}
-      subtitle={joinParts(formatMoment(document.documentDate, 'D MMM'), name)}
+      subtitle={joinParts(formatDayAndMonth(document.documentDate), name)}
       trailing={
         <>
           <Text variant="strong">{currency === 'RUB' ? amount : amount.replace('₽', () => currency)}</Text>

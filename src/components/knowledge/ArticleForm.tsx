@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-
 import { FormScreen } from '@/components/common/FormScreen';
 import { goBack } from '@/components/common/Screen';
 import type { ArticleSourceOutput } from '@/generated';
@@ -13,10 +12,9 @@ import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { showSuccess } from '@/ui/feedback';
 import { ChoiceField } from '@/ui/form/ChoiceField';
-import { buildOptionalTextSchema, buildTextSchema } from '@/ui/form/schemas';
+import { buildOptionalTextSchema, buildTextSchema, convertEmptyToNull } from '@/ui/form/schemas';
 import { TextField } from '@/ui/form/TextField';
 import { MarkdownView } from '@/ui/MarkdownView';
-
 import { CATEGORIES } from './categories';
 
 const MAX_BODY_LENGTH = 20_000;
@@ -32,8 +30,8 @@ const articleSchema = z
     category: z.enum(CATEGORIES, { error: () => i18n.t('common.validation.choiceRequired') }),
     title: buildTextSchema(),
     bodyMarkdown: buildTextSchema(MAX_BODY_LENGTH),
-    englishTitle: buildOptionalTextSchema().transform((text) => text || null),
-    englishBodyMarkdown: buildOptionalTextSchema(MAX_BODY_LENGTH).transform((text) => text || null),
+    englishTitle: buildOptionalTextSchema().transform(convertEmptyToNull),
+    englishBodyMarkdown: buildOptionalTextSchema(MAX_BODY_LENGTH).transform(convertEmptyToNull),
   })
   .refine((values) => values.englishTitle || !values.englishBodyMarkdown, {
     path: ['englishTitle'],

@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
-
 import { MediaThumbnail } from '@/components/files/MediaThumbnail';
 import type { ReportResponse } from '@/generated';
-import { formatMoment, joinParts } from '@/i18n/format';
+import { formatDayAndMonth, joinParts } from '@/i18n/format';
 import { formatReportPeriod } from '@/i18n/reportPeriods';
 import { Row } from '@/ui/Row';
-
 import { AuthorityBadge } from './AuthorityBadge';
 import { useOpenReport } from './useOpenReport';
 
@@ -18,7 +16,7 @@ export function ReportRow({ report }: { report: ReportResponse }) {
       title={report.title}
       subtitle={joinParts(
         formatReportPeriod(report.period),
-        t('reports.filedOnDay', { day: formatMoment(report.filedAt, 'D\u00A0MMM') }),
+        t('reports.filedOnDay', { day: formatDayAndMonth(report.filedAt) }),
       )}
       trailing={<AuthorityBadge authority={report.authority} />}
       onPress={openReport}

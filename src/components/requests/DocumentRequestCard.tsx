@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import type { DocumentRequestResponse } from '@/generated';
 import { Button } from '@/ui/Button';
 import { CardHeading } from '@/ui/CardHeading';
@@ -8,10 +7,10 @@ import { IconButton } from '@/ui/IconButton';
 import { Text } from '@/ui/Text';
 import { MIN_TARGET_SIZE, spacing } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
-
 import { describeRequest, describeReturn } from './describeRequest';
 import { RequestBadge } from './RequestBadge';
-import { useOpenRequest, useRequestStatus } from './useRequestStatus';
+import { useOpenRequest } from './useOpenRequest';
+import { useRequestStatus } from './useRequestStatus';
 
 export function DocumentRequestCard({ request }: { request: DocumentRequestResponse }) {
   const { t } = useTranslation();

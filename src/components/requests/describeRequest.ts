@@ -4,7 +4,7 @@ import { i18n } from '@/i18n';
 import { formatDate, formatMoney, joinParts, NO_BREAK_SPACE } from '@/i18n/format';
 
 /** "12,000 ₽ paid 18 Dec", or '' for a request without an amount. */
-export function describePayment({ amountKopecks, paidOn }: DocumentRequestResponse): string {
+function describePayment({ amountKopecks, paidOn }: DocumentRequestResponse): string {
   if (amountKopecks === null) return '';
   const amount = formatMoney(amountKopecks);
   return paidOn ? i18n.t('requests.paidOn', { amount, date: formatDate(paidOn) }) : amount;

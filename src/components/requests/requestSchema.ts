@@ -1,5 +1,4 @@
 import { z } from 'zod';
-
 import { addDays, type CalendarDate } from '@/domain/dates';
 import { getClosingMonth, MAX_BATCH_SIZE } from '@/domain/documentRequests';
 import type { CompanyReference, DocType } from '@/generated';
@@ -7,6 +6,7 @@ import { i18n } from '@/i18n';
 import {
   buildOptionalTextSchema,
   buildTextSchema,
+  convertEmptyToNull,
   dateSchema,
   MAX_LONG_TEXT_LENGTH,
   optionalAmountSchema,
@@ -20,11 +20,11 @@ export const requestSchema = z.object({
     .min(1, { error: () => i18n.t('requests.form.clientsRequired') })
     .max(MAX_BATCH_SIZE, { error: () => i18n.t('requests.form.tooManyClients', { maxCount: MAX_BATCH_SIZE }) }),
   title: buildTextSchema(),
-  comment: buildOptionalTextSchema(MAX_LONG_TEXT_LENGTH).transform((text) => text || null),
+  comment: buildOptionalTextSchema(MAX_LONG_TEXT_LENGTH).transform(convertEmptyToNull),
   docType: z.custom<DocType | ''>().transform((docType) => docType || null),
   month: dateSchema,
   dueDate: dateSchema,
-  counterparty: buildOptionalTextSchema().transform((text) => text || null),
+  counterparty: buildOptionalTextSchema().transform(convertEmptyToNull),
   amountKopecks: optionalAmountSchema.transform((amount) => amount || null),
   isConfidential: z.boolean(),
 });

@@ -1,13 +1,9 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { getToday } from '@/domain/dates';
 import { isOutstanding } from '@/domain/documentRequests';
-import type { FileSource } from '@/domain/files';
-import { getRequestPath } from '@/domain/paths';
 import { hasPermission } from '@/domain/permissions';
 import type { DocumentRequestResponse, RequestState } from '@/generated';
 import { useCurrentCompany } from '@/state/companies';
-import { cacheDocumentRequest, useQueuedAnswerIds } from '@/state/documentRequests';
+import { useQueuedAnswerIds } from '@/state/documentRequests';
 
 export type RequestStatus = RequestState | 'queued' | 'overdue';
 
@@ -21,14 +17,5 @@ export function useRequestStatus(request: DocumentRequestResponse): { status: Re
   return {
     status: isOverdue ? 'overdue' : request.state,
     canAnswer: company.state === 'active' && !hasPermission(company, 'team'),
-  };
-}
-
-/** Returns the function that opens the screen of `request`, and the picker of `source` on it. */
-export function useOpenRequest(request: DocumentRequestResponse): (source?: FileSource) => void {
-  const queryClient = useQueryClient();
-  return (source) => {
-    cacheDocumentRequest(queryClient, request);
-    router.push({ pathname: getRequestPath(request), params: source && { source } });
   };
 }

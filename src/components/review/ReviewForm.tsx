@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { DOC_TYPES, listDocTypeOptions } from '@/components/archive/docTypes';
-import { DiscardGuard } from '@/components/common/FormScreen';
+import { DiscardGuard } from '@/components/common/DiscardGuard';
 import type { AttachmentResponse, AttachmentUpdate } from '@/generated';
 import { formatAmountInput } from '@/i18n/format';
 import { useIsOnline } from '@/net/connectivity';
@@ -16,7 +16,7 @@ import { ChipRow } from '@/ui/Chip';
 import { RadioChips } from '@/ui/ChipGroup';
 import { showSuccess } from '@/ui/feedback';
 import { DateField } from '@/ui/form/DateField';
-import { buildOptionalTextSchema, dateSchema, optionalAmountSchema } from '@/ui/form/schemas';
+import { buildOptionalTextSchema, convertEmptyToNull, dateSchema, optionalAmountSchema } from '@/ui/form/schemas';
 import { useSubmit } from '@/ui/form/SubmitButton';
 import { TextField } from '@/ui/form/TextField';
 import { spacing, useColors } from '@/ui/theme';
@@ -26,7 +26,7 @@ import { ReturnSheet } from './ReturnSheet';
 const detailsSchema = z.object({
   docType: z.enum(DOC_TYPES).nullable(),
   documentDate: dateSchema,
-  counterparty: buildOptionalTextSchema().transform((text) => text || null),
+  counterparty: buildOptionalTextSchema().transform(convertEmptyToNull),
   amountKopecks: optionalAmountSchema.transform((kopecks) => kopecks || null),
 });
 

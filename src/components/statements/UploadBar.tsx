@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
 import { FileSourceSheet } from '@/components/files/FileSourceSheet';
 import { useFilePicker } from '@/components/files/useFilePicker';
 import { getErrorText } from '@/i18n/errors';
-import { formatInteger, formatMoney } from '@/i18n/format';
+import { formatInteger, formatMoney, formatPeriod } from '@/i18n/format';
 import { useIsOnline } from '@/net/connectivity';
 import { useUploadStatement } from '@/state/bankStatements';
 import { ActionBar } from '@/ui/ActionBar';
@@ -14,8 +13,6 @@ import { playErrorHaptic } from '@/ui/feedback';
 import { Row } from '@/ui/Row';
 import { Sheet } from '@/ui/Sheet';
 import { useSheet } from '@/ui/useSheet';
-
-import { formatStatementPeriod } from './StatementRow';
 
 /** Uploads a statement and shows what it held, or why it was refused. */
 export function UploadBar({ companyId }: { companyId: string }) {
@@ -42,11 +39,7 @@ export function UploadBar({ companyId }: { companyId: string }) {
         />
       </ActionBar>
       <FileSourceSheet picker={picker} />
-      <Sheet
-        sheet={sheet}
-        title={t('statements.result.title')}
-        subtitle={statement && formatStatementPeriod(statement)}
-      >
+      <Sheet sheet={sheet} title={t('statements.result.title')} subtitle={statement && formatPeriod(statement)}>
         {statement && (
           <View>
             <Row title={t('statements.result.transactions')} value={formatInteger(statement.documentCount)} />

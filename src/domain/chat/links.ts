@@ -3,7 +3,7 @@ import LinkifyIt from 'linkify-it';
 // Web and mail addresses only: a message must not launch anything else.
 const linkify = new LinkifyIt().add('ftp:', null).add('//', null);
 
-export interface TextPart {
+interface TextPart {
   text: string;
   url?: string;
 }

@@ -1,6 +1,6 @@
 import type { MessageResponse } from '@/generated';
 
-export const MAX_STORED_MESSAGE_COUNT = 100;
+const MAX_STORED_MESSAGE_COUNT = 100;
 // A character takes up to 3 bytes, so a trimmed thread always fits into one cache entry.
 const MAX_STORED_JSON_LENGTH = 150_000;
 

@@ -1,5 +1,4 @@
 import { createStore } from 'zustand/vanilla';
-
 import {
   getRetryDelayMs,
   isTransientError,
@@ -13,12 +12,11 @@ import type { MediaResponse, MessageResponse } from '@/generated';
 import type { ServerSocket } from '@/net/ServerSocket';
 import type { UserFiles } from '@/storage/UserFiles';
 import type { UserStorage } from '@/storage/UserStorage';
-
 import { SerialQueue } from './SerialQueue';
 
 const RECORD_PREFIX = 'outbox:';
 
-export interface OutboxDependencies {
+interface OutboxDependencies {
   storage: Pick<UserStorage, 'listRecords' | 'writeRecord' | 'deleteRecord'>;
   files: Pick<UserFiles, 'saveOutboxFile' | 'openOutboxFile' | 'deleteOutboxFile'>;
   socket: Pick<ServerSocket, 'isConnected' | 'sendEvent' | 'subscribe'>;
@@ -34,7 +32,7 @@ export interface OutboxDependencies {
   getRandom: () => number;
 }
 
-export interface OutboxState {
+interface OutboxState {
   entries: OutboxEntry[];
   /** The uploaded fraction of each file in transfer, by its `storedName`. */
   uploadProgress: Record<string, number>;
@@ -42,7 +40,7 @@ export interface OutboxState {
 
 /**
  * One user's unsent messages. Each is stored before it is sent, and stays until the server has it. The messages of a
- * company go out one at a time in order; a rejected one steps aside and waits for the user.
+ * company are sent one at a time in order; a rejected one is skipped until the user retries or deletes it.
  */
 export class Outbox {
   readonly store = createStore<OutboxState>(() => ({ entries: [], uploadProgress: {} }));
@@ -113,7 +111,7 @@ export class Outbox {
     await this.deleteFiles(files.filter((file) => !keptFiles.includes(file)));
   }
 
-  /** Removes an entry, cancels its attempt and goes on with the next one. */
+  /** Removes an entry, cancels its attempt and continues with the next one. */
   async deleteEntry(clientTempId: string): Promise<void> {
     await this.storageQueue.runOperation(async () => {
       const entry = this.findEntry(clientTempId);

@@ -47,7 +47,7 @@ function useDeviceRegistration(): void {
 
   useEffect(
     () => () => {
-      // Android also unmounts the app when it closes, and the session then goes on.
+      // Android also unmounts the app when it closes, and the session then stays open.
       if (useSessionStore.getState().session === session) return;
       void Promise.allSettled([pushGateway.keepPushes([]), backgroundScheduler.stopTask()]);
     },

@@ -1,18 +1,12 @@
 import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
-
-import { getData } from '@/net/http';
-
 import { buildCompanyKey, useCurrentCompany } from '../companies';
-import type { Page } from '../usePagedQuery';
 import { useServerEvent } from '../useServerEvent';
-
-const MAX_PAGE_SIZE = 250;
 
 /** For a preview or the initial values of a form, where an old result would mislead. */
 export const UNCACHED_QUERY_OPTIONS = { staleTime: 0, gcTime: 0, meta: { isTransient: true } };
 
 /** The prefix of every payroll query. Almost any change affects the calculations, so each refreshes them all. */
-export const buildPayrollKey = (companyId: string) => [...buildCompanyKey(companyId), 'payroll'] as const;
+const buildPayrollKey = (companyId: string) => [...buildCompanyKey(companyId), 'payroll'] as const;
 
 export function usePayrollKey(...parts: unknown[]): unknown[] {
   return [...buildPayrollKey(useCurrentCompany().id), ...parts];
@@ -32,20 +26,6 @@ export function usePayrollMutation<Variables, Data>(
 ): PayrollMutation<Variables, Data> {
   const refreshPayroll = useRefreshPayroll();
   return useMutation({ mutationFn, meta, onSuccess: () => void refreshPayroll() });
-}
-
-/** Fetches a list that is needed whole, for a picker or a total. */
-export async function fetchAllPages<Item>(
-  fetchPage: (query: { cursor: string | null; limit: number }) => Promise<{ data: Page<Item> }>,
-): Promise<Item[]> {
-  const items: Item[] = [];
-  let cursor: string | null = null;
-  do {
-    const page: Page<Item> = await getData(fetchPage({ cursor, limit: MAX_PAGE_SIZE }));
-    items.push(...page.items);
-    cursor = page.nextCursor;
-  } while (cursor);
-  return items;
 }
 
 export function usePayrollLiveUpdates(): void {

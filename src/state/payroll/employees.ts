@@ -1,5 +1,4 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-
 import {
   type AbsenceCreate,
   type AbsenceResponse,
@@ -15,11 +14,11 @@ import {
   updateEmployee,
 } from '@/generated';
 import { getData } from '@/net/http';
-
 import { useCurrentCompany } from '../companies';
+import { fetchAllPages } from '../fetchAllPages';
 import { useIdempotencyHeaders } from '../useIdempotencyHeaders';
 import { type PagedQuery, usePagedQuery } from '../usePagedQuery';
-import { fetchAllPages, type PayrollMutation, usePayrollKey, usePayrollMutation } from './cache';
+import { type PayrollMutation, usePayrollKey, usePayrollMutation } from './cache';
 
 export function useEmployees(filter: { query: string; archived: boolean }): PagedQuery<EmployeeResponse> {
   const path = { company_id: useCurrentCompany().id };

@@ -1,5 +1,4 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-
 import type { LocalFile } from '@/domain/files';
 import type { Month } from '@/domain/payroll';
 import {
@@ -17,16 +16,10 @@ import {
   type SalaryFillResponse,
 } from '@/generated';
 import { getData } from '@/net/http';
-
+import { fetchAllPages } from '../fetchAllPages';
 import { useFileUpload } from '../files';
 import { useIdempotencyHeaders } from '../useIdempotencyHeaders';
-import {
-  fetchAllPages,
-  type PayrollMutation,
-  UNCACHED_QUERY_OPTIONS,
-  usePayrollKey,
-  usePayrollMutation,
-} from './cache';
+import { type PayrollMutation, UNCACHED_QUERY_OPTIONS, usePayrollKey, usePayrollMutation } from './cache';
 
 export interface YearIncome {
   entries: PayrollEntryResponse[];

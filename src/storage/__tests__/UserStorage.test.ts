@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-
 import { deleteUserData, MAX_CACHE_BYTES, MAX_CACHE_ENTRY_BYTES, UserStorage } from '../UserStorage';
 
 const LARGE_TEXT = 'я'.repeat(200_000);
@@ -32,7 +31,7 @@ test('drops a cache entry that outgrows the entry limit', async () => {
   expect(await storage.loadCache()).toEqual([]);
 });
 
-test('gives up the cache when a record does not fit', async () => {
+test('evicts the cache when a record does not fit', async () => {
   const storage = new UserStorage('user');
   await storage.writeCacheEntry('list', 'cached');
   jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('database or disk is full'));

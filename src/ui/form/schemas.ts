@@ -1,13 +1,16 @@
 /** Zod schemas for common fields. Messages are functions, so they follow the current language. */
 import { z } from 'zod';
-
 import { isWellFormedInn, removeWhitespace } from '@/domain/inn';
 import { MAX_AMOUNT_KOPECKS, parseAmount } from '@/domain/money';
 import { i18n } from '@/i18n';
 import { formatMoney } from '@/i18n/format';
 
-export const MAX_SHORT_TEXT_LENGTH = 200;
+const MAX_SHORT_TEXT_LENGTH = 200;
 export const MAX_LONG_TEXT_LENGTH = 4000;
+
+export function convertEmptyToNull(text: string): string | null {
+  return text || null;
+}
 
 export function buildOptionalTextSchema(maxLength: number = MAX_SHORT_TEXT_LENGTH): z.ZodString {
   return z

@@ -1,10 +1,10 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildUser, COMPANY_PATH } from '@tests/builders/accounts';
 import { buildAgenda, buildDeadline, buildRequest } from '@tests/builders/agenda';
 import { buildMessage, buildMessagePage } from '@tests/builders/messages';
 import { fakeSocket } from '@tests/fakes/socket';
 import { buildPage, httpMock, matchPath } from '@tests/httpMock';
-import { pickDate, pressButton, renderApp } from '@tests/renderApp';
+import { pickDate, pressButton, renderApp, selectOption } from '@tests/renderApp';
 
 const AGENDA_PATH = `${COMPANY_PATH}/agenda`;
 
@@ -97,7 +97,7 @@ test('the activity log shows who decided a payment and why', async () => {
   };
   httpMock.onGet(`${COMPANY_PATH}/activity?category=payments`).reply(200, buildPage([entry]));
   await renderApp(`${COMPANY_PATH}/activity`);
-  await userEvent.press(await screen.findByRole('radio', { name: 'Payments' }));
+  await selectOption('Payments');
   expect(await screen.findByText('Reason: Already paid')).toBeOnTheScreen();
   expect(screen.getByText(/Pavel Gromov · Owner/)).toBeOnTheScreen();
 });

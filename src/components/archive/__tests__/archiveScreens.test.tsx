@@ -5,8 +5,7 @@ import { buildMessage } from '@tests/builders/messages';
 import { createFakeFilePicker, createFakeFileStore } from '@tests/fakes/files';
 import { fakeSocket } from '@tests/fakes/socket';
 import { buildErrorBody, buildPage, httpMock, matchPath } from '@tests/httpMock';
-import { fillField, pickDate, pressButton, renderApp, setServerReachable } from '@tests/renderApp';
-
+import { fillField, pickDate, pressButton, renderApp, selectOption, setServerReachable } from '@tests/renderApp';
 import type { LocalFile } from '@/domain/files';
 
 const ARCHIVE_PATH = `${COMPANY_PATH}/archive`;
@@ -54,7 +53,7 @@ describe('Sent documents', () => {
     httpMock.onGet(`${LIST_URL}?docType=act`).reply(200, buildPage([ACT]));
     await renderArchive();
     await pressButton('All types');
-    await userEvent.press(screen.getByRole('radio', { name: 'Act' }));
+    await selectOption('Act');
     expect(await screen.findByText('Act.jpg')).toBeOnTheScreen();
   });
 

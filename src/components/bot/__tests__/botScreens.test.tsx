@@ -5,7 +5,6 @@ import { buildBotJob, buildBotJobPreview, buildEmployee, EMPLOYEE_ID } from '@te
 import { fakeSocket } from '@tests/fakes/socket';
 import { buildErrorBody, buildPage, defaultHttpMock, httpMock, listRequestBodies, matchPath } from '@tests/httpMock';
 import { fillField, pickDate, pressButton, renderApp } from '@tests/renderApp';
-
 import type { PayrollGap } from '@/generated';
 
 const EMPLOYEES_PATH = matchPath(`${COMPANY_PATH}/employees`);
@@ -144,7 +143,7 @@ test('moves the card from queued to done', async () => {
   expect(await screen.findByText('To pay: 41,569.58 ₽')).toBeOnTheScreen();
 });
 
-test('words the error of a failed job and retries it', async () => {
+test('shows the error of a failed job and retries it', async () => {
   const botJob = buildBotJob({
     state: 'failed',
     error: 'payroll_gap_income',

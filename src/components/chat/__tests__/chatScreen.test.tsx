@@ -5,7 +5,7 @@ import { buildMessage, buildMessagePage, buildTimestamp } from '@tests/builders/
 import { createFakeFilePicker, createFakeFileStore } from '@tests/fakes/files';
 import { fakeSocket } from '@tests/fakes/socket';
 import { buildErrorBody, buildPage, httpMock, matchPath } from '@tests/httpMock';
-import { fillField, pressButton, renderApp, setServerReachable } from '@tests/renderApp';
+import { fillField, pressButton, renderApp, selectOption, setServerReachable } from '@tests/renderApp';
 import * as Clipboard from 'expo-clipboard';
 import { useReducedMotion } from 'react-native-reanimated';
 import { EMPTY_DRAFT } from '@/domain/chat/draft';
@@ -286,7 +286,7 @@ describe('sending', () => {
     await pressButton('Due date');
     await pressButton(/^Tomorrow/);
     await pressButton('Topic');
-    await userEvent.press(screen.getByRole('radio', { name: 'Tax' }));
+    await selectOption('Tax');
     await sendText('Estimate the tax');
     await findStatus('Sent');
     const taskDue = addDays(getToday('Europe/Moscow'), 1);

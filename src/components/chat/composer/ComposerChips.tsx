@@ -10,7 +10,7 @@ import { Chip, ChipRow } from '@/ui/Chip';
 import { OptionChip } from './OptionChip';
 import { type DraftProps, TaskChips } from './TaskChips';
 
-/** The options of the message. The Bot and Create chips give way once a task or files have options to show. */
+/** The options of the message. The Bot and Create chips are hidden while the draft is a task or has files. */
 export function ComposerChips({ draft, onChange }: DraftProps) {
   const { t } = useTranslation();
   const company = useCurrentCompany();

@@ -1,7 +1,7 @@
 import type { OutboxEntry } from '@/domain/chat/outbox';
 import type { MessageResponse } from '@/generated';
 
-/** What a row can ask of the chat. The object is stable, so that it never makes a row render. */
+/** The callbacks of a row. The object is stable, so that it never makes a row render. */
 export interface MessageActions {
   openMessageMenu: (message: MessageResponse) => void;
   openEntryMenu: (entry: OutboxEntry) => void;

@@ -3,7 +3,6 @@ import { COMPANY_PATH } from '@tests/builders/accounts';
 import { pressButton, renderApp } from '@tests/renderApp';
 import { router } from 'expo-router';
 import { AccessibilityInfo } from 'react-native';
-
 import { useSessionStore } from '@/state/session';
 import { showSuccess } from '@/ui/feedback';
 

@@ -1,8 +1,8 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildCompany, buildMembership, buildUser, COMPANY_ID, COMPANY_PATH } from '@tests/builders/accounts';
 import { fakeSocket } from '@tests/fakes/socket';
 import { buildErrorBody, buildPage, httpMock, listRequestBodies, matchPath } from '@tests/httpMock';
-import { fillField, pressButton, renderApp } from '@tests/renderApp';
+import { fillField, pressButton, renderApp, selectOption } from '@tests/renderApp';
 
 const MEMBERSHIPS_PATH = `${COMPANY_PATH}/memberships`;
 const ALL_ROLES = ['owner', 'employee', 'manager', 'primary', 'payroll', 'tax'];
@@ -33,7 +33,7 @@ describe('onboarding', () => {
     await fillField('INN', inn);
     await fillField('Company name', 'Zerno');
     await pressButton('Industry');
-    await userEvent.press(screen.getByRole('radio', { name: 'Catering' }));
+    await selectOption('Catering');
     await fillField('Number of employees', '5');
     await fillField('Operations a month', '1 200');
     await pressButton('Send the application');
@@ -67,6 +67,15 @@ describe('onboarding', () => {
     expect(await screen.findByText('4,000 ₽ a month')).toBeOnTheScreen();
   });
 
+  test('saves a correction of a pending application', async () => {
+    httpMock.onPatch(COMPANY_PATH).reply(200, buildCompany('owner', { state: 'pending' }));
+    await renderApp(`${COMPANY_PATH}/pending`, { company: { state: 'pending' } });
+    await pressButton('Correct the details');
+    await fillField('Company name', 'Zerno');
+    await pressButton('Save');
+    await expectRequest('patch', COMPANY_PATH, { name: 'Zerno', inn: '7801234564' });
+  });
+
   test('leaves the pending screen at activation', async () => {
     await renderApp(`${COMPANY_PATH}/pending`, { company: { state: 'pending' } });
     await screen.findByText('A manager will contact you');
@@ -93,6 +102,23 @@ describe('Company tab', () => {
     await pressButton('Olga Kim, Personal manager');
     expect(screen.getByText('+7 900 000-00-01')).toBeOnTheScreen();
   });
+});
+
+test('the picker opens the chat of the chosen company', async () => {
+  await renderApp('/companies');
+  await pressButton(/Zerno Coffee/);
+  expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
+});
+
+test('an unknown path leads to the chat', async () => {
+  await renderApp('/unknown');
+  expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
+});
+
+test('the details of a sole trader have no KPP', async () => {
+  await renderApp(`${COMPANY_PATH}/details`, { company: { legalForm: 'sole' } });
+  await screen.findByText('OKTMO');
+  expect(screen.queryByText('KPP')).toBeNull();
 });
 
 describe('details editor', () => {
@@ -193,7 +219,7 @@ describe('manager', () => {
     await renderApp('/staff/members/new', { role: 'manager' });
     await fillField('Full name', 'Pavel Gromov');
     await fillField('Phone number', '+79000000001');
-    await userEvent.press(screen.getByRole('radio', { name: 'Tax' }));
+    await selectOption('Tax');
     await pressButton('Add to staff');
     expect(await screen.findByText(/^This is a client’s account/)).toBeOnTheScreen();
   });

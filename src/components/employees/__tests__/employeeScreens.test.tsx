@@ -112,3 +112,28 @@ test('names the wrong row of a workbook and offers no import', async () => {
   expect(screen.getByText('Column D is empty.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Import/ })).toBeNull();
 });
+
+test('records an absence', async () => {
+  await renderApp(`${SCREEN_PATH}/absence`);
+  await pickDate('First day', '2026-07-01');
+  await pickDate('Last day', '2026-07-14');
+  await pressButton('Save');
+  expect(listRequestBodies('post', `${API_PATH}/absences`)).toEqual([
+    { kind: 'annual', startDate: '2026-07-01', endDate: '2026-07-14' },
+  ]);
+});
+
+test('adds a payment for the month that the link names', async () => {
+  await renderApp(`${SCREEN_PATH}/entries/new?month=2026-02`);
+  await pickDate('Payment date', '2026-03-10');
+  await fillField('Gross amount, ₽', '50 000');
+  await pressButton('Save');
+  expect(listRequestBodies('post', `${API_PATH}/payroll-entries`)).toMatchObject([
+    { accrualMonth: '2026-02', grossKopecks: 50_000_00 },
+  ]);
+});
+
+test('asks for the salary before it fills missing months', async () => {
+  await renderApp(`${SCREEN_PATH}/fill?months=2026-02`);
+  expect(await screen.findByText('The salary is not set')).toBeOnTheScreen();
+});

@@ -3,7 +3,6 @@ import { COMPANY_ID, COMPANY_PATH } from '@tests/builders/accounts';
 import { fakeSocket } from '@tests/fakes/socket';
 import { buildErrorBody, buildPage, httpMock, matchPath } from '@tests/httpMock';
 import { fillField, pressButton, renderApp } from '@tests/renderApp';
-
 import type { IntegrationResponse } from '@/generated';
 
 const PATH = `${COMPANY_PATH}/integrations`;

@@ -1,9 +1,8 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { COMPANY_PATH } from '@tests/builders/accounts';
 import { buildArticle } from '@tests/builders/knowledge';
 import { buildPage, httpMock, listRequestBodies, matchPath } from '@tests/httpMock';
-import { fillField, pressButton, renderApp } from '@tests/renderApp';
-
+import { fillField, pressButton, renderApp, selectOption } from '@tests/renderApp';
 import { i18n } from '@/i18n';
 import { useSessionStore } from '@/state/session';
 import { MAX_CACHE_BYTES } from '@/storage/UserStorage';
@@ -75,7 +74,7 @@ test('the owner of a pending company can only read', async () => {
 
 test('the editor refuses half a translation', async () => {
   await renderApp('/articles/new', { role: 'manager' });
-  await userEvent.press(await screen.findByRole('radio', { name: 'Taxes' }));
+  await selectOption('Taxes');
   await fillField('Russian title', 'Патент');
   await fillField('Russian text', 'Текст');
   await fillField('English title', 'Patent');
@@ -91,4 +90,20 @@ test('deleting an article asks first', async () => {
   expect(httpMock.history.delete).toHaveLength(0);
   await pressButton('Delete');
   expect(httpMock.history.delete).toHaveLength(1);
+});
+
+test('a category lists only its own articles', async () => {
+  const taxArticle = buildArticle({ id: 'article-2', category: 'taxes', title: 'Patent' });
+  httpMock.onGet(ARTICLES_PATH).reply(200, buildPage([buildArticle(), taxArticle]));
+  await renderApp('/knowledge');
+  await pressButton(/^Taxes/);
+  await screen.findByRole('heading', { name: 'Taxes' });
+  expect(screen.getByText('Patent')).toBeOnTheScreen();
+  expect(screen.queryByText('Vacation pay')).toBeNull();
+});
+
+test('the editor starts from the stored source of an article', async () => {
+  httpMock.onGet(`${ARTICLE_PATH}/source`).reply(200, buildArticle({ title: 'Отпускные' }));
+  await renderApp(`${ARTICLE_PATH}/edit`, { role: 'manager' });
+  expect(await screen.findByLabelText('Russian title')).toHaveDisplayValue('Отпускные');
 });

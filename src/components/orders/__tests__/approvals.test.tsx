@@ -5,7 +5,6 @@ import { buildOrder } from '@tests/builders/orders';
 import { fakeSocket } from '@tests/fakes/socket';
 import { buildErrorBody, buildPage, httpMock, listRequestBodies } from '@tests/httpMock';
 import { fillField, pressButton, renderApp, setServerReachable } from '@tests/renderApp';
-
 import type { OrderDetails } from '@/generated';
 
 const ORDER_SCREEN = `${COMPANY_PATH}/orders/order-1`;

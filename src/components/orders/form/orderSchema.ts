@@ -1,6 +1,5 @@
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
-
 import { optionalFileSchema } from '@/components/files/FileField';
 import {
   ACCOUNT_PATTERN,
@@ -65,7 +64,7 @@ const bankSchema = z
 
 export const orderSchema = z.intersection(fieldsSchema, bankSchema);
 
-export type OrderValues = z.input<typeof orderSchema>;
+type OrderValues = z.input<typeof orderSchema>;
 export type OrderOutput = z.output<typeof orderSchema>;
 export type OrderFormState = UseFormReturn<OrderValues, unknown, OrderOutput>;
 

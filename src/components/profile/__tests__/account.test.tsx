@@ -1,11 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildCompany, buildUser, COMPANY_ID, COMPANY_PATH } from '@tests/builders/accounts';
 import { buildLocalFile, buildMedia } from '@tests/builders/documents';
 import { createFakeFilePicker } from '@tests/fakes/files';
 import { fakeSocket } from '@tests/fakes/socket';
 import { buildErrorBody, buildPage, httpMock, listRequestBodies } from '@tests/httpMock';
-import { fillField, pressButton, renderApp, setServerReachable } from '@tests/renderApp';
+import { fillField, pressButton, renderApp, selectOption, setServerReachable } from '@tests/renderApp';
 import { listDevices } from '@/generated';
 import { buildThreadKey } from '@/state/chat/services';
 import { buildCompanyKey } from '@/state/companies';
@@ -186,7 +186,7 @@ describe('profile', () => {
     httpMock.onPatch('/me').reply(200, buildUser('owner', { language: 'ru' }));
     await renderApp('/profile');
     await pressButton(/Language/);
-    await userEvent.press(screen.getByRole('radio', { name: 'Русский' }));
+    await selectOption('Русский');
     expect(await screen.findByText('Устройства')).toBeOnTheScreen();
     expect(listRequestBodies('patch', '/me')).toContainEqual({ language: 'ru' });
   });
@@ -199,6 +199,26 @@ describe('profile', () => {
     await pressButton('Get a code');
     await fillField('Code', '012345');
     expect(await screen.findByRole('button', { name: /anna@example.com/ })).toBeOnTheScreen();
+  });
+
+  test('shows a changed name', async () => {
+    httpMock
+      .onPatch('/me', { displayName: 'Pavel Orlov' })
+      .reply(200, buildUser('owner', { displayName: 'Pavel Orlov' }));
+    await renderApp('/profile');
+    await pressButton(/Pavel Gromov/);
+    await fillField('Your name', 'Pavel Orlov');
+    await pressButton('Save');
+    expect(await screen.findByRole('button', { name: /Pavel Orlov/ })).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['manager', 1],
+    ['tax', 0],
+  ])('shows the role %s %i links to the staff list', async (role, expectedCount) => {
+    await renderApp('/staff/profile', { role });
+    await screen.findByText('Devices');
+    expect(screen.queryAllByRole('button', { name: 'Staff' })).toHaveLength(expectedCount);
   });
 
   test('uploads a picked photo', async () => {

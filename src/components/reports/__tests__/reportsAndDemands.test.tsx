@@ -1,11 +1,11 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { COMPANY_PATH } from '@tests/builders/accounts';
 import { buildLocalFile, buildMedia } from '@tests/builders/documents';
 import { buildDemand, buildReport } from '@tests/builders/notices';
 import { createFakeFilePicker } from '@tests/fakes/files';
 import { fakeSocket } from '@tests/fakes/socket';
 import { buildPage, httpMock, listRequestBodies, matchPath } from '@tests/httpMock';
-import { fillField, pickDate, pressButton, renderApp } from '@tests/renderApp';
+import { fillField, pickDate, pressButton, renderApp, selectOption } from '@tests/renderApp';
 
 const REPORTS_PATH = `${COMPANY_PATH}/reports`;
 const DEMANDS_PATH = `${COMPANY_PATH}/demands`;
@@ -42,8 +42,17 @@ describe('reports', () => {
     await renderApp(ARCHIVE_PATH);
     await screen.findByText('VAT return');
     await pressButton('All types');
-    await userEvent.press(screen.getByRole('radio', { name: 'Statistics' }));
+    await selectOption('Statistics');
     expect(await screen.findByText('Nothing found')).toBeOnTheScreen();
+  });
+
+  test('retracts a report after a confirmation', async () => {
+    httpMock.onGet('/reports/report-1').reply(200, buildReport());
+    httpMock.onDelete('/reports/report-1').reply(200, buildReport({ media: null }));
+    await renderApp(`${REPORTS_PATH}/report-1`, { role: 'tax' });
+    await pressButton('Retract the report');
+    await pressButton('Retract');
+    expect(await screen.findByText('Report retracted')).toBeOnTheScreen();
   });
 
   test('shows no form to the owner', async () => {

@@ -6,7 +6,7 @@ import { buildMessage } from '@tests/builders/messages';
 import { createFakeFilePicker } from '@tests/fakes/files';
 import { fakeSocket } from '@tests/fakes/socket';
 import { buildErrorBody, buildPage, httpMock, listRequestBodies, matchPath } from '@tests/httpMock';
-import { fillField, pressButton, renderApp, setServerReachable } from '@tests/renderApp';
+import { fillField, pressButton, renderApp, selectOption, setServerReachable } from '@tests/renderApp';
 
 const AGENDA_PATH = `${COMPANY_PATH}/agenda`;
 const CAMERA_LABEL = 'Take a photo: Act from CleanPro';
@@ -69,6 +69,16 @@ describe('answer', () => {
     await screen.findByText('Act from CleanPro');
     expect(screen.queryByLabelText(CAMERA_LABEL)).not.toBeOnTheScreen();
   });
+});
+
+test('the list filters requests by status', async () => {
+  httpMock
+    .onGet(`${COMPANY_PATH}/document-requests?state=cancelled`)
+    .reply(200, buildPage([buildRequest({ state: 'cancelled' })]));
+  await renderApp(`${COMPANY_PATH}/requests`);
+  await pressButton('Any status');
+  await selectOption('Withdrawn');
+  expect(await screen.findByText('Act from CleanPro')).toBeOnTheScreen();
 });
 
 describe('staff', () => {

@@ -1,7 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildAttachmentDetails } from '@tests/builders/documents';
 import { buildErrorBody, buildPage, httpMock, listRequestBodies } from '@tests/httpMock';
-import { fillField, pickDate, pressButton, renderApp, setServerReachable } from '@tests/renderApp';
+import { fillField, pickDate, pressButton, renderApp, selectOption, setServerReachable } from '@tests/renderApp';
 
 const INVOICE = buildAttachmentDetails();
 const INVOICE_URL = `/attachments/${INVOICE.id}`;
@@ -34,7 +34,7 @@ test('shows how many documents await review', async () => {
 
 test('accepts a document with its details and moves to the next', async () => {
   await openReview();
-  await userEvent.press(await screen.findByRole('radio', { name: 'Invoice' }));
+  await selectOption('Invoice');
   await fillField('Counterparty', ' Arabica Trade ');
   await fillField('Amount, ₽', '12 500,50');
   await pickDate('Document date', '2026-12-28');
@@ -86,7 +86,7 @@ test('refuses an ambiguous amount', async () => {
   expect(await screen.findByText(/Enter an amount such as/)).toBeOnTheScreen();
 });
 
-test('shows the review of a faster colleague and keeps the typed values', async () => {
+test('shows a concurrent review and keeps the typed values', async () => {
   await openReview();
   await fillField('Counterparty', 'Arabica Trade');
   httpMock.onPatch(INVOICE_URL).reply(409, buildErrorBody('review_outdated'));

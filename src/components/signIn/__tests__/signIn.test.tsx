@@ -1,9 +1,8 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildCompany, buildUser } from '@tests/builders/accounts';
 import { createFakeAdapters } from '@tests/fakes/adapters';
 import { buildErrorBody, buildPage, httpMock, listRequestBodies } from '@tests/httpMock';
-import { fillField, pressButton, renderApp } from '@tests/renderApp';
-
+import { fillField, pressButton, renderApp, selectOption } from '@tests/renderApp';
 import { i18n } from '@/i18n';
 import { useLanguageStore } from '@/state/language';
 
@@ -58,7 +57,7 @@ test('offers the code field to SMS autofill', async () => {
   expect((await screen.findByLabelText('Code')).props.autoComplete).toMatch(/^(sms-otp|one-time-code)$/);
 });
 
-test('clears a wrong code and says so', async () => {
+test('clears a wrong code and shows the error', async () => {
   httpMock.onPost('/auth/verify').reply(401, buildErrorBody('code_wrong'));
   await requestCode();
   await fillField('Code', '111111');
@@ -113,7 +112,7 @@ test('deletes the token that an earlier installation left in the keychain', asyn
 test('keeps a language that was chosen before sign-in after a restart', async () => {
   await renderApp('/', { role: null });
   await pressButton('Language');
-  await userEvent.press(screen.getByRole('radio', { name: 'Русский' }));
+  await selectOption('Русский');
   screen.unmount();
   useLanguageStore.setState(useLanguageStore.getInitialState());
   await i18n.changeLanguage('en');

@@ -1,8 +1,8 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildCompany, COMPANY_ID } from '@tests/builders/accounts';
 import { fakeSocket } from '@tests/fakes/socket';
 import { buildErrorBody, buildPage, httpMock } from '@tests/httpMock';
-import { fillField, pressButton, renderApp, setServerReachable } from '@tests/renderApp';
+import { fillField, pressButton, renderApp, selectOption, setServerReachable } from '@tests/renderApp';
 
 const PATH = '/staff/clients';
 
@@ -21,7 +21,7 @@ test('lists pending companies under the New filter', async () => {
   const pendingCompany = buildCompany('manager', { state: 'pending' });
   httpMock.onGet('/companies?state=pending').reply(200, buildPage([pendingCompany]));
   await renderApp(PATH, { role: 'manager' });
-  await userEvent.press(await screen.findByRole('radio', { name: 'New' }));
+  await selectOption('New');
   expect(await screen.findByText('New · assign a team')).toBeOnTheScreen();
 });
 

@@ -2,7 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { buildUser, COMPANY_PATH } from '@tests/builders/accounts';
 import { buildMessage } from '@tests/builders/messages';
 import { buildErrorBody, buildPage, httpMock, listRequestBodies, matchPath } from '@tests/httpMock';
-import { fillField, pressButton, renderApp } from '@tests/renderApp';
+import { fillField, pressButton, renderApp, selectOption } from '@tests/renderApp';
 
 describe('tasks', () => {
   const task = {
@@ -44,7 +44,7 @@ describe('tasks', () => {
   test('reassigns a task', async () => {
     await renderTasks();
     await pressButton(/Calculate the bonus/);
-    await userEvent.press(screen.getByRole('radio', { name: 'Tax' }));
+    await selectOption('Tax');
     await screen.findByText('Task reassigned');
     expect(listRequestBodies('patch', taskPath)).toEqual([{ assigneeRole: 'tax' }]);
   });
@@ -99,7 +99,7 @@ describe('team notes', () => {
     expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
   });
 
-  test('shows the owner that the notes are not for them', async () => {
+  test('denies the owner access', async () => {
     httpMock.onGet(notesPath).reply(403, buildErrorBody('team_required'));
     await renderApp(`${COMPANY_PATH}/notes`);
     expect(await screen.findByText('No access')).toBeOnTheScreen();

@@ -1,16 +1,13 @@
 import { randomUUID } from 'node:crypto';
-
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { COMPANY_ID } from '@tests/builders/accounts';
 import { buildLocalFile } from '@tests/builders/documents';
 import { buildMessage, buildThread } from '@tests/builders/messages';
 import { createFakeFileStore } from '@tests/fakes/files';
-
 import { type Thread, trimThread } from '@/domain/chat/thread';
 import { AppError } from '@/domain/errors';
 import { UserFiles } from '@/storage/UserFiles';
 import { MAX_CACHE_BYTES, UserStorage } from '@/storage/UserStorage';
-
 import { Outbox } from '../Outbox';
 
 const PHOTO = buildLocalFile();
@@ -103,7 +100,7 @@ test('marks a message as failed when its file copy is missing', async () => {
   expect(listEntries()).toMatchObject([{ error: { code: 'file_missing', fileIndex: 0 } }]);
 });
 
-test('keeps the order across a retry and a restart, and passes over a refused message', async () => {
+test('keeps the order across a retry and a restart, and skips a refused message', async () => {
   uploadFile.mockRejectedValueOnce(buildError('server_unavailable', 503));
   const firstRun = await startOutbox({ isConnected: false });
   await firstRun.enqueueMessage('A', { files: [PHOTO] });
@@ -200,7 +197,7 @@ test('resumes the queue of an expired session only for the same user', async () 
   expect(listSentBodies()).toEqual(['A']);
 });
 
-test('survives beside the caches of 40 companies with 2,000 messages each', async () => {
+test('keeps its entries beside the caches of 40 companies with 2,000 messages each', async () => {
   const { storage, enqueueMessage, stopOutbox } = await startOutbox({ isConnected: false });
   await enqueueMessage('A', { files: [PHOTO] });
   const messages = Array.from({ length: 2000 }, (_, index) => buildMessage(index, 'owner', { body: 'я'.repeat(4000) }));

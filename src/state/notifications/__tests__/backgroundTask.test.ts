@@ -63,7 +63,7 @@ describe('after the first run', () => {
     ],
     ['demand', { demand: buildDemand(), body: 'Rent' }, 'Regulator demand: Rent', `${COMPANY_PATH}/demands/demand-1`],
     ['report', { report: buildReport() }, 'Report filed: VAT return · Q4 2026', `${COMPANY_PATH}/reports/report-1`],
-  ])('words a push of kind %s and links it to its item', async (kind, fields, body, path) => {
+  ])('formats a push of kind %s and links it to its item', async (kind, fields, body, path) => {
     const pushes = await runTask([buildNotification(buildMessage(1, 'primary', fields), { kind })]);
     expect(pushes).toMatchObject([{ kind, title: 'Zerno Coffee', body, path }]);
   });

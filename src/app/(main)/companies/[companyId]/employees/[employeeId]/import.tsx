@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
-
 import { goBack, Screen } from '@/components/common/Screen';
 import { EmployeeLoader, type EmployeeProps } from '@/components/employees/EmployeeLoader';
 import { ImportPreview } from '@/components/employees/ImportPreview';
 import { FileSourceSheet } from '@/components/files/FileSourceSheet';
 import { useFilePicker } from '@/components/files/useFilePicker';
 import { getErrorText } from '@/i18n/errors';
-import { useShareDownload } from '@/state/files';
 import { useImportEntries } from '@/state/payroll/entries';
+import { useShareDownload } from '@/state/sharing';
 import { ActionBar } from '@/ui/ActionBar';
 import { Button } from '@/ui/Button';
 import { ListSkeleton } from '@/ui/ListSkeleton';
