@@ -21,7 +21,10 @@ from ajour.schemas.chat import SendMessageRequest
 async def send_message(
     session: AsyncSession, access: CompanyAccess, request: SendMessageRequest, *, now: datetime
 ) -> Message:
-    """Append the user's message. A repeated `client_temp_id` returns the stored message and changes nothing."""
+    """Append the user's message. A repeated `client_temp_id` returns the stored message and changes nothing.
+
+    Plain text normally bypasses this function, so a new rule for it also belongs in `send_queue.build_batch_statement`.
+    """
     await lock_company(session, access.company)
     # The lock's previous holder may have removed the user or changed their role.
     access = await get_company_access(session, access.company.id, access.user, Permission.MEMBER)

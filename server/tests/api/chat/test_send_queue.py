@@ -3,7 +3,7 @@ from contextlib import asynccontextmanager
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import delete, text
+from sqlalchemy import delete
 
 from ajour.core.chat.send_queue import SendQueue
 from ajour.db.companies import Company, Membership
@@ -14,8 +14,6 @@ from ajour.domain.roles import Role
 from ajour.schemas.chat import SendMessageRequest
 from tests.support.chat import fetch_messages, list_bodies
 from tests.support.network import TIMEOUT_SECONDS
-
-LOCK_WAITERS = text("SELECT 1 FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))")
 
 
 @pytest.fixture
@@ -104,11 +102,10 @@ async def test_locked_row_delays_only_its_company(
     assert len({message.created_at for message in await asyncio.gather(*delayed_sends)}) == send_count
 
 
-async def test_member_removed_during_the_lock_wait_cannot_send(submit_message, services, company, owner):
+async def test_member_removed_during_the_lock_wait_cannot_send(submit_message, services, database, company, owner):
     async with lock_row(services, company) as session:
         send = submit_message(owner, company)
-        while not send.done() and not await session.scalar(LOCK_WAITERS):
-            await asyncio.wait([send], timeout=0.01)
+        await database.wait_for_blocked_query()
         await session.execute(delete(Membership))
     with pytest.raises(NotFoundError):
         await send

@@ -128,14 +128,17 @@ describe('reading', () => {
     expect(await screen.findByText('Message 90')).toBeOnTheScreen();
   });
 
-  test('shows the cached messages and the draft after a start without the network', async () => {
+  test.each([
+    ['fails', () => httpMock.onAny().networkError()],
+    ['hangs', () => httpMock.onAny().reply(() => new Promise(() => undefined))],
+  ])('shows the cached messages and the draft at a start when the network %s', async (_, mockNetwork) => {
     serveThread([buildMessage(1)]);
     await renderApp(CHAT_PATH);
     await screen.findByText('Message 1');
     await fillField('Message', 'Unfinished');
     await screen.unmountAsync();
     httpMock.resetHandlers();
-    httpMock.onAny().networkError();
+    mockNetwork();
     await renderApp(CHAT_PATH);
     expect(await screen.findByText('Message 1')).toBeOnTheScreen();
     expect(await screen.findByDisplayValue('Unfinished')).toBeOnTheScreen();
