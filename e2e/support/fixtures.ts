@@ -21,6 +21,16 @@ async function createSession(request: APIRequestContext, identifier: string): Pr
   return response.json();
 }
 
+/** Returns the stored entries of a device that is signed in as `identifier`, or signed out if that is null. */
+export async function buildLocalStorage(request: APIRequestContext, identifier: string | null) {
+  const entries = [{ name: API_URL_KEY, value: API_URL }];
+  if (identifier) {
+    const { token, user } = await createSession(request, identifier);
+    entries.push({ name: TOKEN_KEY, value: token }, { name: 'ajour:v1:signedInUser', value: JSON.stringify(user) });
+  }
+  return entries;
+}
+
 export const test = base.extend<Fixtures>({
   company: async ({ request }, provide) => {
     const company = await (await request.post(`${API_URL}/dev/companies`, { failOnStatusCode: true })).json();
@@ -31,14 +41,7 @@ export const test = base.extend<Fixtures>({
     const pages: Page[] = [];
     const pageErrors: Error[] = [];
     await provide(async (identifier, path = '/', options = {}) => {
-      const localStorage = [{ name: API_URL_KEY, value: API_URL }];
-      if (identifier) {
-        const { token, user } = await createSession(request, identifier);
-        localStorage.push(
-          { name: TOKEN_KEY, value: token },
-          { name: 'ajour:v1:signedInUser', value: JSON.stringify(user) },
-        );
-      }
+      const localStorage = await buildLocalStorage(request, identifier);
       const storageState = { cookies: [], origins: [{ origin: APP_URL, localStorage }] };
       const page = await (await browser.newContext({ ...options, storageState })).newPage();
       pages.push(page);
