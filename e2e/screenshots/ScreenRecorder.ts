@@ -48,7 +48,10 @@ export class ScreenRecorder {
       for (const colorScheme of this.colorSchemes) {
         await this.page.emulateMedia({ colorScheme });
         await this.waitUntilStable();
-        await this.page.screenshot({ path: `${this.pathPrefix}.${state}.${colorScheme}.${viewport.width}.png` });
+        await this.page.screenshot({
+          path: `${this.pathPrefix}.${state}.${colorScheme}.${viewport.width}.png`,
+          animations: 'disabled',
+        });
         if (viewportIndex === 0) defects.push(...(await this.findAxeViolations()));
       }
       this.colorSchemes.reverse();

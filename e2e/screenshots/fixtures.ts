@@ -1,5 +1,8 @@
 import type { Page } from '@playwright/test';
 
+import type { Role } from '@/generated';
+
+import { API_URL } from '../support/environment';
 import { buildLocalStorage, test as base } from '../support/fixtures';
 import type { RouteEntry } from './routes';
 import { COFFEE_SHOP_ID, IDENTIFIERS, PENDING_COMPANY_ID, resolvePath } from './sampleData';
@@ -13,6 +16,11 @@ interface Account {
   companyId: string;
 }
 
+interface EmptyCompany {
+  id: string;
+  identifiers: Record<Role, string>;
+}
+
 interface Fixtures {
   /** Signs the page in. API responses can then be arranged before `loadScreen` navigates to the route. */
   prepareScreen: (
@@ -21,7 +29,16 @@ interface Fixtures {
   ) => Promise<{ page: Page; recorder: ScreenRecorder; loadScreen: () => Promise<void> }>;
 }
 
-export const test = base.extend<Fixtures, { workerPage: Page }>({
+export const test = base.extend<Fixtures, { workerPage: Page; emptyCompany: EmptyCompany }>({
+  // One company per test would fill the manager's lists.
+  emptyCompany: [
+    async ({ workerPage }, provide) => {
+      const response = await workerPage.request.post(`${API_URL}/dev/companies`, { failOnStatusCode: true });
+      await provide(await response.json());
+    },
+    { scope: 'worker' },
+  ],
+
   // The tests of a worker share one page, so that Chromium compiles the bundle once.
   workerPage: [
     async ({ browser }, provide, { project }) => {

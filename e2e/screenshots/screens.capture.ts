@@ -44,7 +44,10 @@ for (const entry of ROUTES) {
     await captureLoadedState(recorder, 'data');
 
     for (const [name, getLabel] of Object.entries(entry.sheets ?? {})) {
-      await page.getByRole('button', { name: getLabel(getTexts()) }).last().tap();
+      await page
+        .getByRole('button', { name: getLabel(getTexts()) })
+        .last()
+        .tap();
       await expect(page.getByRole('dialog')).toBeVisible();
       await captureLoadedState(recorder, `sheet-${name}`);
       await page.getByRole('dialog').getByLabel(getTexts().common.close, { exact: true }).tap();
@@ -65,8 +68,8 @@ for (const entry of ROUTES) {
   });
 
   if (empty) {
-    test(`${route} without data`, async ({ prepareScreen, company }) => {
-      const newAccount = { identifier: company.identifiers[entry.login as Role], companyId: company.id };
+    test(`${route} without data`, async ({ prepareScreen, emptyCompany }) => {
+      const newAccount = { identifier: emptyCompany.identifiers[entry.login as Role], companyId: emptyCompany.id };
       const { recorder, loadScreen } = await prepareScreen(entry, empty === 'newCompany' ? newAccount : undefined);
       if (empty !== 'newCompany') await recorder.api.serveEmptyPages(empty);
       await loadScreen();

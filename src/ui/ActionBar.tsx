@@ -13,5 +13,5 @@ export function ActionBar({ children }: PropsWithChildren) {
 }
 
 const styles = StyleSheet.create({
-  bar: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md, borderTopWidth: 1 },
+  bar: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: spacing.md, borderTopWidth: 1 },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { fontFamilies, radius, spacing, type Tone, useColors } from './theme';
+import { useIsNarrow } from './useIsNarrow';
 
 const TONE_ICONS: Partial<Record<Tone, IconName>> = { warning: 'warning', error: 'error', success: 'approvals' };
 
@@ -20,12 +21,13 @@ interface BannerProps {
 
 export function Banner({ text, title, tone = 'info', icon, isFullWidth, children }: BannerProps) {
   const colors = useColors();
+  const variant = useIsNarrow() && isFullWidth ? 'caption' : 'body';
   return (
     <View style={[styles.banner, isFullWidth && styles.fullWidth, { backgroundColor: colors[`${tone}Background`] }]}>
       <Icon name={icon ?? TONE_ICONS[tone] ?? 'info'} size={20} color={tone} isFilled={!isFullWidth} />
       <View style={styles.content}>
-        <Text color={tone} role={tone === 'error' ? 'alert' : undefined}>
-          {title ? <Text color={tone} style={styles.title}>{`${title} `}</Text> : null}
+        <Text variant={variant} color={tone} role={tone === 'error' ? 'alert' : undefined}>
+          {title ? <Text variant={variant} color={tone} style={styles.title}>{`${title} `}</Text> : null}
           {text}
         </Text>
         {children}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
 import { spacing } from './theme';
 
-/** The first line of a chat card: its title, and its state on the right. */
+/** The first line of a chat card: its title, and its state on the right or, if both do not fit, below. */
 export function CardHeading({ title, badge }: { title: string; badge: ReactNode }) {
   return (
     <View style={styles.heading}>
@@ -17,6 +17,13 @@ export function CardHeading({ title, badge }: { title: string; badge: ReactNode 
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'space-between', gap: spacing.sm },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
   title: { flexShrink: 1 },
 });

@@ -65,6 +65,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
   },
   label: { flexShrink: 1 },
-  row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.md },
+  // The vertical margin cancels the part of the target that lies outside the pill.
+  row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.md, marginVertical: -spacing.xs },
   rowContent: { gap: spacing.sm, paddingHorizontal: spacing.md },
 });

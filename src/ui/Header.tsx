@@ -72,7 +72,14 @@ export function HeaderButton(props: IconButtonProps) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs, paddingVertical: 10 },
+  // A large title with a subtitle just fits the minimum height, so the height is the same on every tab.
+  bar: {
+    minHeight: 66,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
   barWithoutBack: { paddingLeft: spacing.md },
   titles: {
     flex: 1,

@@ -10,12 +10,20 @@ const TITLE_WIDTHS = ['80%', '65%', '90%', '70%'] as const;
 const PULSE_DURATION_MS = 800;
 
 export function ListSkeleton() {
+  return (
+    <View style={styles.skeleton}>
+      <SkeletonCard />
+    </View>
+  );
+}
+
+export function SkeletonCard() {
   const { t } = useTranslation();
   const opacity = useSharedValue(1);
   useEffect(() => opacity.set(withRepeat(withTiming(0.5, { duration: PULSE_DURATION_MS }), -1, true)), [opacity]);
 
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.skeleton}>
+    <View accessible role="progressbar" aria-label={t('common.loading')}>
       <RowCard>
         {TITLE_WIDTHS.map((width) => (
           <Animated.View key={width} style={[styles.row, { opacity }]}>

@@ -26,7 +26,7 @@ export function Segments<Value extends string>({ options, value, onChange }: Seg
             style={[
               styles.segment,
               { borderColor: colors.neutralBackground },
-              isSelected && { backgroundColor: colors.surface },
+              isSelected && { backgroundColor: colors.selectedSegment },
             ]}
           >
             <Text variant="label" color={isSelected ? 'text' : 'neutral'} align="center">

@@ -27,8 +27,10 @@ export interface TabBarProps {
 export function TabBar({ tabs, activeName, onSelect, centerButton }: TabBarProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  // The line separates the bar from a card of the same color that scrolls under it.
+  const themedStyle = { backgroundColor: colors.surface, boxShadow: `0 -1px 0 ${colors.divider}` };
   return (
-    <View role="navigation" style={[styles.bar, { backgroundColor: colors.surface, paddingBottom: insets.bottom }]}>
+    <View role="navigation" style={[styles.bar, themedStyle, { paddingBottom: insets.bottom }]}>
       {tabs.map((tab, index) => (
         <Fragment key={tab.name}>
           {index === tabs.length / 2 && centerButton ? <View style={styles.tab}>{centerButton}</View> : null}
@@ -65,7 +67,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
-    boxShadow: '0 -1px 6px rgba(0, 0, 0, 0.08)',
   },
   tab: {
     flex: 1,

@@ -11,5 +11,5 @@ export function Toolbar({ children }: PropsWithChildren) {
 
 const styles = StyleSheet.create({
   // The bottom padding covers the list's own top padding.
-  toolbar: { gap: spacing.sm, padding: spacing.md, paddingBottom: spacing.sm, marginBottom: -spacing.md, zIndex: 1 },
+  toolbar: { gap: spacing.md, padding: spacing.md, marginBottom: -spacing.md, zIndex: 1 },
 });

@@ -65,7 +65,7 @@ async def seed_document_requests(context: SeedContext) -> None:
 async def create_request(context: SeedContext, sample: SampleRequest, request_id: UUID, moment: datetime) -> None:
     last_month_end = context.today.replace(day=1) - timedelta(days=1)
     fields = DocumentRequestCreate(
-        title=f"{WORDING[sample.doc_type][0]} от «{sample.counterparty}»",
+        title=f"{WORDING[sample.doc_type][0]} от ООО «{sample.counterparty}»",
         doc_type=sample.doc_type,
         month=last_month_end,
         due_date=moment.date() + TERM,

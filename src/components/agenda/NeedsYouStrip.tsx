@@ -13,6 +13,7 @@ import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { fontFamilies, MIN_TARGET_SIZE, spacing, useColors } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
+import { useIsNarrow } from '@/ui/useIsNarrow';
 
 /** Counts the client's duties above the chat and opens the agenda. It is always there, so the chat never shifts. */
 export function NeedsYouStrip() {
@@ -23,6 +24,7 @@ export function NeedsYouStrip() {
   const queuedIds = useQueuedAnswerIds(company.id);
   const audience = hasPermission(company, 'team') ? 'team' : 'client';
   const duties = agenda && describeDuties(agenda, queuedIds);
+  const variant = useIsNarrow() ? 'caption' : 'body';
   const isDone = duties === '';
 
   return (
@@ -31,11 +33,13 @@ export function NeedsYouStrip() {
       style={[styles.strip, { backgroundColor: colors.surface, borderColor: colors.divider }]}
     >
       <Icon name={isDone ? 'approvals' : 'flag'} size={20} color={isDone ? 'success' : 'info'} isFilled />
-      <Text style={styles.text}>
+      <Text variant={variant} style={styles.text}>
         {isDone ? (
           t(`agenda.${audience}.doneTitle`)
         ) : (
-          <Text style={styles.title}>{t(`agenda.${audience}.title`) + (duties ? ': ' : '')}</Text>
+          <Text variant={variant} style={styles.title}>
+            {t(`agenda.${audience}.title`) + (duties ? ': ' : '')}
+          </Text>
         )}
         {duties}
       </Text>

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+
+import { PaymentRow } from '@/components/orders/PaymentRow';
 import { getToday } from '@/domain/dates';
 import { getOrderPath } from '@/domain/paths';
 import type { OrderResponse } from '@/generated';
-import { formatDate, formatMoney } from '@/i18n/format';
+import { formatDate } from '@/i18n/format';
 import { useCurrentCompany } from '@/state/companies';
 import { RowCard } from '@/ui/Card';
-import { Row } from '@/ui/Row';
-import { Text } from '@/ui/Text';
 
 export function OrderSection({ orders }: { orders: OrderResponse[] }) {
   const { t } = useTranslation();
@@ -16,14 +16,14 @@ export function OrderSection({ orders }: { orders: OrderResponse[] }) {
   return (
     <RowCard title={t('agenda.payments')}>
       {orders.map((order) => (
-        <Row
+        <PaymentRow
           key={order.id}
           title={order.payee}
-          subtitle={
+          caption={
             order.dueDate === today ? t('agenda.dueToday') : t('agenda.due', { date: formatDate(order.dueDate) })
           }
-          subtitleColor={order.dueDate === today ? 'error' : undefined}
-          trailing={<Text variant="strong">{formatMoney(order.amountKopecks)}</Text>}
+          captionColor={order.dueDate === today ? 'error' : undefined}
+          amountKopecks={order.amountKopecks}
           hasChevron
           onPress={() => router.push(getOrderPath(order))}
         />

@@ -12,6 +12,7 @@ import { useCurrentCompany } from '@/state/companies';
 import { useProfile } from '@/state/profile';
 import { Avatar } from '@/ui/Avatar';
 import { HeaderButton } from '@/ui/Header';
+import { useIsNarrow } from '@/ui/useIsNarrow';
 
 import { getAuthorName } from './message/authorName';
 
@@ -20,6 +21,7 @@ export function ChatFrame({ children }: PropsWithChildren) {
   const { t } = useTranslation();
   const company = useCurrentCompany();
   const { staff } = useProfile();
+  const isNarrow = useIsNarrow();
   const typingUser = useTypingUser(company.id);
   const subtitle = staff ? t('chat.staffSubtitle', { inn: company.inn }) : t('chat.clientSubtitle');
 
@@ -31,7 +33,7 @@ export function ChatFrame({ children }: PropsWithChildren) {
           typingUser ? t('chat.typing', { name: getFirstName(getAuthorName(typingUser.displayName)) }) : subtitle
         }
         hasBack={staff}
-        leading={!staff && <Avatar name={company.name} tone="header" size={40} />}
+        leading={!staff && !isNarrow && <Avatar name={company.name} tone="header" size={40} />}
         onTitlePress={staff ? undefined : () => router.push('/companies')}
         offlineText={t('chat.offline')}
         actions={

@@ -19,6 +19,7 @@ export function FormScreen<Values extends FieldValues, Output>(
   props: PropsWithChildren<FormScreenProps<Values, Output>>,
 ) {
   const { form, onSubmit, submitLabel, isSubmitDisabled, children, ...screenProps } = props;
+  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [barHeight, setBarHeight] = useState(0);
   const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control });
@@ -26,7 +27,7 @@ export function FormScreen<Values extends FieldValues, Output>(
   const isPreparingFiles = useIsPreparingFiles();
 
   return (
-    <Screen {...screenProps}>
+    <Screen offlineText={t('common.offlineForm')} {...screenProps}>
       <KeyboardAwareScrollView
         bottomOffset={barHeight + spacing.xl}
         keyboardShouldPersistTaps="handled"

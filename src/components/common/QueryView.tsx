@@ -7,6 +7,8 @@ import { ScreenNotice } from '@/ui/ScreenNotice';
 
 interface QueryViewProps<Data> {
   query: { data: Data | undefined; error: Error | null; refetch: () => unknown };
+  /** The loading state. By default that is a list that fills the screen. */
+  skeleton?: ReactNode;
   children: (data: Data) => ReactNode;
 }
 
@@ -22,11 +24,11 @@ export function getVisibleData<Data>({
 }
 
 /** Shows the data of `query`, or its loading or failure state. A failed refresh keeps the cached data visible. */
-export function QueryView<Data>({ query, children }: QueryViewProps<Data>): ReactNode {
+export function QueryView<Data>({ query, skeleton, children }: QueryViewProps<Data>): ReactNode {
   const data = getVisibleData(query);
   if (data !== undefined) return children(data);
   if (query.error) return <ErrorNotice error={query.error} onRetry={() => query.refetch()} />;
-  return <ListSkeleton />;
+  return skeleton ?? <ListSkeleton />;
 }
 
 export function ErrorNotice({ error, onRetry }: { error: unknown; onRetry: () => void }) {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { listTeamMembers } from '@/domain/memberships';
 import { getFirstName } from '@/domain/names';
@@ -14,14 +14,12 @@ import { SkeletonBlock } from '@/ui/ListSkeleton';
 import { Text } from '@/ui/Text';
 import { radius, spacing } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
+import { useIsNarrow } from '@/ui/useIsNarrow';
 import { useSheet } from '@/ui/useSheet';
 
 import { UserAvatar } from '../common/UserAvatar';
 import { ContactSheet } from './ContactSheet';
 import { describeMemberRole, formatMemberRole } from './memberRoles';
-
-// Below this width, or with larger text, four role names do not fit in a row.
-const MIN_FOUR_COLUMN_WIDTH = 350;
 
 export function TeamCard() {
   const { t } = useTranslation();
@@ -59,17 +57,17 @@ function TeamGrid({ companyId }: { companyId: string }) {
 function TeamMemberTile({ member }: { member: MembershipResponse }) {
   const { t } = useTranslation();
   const sheet = useSheet();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const { user, role, isSubstitute } = member;
   return (
-    <View style={{ width: width / fontScale < MIN_FOUR_COLUMN_WIDTH ? '50%' : '25%' }}>
+    <View style={{ width: isNarrow ? '50%' : '25%' }}>
       <Touchable
         aria-label={`${user.displayName}, ${formatMemberRole(member)}`}
         onPress={sheet.open}
         style={styles.tile}
       >
         <UserAvatar user={user} role={role} size={56} />
-        <Text variant="label" align="center" style={styles.name}>
+        <Text variant="label" numberOfLines={1} style={styles.name}>
           {getFirstName(user.displayName)}
         </Text>
         <Text variant="caption" color="textSecondary" align="center">
@@ -85,5 +83,5 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingBottom: spacing.md },
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm, marginHorizontal: -spacing.sm },
   tile: { alignItems: 'center', paddingVertical: spacing.xs, borderRadius: radius.control },
-  name: { marginTop: spacing.sm },
+  name: { maxWidth: '90%', marginTop: spacing.sm },
 });

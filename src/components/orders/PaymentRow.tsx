@@ -1,24 +1,29 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { formatMoney } from '@/i18n/format';
 import { Row, type RowProps } from '@/ui/Row';
 import { Text } from '@/ui/Text';
-import { spacing } from '@/ui/theme';
+import { type ColorName, spacing } from '@/ui/theme';
+import { useIsNarrow } from '@/ui/useIsNarrow';
 
-// Below this width, in points at font scale 1, the amount moves under the payee's name.
-const MIN_TWO_COLUMN_WIDTH = 350;
-
-interface PaymentRowProps extends Omit<RowProps, 'subtitle' | 'trailing'> {
+interface PaymentRowProps extends Omit<RowProps, 'subtitle' | 'subtitleColor' | 'trailing'> {
   caption: string;
+  captionColor?: ColorName;
   amountKopecks: number;
   badge?: ReactNode;
 }
 
 /** The layout of an order or a bank payment in a list. */
-export function PaymentRow({ caption, amountKopecks, badge, children, ...rowProps }: PaymentRowProps) {
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_TWO_COLUMN_WIDTH;
+export function PaymentRow({
+  caption,
+  captionColor = 'textSecondary',
+  amountKopecks,
+  badge,
+  children,
+  ...rowProps
+}: PaymentRowProps) {
+  const isNarrow = useIsNarrow();
   const figures = (
     <>
       <Text variant="strong">{formatMoney(amountKopecks)}</Text>
@@ -27,7 +32,7 @@ export function PaymentRow({ caption, amountKopecks, badge, children, ...rowProp
   );
   return (
     <Row {...rowProps} trailing={!isNarrow && figures}>
-      <Text variant="caption" color="textSecondary" numberOfLines={2}>
+      <Text variant="caption" color={captionColor} numberOfLines={2}>
         {caption}
       </Text>
       {children}

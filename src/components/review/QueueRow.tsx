@@ -13,6 +13,7 @@ export function QueueRow({ attachment, searchQuery }: { attachment: AttachmentDe
     <Row
       leading={<MediaThumbnail media={attachment} />}
       title={attachment.company.name}
+      titleLineCount={2}
       subtitle={attachment.fileName}
       hasChevron
       onPress={() => openReview(attachment, { source: 'queue', searchQuery })}

@@ -30,7 +30,9 @@ export function ClientRow({ company }: { company: CompanyListItem }) {
     >
       <Avatar name={company.name} />
       <View style={styles.texts}>
-        <Text variant="row">{company.name}</Text>
+        <Text variant="row" numberOfLines={2}>
+          {company.name}
+        </Text>
         <Text variant="caption" color="textSecondary" numberOfLines={1}>
           {getPreview(company, user.id)}
         </Text>

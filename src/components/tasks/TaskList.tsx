@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PagedList } from '@/components/common/PagedList';
-import { getMessagePath } from '@/domain/paths';
+import { getChatPath, getMessagePath } from '@/domain/paths';
 import { getTaskUrgency } from '@/domain/tasks';
 import type { TaskResponse } from '@/generated';
 import { useProfile } from '@/state/profile';
@@ -25,6 +25,11 @@ export function TaskList({ filter }: { filter: TaskFilter }) {
     if (filter.companyId) router.dismissTo(getMessagePath(companyId, id));
     else router.push(getMessagePath(companyId, id));
   };
+  const { companyId: chatCompanyId } = filter;
+  const chatAction =
+    chatCompanyId && !staff
+      ? { label: t('tasks.openChat'), onPress: () => router.dismissTo(getChatPath(chatCompanyId)) }
+      : undefined;
   const openActions = (task: TaskResponse) => {
     setSelectedTask(task);
     sheet.open();
@@ -46,6 +51,7 @@ export function TaskList({ filter }: { filter: TaskFilter }) {
           icon: 'task',
           title: t(filter.state === 'done' ? 'tasks.noDoneTasks' : 'tasks.noOpenTasks'),
           hint: t(staff ? 'tasks.emptyStaffHint' : 'tasks.emptyClientHint'),
+          action: chatAction,
         }}
       />
       {selectedTask && (

@@ -15,6 +15,7 @@ export const common = {
   yesterday: 'Yesterday',
   noConnection: 'No connection',
   offlineBanner: 'No connection. Showing saved data',
+  offlineForm: 'No connection. You cannot send this yet',
   offlineHint: 'This will load when you are back online.',
   loadFailed: 'Could not load',
   noAccess: 'No access',

@@ -34,7 +34,7 @@ export const employees = {
     fullNameHint: 'Surname first, as in the passport',
     position: 'Position',
     hireDate: 'Hire date',
-    inn: 'Personal tax ID (INN), optional',
+    inn: 'Personal INN (optional)',
     innLength: 'A personal INN has 12 digits',
     payroll: 'Payroll details',
     payrollHint: 'Optional. With them the bot also calculates the pay',

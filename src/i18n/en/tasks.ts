@@ -10,6 +10,7 @@ export const tasks = {
   assignee: 'Assigned to',
   close: 'Close task',
   reopen: 'Reopen task',
+  openChat: 'Open the chat',
   openInChat: 'Show in chat',
   closed: 'Task closed',
   reopened: 'Task reopened',

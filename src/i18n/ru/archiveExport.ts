@@ -1,6 +1,6 @@
 export const archiveExport = {
   title: 'Выгрузка архива',
-  offline: 'Нет связи. Для выгрузки нужен интернет',
+  offline: 'Нет связи. Скачать пока нельзя',
   presets: {
     lastMonth: 'Прошлый месяц',
     lastQuarter: 'Прошлый квартал',

@@ -21,7 +21,7 @@ export const notifications = {
     approved: 'Платёж согласован',
     rejected: 'Платёж отклонён',
     expired: 'Срок платежа истёк',
-    cancelled: 'Платёж отменён',
+    cancelled: 'Платёж отозван',
   },
   switches: {
     message: 'Новые сообщения',

@@ -4,7 +4,7 @@ export const profile = {
   settings: 'Настройки',
   work: 'Работа',
   deadlines: 'Сроки',
-  knowledge: 'База знаний',
+  knowledge: 'Справка',
   notifications: 'Уведомления',
   name: 'Имя',
   yourName: 'Ваши имя и фамилия',

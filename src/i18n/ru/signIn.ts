@@ -2,7 +2,7 @@ export const signIn = {
   slogan: 'Бухгалтерия\nв полном ажуре',
   features: {
     documents: { title: 'Снимите документ', hint: 'Он сразу у бухгалтера' },
-    payments: { title: 'Подтвердите платёж', hint: 'Мы его уже подготовили' },
+    payments: { title: 'Согласуйте платёж', hint: 'Мы его уже подготовили' },
     reports: { title: 'Остальное — на нас', hint: 'Отчёты, зарплата и налоги' },
   },
   kinds: { phone: 'Телефон', email: 'Почта' },

@@ -130,7 +130,7 @@ function useSendDraft(companyId: string, draftStore: DraftStore, onQueued: () =>
 }
 
 const styles = StyleSheet.create({
-  composer: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  composer: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   line: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   quote: { flex: 1 },
   attachButton: { marginHorizontal: -spacing.sm },

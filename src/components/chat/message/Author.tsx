@@ -17,7 +17,7 @@ export function AuthorLine({ message: { kind, author, authorRole } }: { message:
   const isBot = kind === 'bot';
   return (
     <View style={styles.line}>
-      <Text variant="caption" style={styles.name}>
+      <Text variant="caption" numberOfLines={1} style={styles.name}>
         {getAuthorName(isBot ? null : author?.displayName)}
       </Text>
       {isBot && <Badge tone="info" label={t('chat.bot')} />}

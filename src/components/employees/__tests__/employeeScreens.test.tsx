@@ -51,7 +51,7 @@ test('creates an employee from the required fields alone', async () => {
 
 test('refuses a 10-digit personal INN', async () => {
   await renderApp(`${SCREEN_PATH}/edit`);
-  await fillField('Personal tax ID (INN), optional', '7801234564');
+  await fillField('Personal INN (optional)', '7801234564');
   await pressButton('Save');
   expect(await screen.findByText('A personal INN has 12 digits')).toBeOnTheScreen();
 });

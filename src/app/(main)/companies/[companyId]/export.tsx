@@ -11,6 +11,7 @@ import { getToday } from '@/domain/dates';
 import { getCalendarPeriod } from '@/domain/periods';
 import { useExportSummary } from '@/state/archiveExport';
 import { useCurrentCompany } from '@/state/companies';
+import { SkeletonCard } from '@/ui/ListSkeleton';
 import { ScrollContent } from '@/ui/ScrollContent';
 
 export default function ExportScreen() {
@@ -28,7 +29,9 @@ export default function ExportScreen() {
         <ScrollContent>
           <ExportPeriodCard form={form} period={period} today={today} />
           {dateFrom <= dateTo && (
-            <QueryView query={summaryQuery}>{(summary) => <ExportContents summary={summary} />}</QueryView>
+            <QueryView query={summaryQuery} skeleton={<SkeletonCard />}>
+              {(summary) => <ExportContents summary={summary} />}
+            </QueryView>
           )}
         </ScrollContent>
         <ExportBar period={period} sizeBytes={summaryQuery.data?.sizeBytes ?? 0} />

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/common/Screen';
 import { TaskList } from '@/components/tasks/TaskList';
 import type { TaskFilter } from '@/state/tasks';
-import { Chip, ChipRow } from '@/ui/Chip';
+import { ChipRow } from '@/ui/Chip';
 import { RadioChips } from '@/ui/ChipGroup';
+import { HeaderButton } from '@/ui/Header';
 import { Toolbar } from '@/ui/Toolbar';
 
 const FILTERS = { mine: { isMine: true }, all: {}, done: { state: 'done' } } satisfies Record<string, TaskFilter>;
@@ -16,7 +17,15 @@ export default function StaffTasksScreen() {
   const { t } = useTranslation();
   const [filterName, setFilterName] = useState<FilterName>('mine');
   return (
-    <Screen isLarge hasBack={false} title={t('tasks.title')} subtitle={t('tasks.allClients')}>
+    <Screen
+      isLarge
+      hasBack={false}
+      title={t('tasks.title')}
+      subtitle={t('tasks.allClients')}
+      actions={
+        <HeaderButton icon="calendar" label={t('tasks.deadlines')} onPress={() => router.push('/staff/deadlines')} />
+      }
+    >
       <Toolbar>
         <ChipRow>
           <RadioChips
@@ -27,7 +36,6 @@ export default function StaffTasksScreen() {
             value={filterName}
             onChange={setFilterName}
           />
-          <Chip icon="calendar" label={t('tasks.deadlines')} onPress={() => router.push('/staff/deadlines')} />
         </ChipRow>
       </Toolbar>
       <TaskList filter={FILTERS[filterName]} />

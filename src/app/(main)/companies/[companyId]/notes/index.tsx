@@ -4,15 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
+import { TeamNoteRow } from '@/components/staff/TeamNoteRow';
 import type { TeamNoteResponse } from '@/generated';
-import { formatDay, joinParts } from '@/i18n/format';
 import { useCurrentCompany } from '@/state/companies';
 import { useDeleteTeamNote, useTeamNotes } from '@/state/teamNotes';
 import { Banner } from '@/ui/Banner';
 import { ConfirmSheet } from '@/ui/ConfirmSheet';
 import { HeaderButton } from '@/ui/Header';
-import { IconButton } from '@/ui/IconButton';
-import { Row } from '@/ui/Row';
 import { useSheet } from '@/ui/useSheet';
 
 export default function TeamNotesScreen() {
@@ -46,19 +44,10 @@ export default function TeamNotesScreen() {
           action: addAction,
         }}
         renderItem={(note) => (
-          <Row
-            title={note.body}
-            subtitle={joinParts(note.editor.displayName, formatDay(note.updatedAt))}
-            trailing={
-              <>
-                <IconButton
-                  icon="edit"
-                  label={t('staff.notes.edit')}
-                  onPress={() => router.push(`${editorPath}?noteId=${note.id}`)}
-                />
-                <IconButton icon="delete" label={t('staff.notes.delete')} onPress={() => confirmDeletion(note)} />
-              </>
-            }
+          <TeamNoteRow
+            note={note}
+            onEdit={() => router.push(`${editorPath}?noteId=${note.id}`)}
+            onDelete={() => confirmDeletion(note)}
           />
         )}
       />
