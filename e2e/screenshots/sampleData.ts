@@ -20,7 +20,7 @@ export const PENDING_COMPANY_ID = '00000000-0000-4000-8000-000000000005';
 const FIXED_PARAMS: Record<string, string> = {
   category: 'taxes',
   finding: 'missing_document',
-  month: `${new Date().toISOString().slice(0, 7)}-01`,
+  month: `${new Date().getFullYear() - 3}-06-01`,
   system: 'warehouse_a',
 };
 

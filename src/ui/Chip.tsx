@@ -4,6 +4,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { MIN_TARGET_SIZE, radius, spacing, useColors } from './theme';
 import { Touchable } from './Touchable';
+import { useIsNarrow } from './useIsNarrow';
 
 interface ChipProps {
   label: string;
@@ -18,13 +19,14 @@ interface ChipProps {
 
 export function Chip({ label, role = 'button', isSelected = false, icon, trailingIcon, ...props }: ChipProps) {
   const colors = useColors();
+  const paddingHorizontal = useIsNarrow() ? 10 : 14;
   const textColor = isSelected ? 'onPrimary' : 'text';
   const pillColors = isSelected
     ? { backgroundColor: colors.primary, borderColor: colors.primary }
-    : { backgroundColor: colors.surface, borderColor: colors.divider };
+    : { backgroundColor: colors.surface, borderColor: colors.chipOutline };
   return (
     <Touchable {...props} role={role} aria-checked={role === 'button' ? undefined : isSelected} style={styles.target}>
-      <View style={[styles.pill, pillColors]}>
+      <View style={[styles.pill, pillColors, { paddingHorizontal }]}>
         {icon && <Icon name={icon} size={16} color={isSelected ? 'onPrimary' : 'info'} isFilled />}
         <Text variant="label" color={textColor} style={styles.label}>
           {label}
@@ -59,7 +61,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: 14,
     paddingVertical: spacing.xs,
     borderWidth: 1,
     borderRadius: radius.pill,

@@ -49,13 +49,13 @@ export function Sheet({ sheet, title, subtitle, children }: SheetProps) {
       <KeyboardAvoidingView behavior="padding" style={[styles.container, { paddingTop: insets.top + spacing.xl }]}>
         <View style={[styles.sheet, { backgroundColor: colors.surface }]}>
           <View style={styles.header}>
-            <View style={styles.titles}>
-              <Text role="heading" variant="sheetTitle">
+            <View style={styles.titleLine}>
+              <Text role="heading" variant="sheetTitle" style={styles.title}>
                 {title}
               </Text>
-              {subtitle ? <Text color="textSecondary">{subtitle}</Text> : null}
+              <IconButton icon="close" label={t('common.close')} onPress={sheet.close} />
             </View>
-            <IconButton icon="close" label={t('common.close')} onPress={sheet.close} />
+            {subtitle ? <Text color="textSecondary">{subtitle}</Text> : null}
           </View>
           <ScrollView
             keyboardShouldPersistTaps="handled"
@@ -74,7 +74,8 @@ const styles = StyleSheet.create({
   modal: { margin: 0 },
   container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: { flexShrink: 1, borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
-  header: { flexDirection: 'row', paddingLeft: spacing.lg, paddingRight: spacing.sm, paddingVertical: spacing.md },
-  titles: { flex: 1, gap: spacing.xxs, paddingTop: spacing.sm },
+  header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  titleLine: { flexDirection: 'row', marginRight: -spacing.sm, marginBottom: -spacing.xs },
+  title: { flex: 1, paddingVertical: spacing.sm },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
 });

@@ -43,7 +43,7 @@ export function EmployeeForm({ employee }: { employee?: EmployeeResponse }) {
 
   return (
     <FormScreen
-      title={t(employee ? 'employees.edit' : 'employees.add')}
+      title={t(employee ? 'employees.edit' : 'employees.newTitle')}
       form={form}
       onSubmit={saveEmployee}
       submitLabel={t('common.save')}

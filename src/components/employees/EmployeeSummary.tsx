@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { joinParts } from '@/i18n/format';
 import { Amount } from '@/ui/Amount';
 import { Avatar } from '@/ui/Avatar';
 import { Badge } from '@/ui/Badge';
@@ -21,7 +20,7 @@ export function EmployeeSummary({ employee }: EmployeeProps) {
         {fullName}
       </Text>
       <Text color="textSecondary" align="center">
-        {joinParts(position, t('employees.hiredOn', { hireDate }))}
+        {`${position}\n${t('employees.hiredOn', { hireDate })}`}
       </Text>
       {dismissalDate && <Badge tone="warning" label={t('employees.dismissedOn', { dismissalDate })} />}
       {employee.archived && <Badge label={t('employees.archived')} />}

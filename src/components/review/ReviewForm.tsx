@@ -131,7 +131,7 @@ function toFormValues(attachment: AttachmentResponse): z.input<typeof detailsSch
 
 const styles = StyleSheet.create({
   panel: { flexGrow: 0, borderTopWidth: 1 },
-  fields: { gap: spacing.sm, padding: spacing.md, paddingTop: spacing.sm },
+  fields: { gap: spacing.sm, padding: spacing.md },
   line: { flexDirection: 'row', gap: spacing.sm },
   half: { flex: 1 },
 });

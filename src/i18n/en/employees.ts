@@ -2,6 +2,7 @@ export const employees = {
   title: 'Employees',
   employee: 'Employee',
   add: 'Add employee',
+  newTitle: 'New employee',
   edit: 'Edit employee',
   search: 'Name or position',
   segments: { current: 'Current', archived: 'Archive' },

@@ -49,7 +49,7 @@ export const requests = {
     clientsRequired: 'Choose at least one client',
     tooManyClients: 'One request can go to at most {{maxCount}} clients',
     title: 'Which document',
-    titleExample: 'Bank statement for the month',
+    titleExample: 'For example, a bank statement',
     month: 'For the month',
     dueDate: 'Needed by',
     comment: 'Comment (optional)',

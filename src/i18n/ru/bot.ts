@@ -1,6 +1,6 @@
 export const bot = {
   title: 'Бот',
-  subtitle: 'Документы за секунды, в\u00a0любое\u00a0время',
+  subtitle: 'Документы за секунды, в любое время',
   submit: 'Подготовить документы',
   payable: 'К выплате: {{amountKopecks, money}}',
   employeeCount_one: '{{count}} сотрудник',

@@ -50,7 +50,7 @@ export const requests = {
     clientsRequired: 'Выберите хотя бы одного клиента',
     tooManyClients: 'Один запрос можно отправить не более чем {{maxCount}} клиентам',
     title: 'Какой документ нужен',
-    titleExample: 'Выписка банка за месяц',
+    titleExample: 'Например, выписка банка',
     month: 'За какой месяц',
     dueDate: 'Нужен до',
     comment: 'Комментарий (необязательно)',
