@@ -45,7 +45,7 @@ test('a wrong token shows its cause, and Reconnect repairs it', async ({ company
 
   await page.getByRole('button', { name: 'Sync now' }).click();
   await expect(page.getByText('Loading documents')).toBeVisible();
-  await expect(page.getByText('Synced: Today')).toBeVisible();
+  await expect(page.getByText('Synced today')).toBeVisible();
 
   await page.getByRole('button', { name: 'Disconnect' }).click();
   await page.getByRole('button', { name: 'Disconnect and delete' }).click();

@@ -109,9 +109,9 @@ export const ROUTES: RouteEntry[] = [
   { route: `${EMPLOYEE}/entries/new`, login: 'payroll', ...QUERY, ...FORM },
   { route: `${EMPLOYEE}/fill`, search: '?months=[month]', login: 'payroll', ...QUERY },
   { route: `${EMPLOYEE}/import`, login: 'payroll', ...QUERY },
-  { route: `${EMPLOYEE}/income`, login: 'payroll', ...QUERY, empty: /\/payroll-entries$/ },
+  { route: `${EMPLOYEE}/income`, login: 'payroll', ...QUERY, empty: /\/payroll-entries$/, hasExtremes: true },
   { route: `${COMPANY}/bot/ndfl2`, login: 'owner', ...LIST, ...FORM },
-  { route: `${COMPANY}/bot/payments`, login: 'owner', ...LIST },
+  { route: `${COMPANY}/bot/payments`, login: 'owner', ...LIST, hasExtremes: true },
   { route: `${COMPANY}/bot/sick`, login: 'owner', ...LIST, ...FORM },
   { route: `${COMPANY}/bot/vacation`, login: 'owner', ...LIST, ...FORM },
 
@@ -122,7 +122,13 @@ export const ROUTES: RouteEntry[] = [
   { route: '/articles/new', login: 'manager', ...FORM },
   { route: `${COMPANY}/integrations`, login: 'owner', ...LIST },
   { route: `${COMPANY}/integrations/[system]/connect`, login: 'owner', ...FORM },
-  { route: `${COMPANY}/integrations/[system]/documents`, login: 'owner', ...QUERY, empty: /\/documents$/ },
+  {
+    route: `${COMPANY}/integrations/[system]/documents`,
+    login: 'owner',
+    ...QUERY,
+    empty: /\/documents$/,
+    hasExtremes: true,
+  },
 
   { route: '/sign-in', login: null },
   { route: '/sign-in/code', search: '?identifier=%2B79000000001', login: null },

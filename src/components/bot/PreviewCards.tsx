@@ -5,7 +5,7 @@ import { formatDate, formatDayAndMonth, formatFullDate, formatMoney, joinParts }
 import { Amount } from '@/ui/Amount';
 import { Card, Divider, RowCard } from '@/ui/Card';
 import { FigureLine } from '@/ui/FigureLine';
-import { Row } from '@/ui/Row';
+import { FigureRow } from '@/ui/FigureRow';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
 
@@ -60,10 +60,10 @@ function StatementLineRow({ line }: { line: StatementLine }) {
   const { t } = useTranslation();
   const paidDays = line.paidDayCount !== null && t('employees.dayCount', { count: line.paidDayCount });
   return (
-    <Row
+    <FigureRow
       title={line.employeeName}
       subtitle={joinParts(paidDays, formatDate(line.paidOn), line.isRecorded && t('bot.preview.recorded'))}
-      trailing={<Text variant="row">{formatMoney(line.netKopecks)}</Text>}
+      figure={formatMoney(line.netKopecks)}
     />
   );
 }

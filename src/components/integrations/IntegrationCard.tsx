@@ -76,7 +76,9 @@ function describeStatus({ state, isAvailable, isSyncing, lastSyncAt }: Integrati
   if (state === 'off' || state === 'connecting') return t(`integrations.status.${state}`);
   if (isSyncing) return t('integrations.status.syncing');
   if (!lastSyncAt) return t('integrations.status.neverSynced');
-  return t('integrations.status.synced', { time: formatDayAndTime(lastSyncAt) });
+  return t('integrations.status.synced', {
+    time: formatDayAndTime(lastSyncAt).replace(/^./, (letter) => letter.toLowerCase()),
+  });
 }
 
 function SyncRow({ integration }: { integration: IntegrationResponse }) {

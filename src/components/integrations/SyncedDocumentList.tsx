@@ -7,10 +7,9 @@ import { useCurrentCompany } from '@/state/companies';
 import { useSyncedDocuments } from '@/state/integrations';
 import { Badge } from '@/ui/Badge';
 import { ChipRow } from '@/ui/Chip';
+import { FigureRow } from '@/ui/FigureRow';
 import { FilterChip } from '@/ui/FilterChip';
-import { Row } from '@/ui/Row';
 import { SearchField } from '@/ui/SearchField';
-import { Text } from '@/ui/Text';
 import { Toolbar } from '@/ui/Toolbar';
 
 const DOCUMENT_TYPES: SyncedDocumentType[] = [
@@ -62,15 +61,11 @@ function SyncedDocumentRow({ document }: { document: SyncedDocumentResponse }) {
   const name = t('integrations.documents.name', { type: t(`integrations.documentTypes.${type}`), number });
   const amount = formatMoney(document.amountKopecks);
   return (
-    <Row
+    <FigureRow
       title={document.counterparty ?? t('integrations.documents.noCounterparty')}
       subtitle={joinParts(formatDayAndMonth(document.documentDate), name)}
-      trailing={
-        <>
-          <Text variant="strong">{currency === 'RUB' ? amount : amount.replace('₽', () => currency)}</Text>
-          {!document.isPosted && <Badge label={t('integrations.documents.notPosted')} />}
-        </>
-      }
+      figure={currency === 'RUB' ? amount : amount.replace('₽', () => currency)}
+      badge={!document.isPosted && <Badge label={t('integrations.documents.notPosted')} />}
     />
   );
 }

@@ -11,7 +11,7 @@ export const integrations = {
     connecting: 'Checking access…',
     syncing: 'Loading documents…',
     neverSynced: 'Not synced yet',
-    synced: 'Synced: {{time}}',
+    synced: 'Synced {{time}}',
   },
   connectSystem: 'Connect {{name}}',
   reconnect: 'Reconnect',

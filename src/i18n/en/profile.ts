@@ -14,7 +14,7 @@ export const profile = {
   deviceLanguage: 'Same as the device',
   addIdentifier: 'Add a second way to sign in',
   addIdentifierHint: 'Once you confirm it with a code, you can sign in with either your phone or your e-mail.',
-  replaceIdentifierHint: 'Once you confirm the new one with a code, {{identifier}} will no longer open this account.',
+  replaceIdentifierHint: '{{identifier}} will no longer open this account once you confirm the new one with a code.',
   welcome: { title: 'Welcome', subtitle: 'Introduce yourself to the team', submit: 'Continue' },
   photo: {
     title: 'Profile photo',

@@ -14,7 +14,7 @@ export const profile = {
   deviceLanguage: 'Как на устройстве',
   addIdentifier: 'Добавьте второй способ входа',
   addIdentifierHint: 'После подтверждения кодом вы сможете входить и по телефону, и по почте.',
-  replaceIdentifierHint: 'После подтверждения кодом войти в этот аккаунт через {{identifier}} будет нельзя.',
+  replaceIdentifierHint: 'Вход через {{identifier}} отключится, когда вы подтвердите замену кодом.',
   welcome: { title: 'Добро пожаловать', subtitle: 'Представьтесь команде', submit: 'Продолжить' },
   photo: {
     title: 'Фото профиля',
