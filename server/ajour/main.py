@@ -19,6 +19,7 @@ from ajour.core.knowledge.bundled_articles import install_articles, read_bundled
 from ajour.core.services import Services
 from ajour.db.engine import create_engine
 from ajour.domain.sign_in import generate_sign_in_code
+from ajour.file_formats.inspection import inspect_file
 from ajour.file_formats.payroll.rendering import render_document
 from ajour.gateways import socket_json
 from ajour.gateways.integrations.addresses import IntegrationAddresses
@@ -68,8 +69,8 @@ def build_app(services: Services) -> FastAPI:
         # A full collection of the imported modules pauses the event loop for over 100 ms.
         gc.freeze()
         gc.set_threshold(GC_ALLOCATION_THRESHOLD)
-        # Otherwise the first bot job waits for a worker process to start and import the PDF renderers.
-        worker_startup = asyncio.create_task(prepare_worker(render_document))
+        # Otherwise the first bot job waits for a worker process to start and import the PDF libraries.
+        worker_startup = asyncio.create_task(prepare_worker(render_document, inspect_file))
         async with run_scheduler(services):
             logger.info("server_started")
             yield

@@ -39,10 +39,10 @@ async def run_in_worker(function: Callable[[*Arguments], Result], *arguments: *A
 
 # Each idle worker may have been killed since its last call.
 @retry(retry=retry_if_exception_type(anyio.BrokenWorkerProcess), stop=stop_after_attempt(MAX_WORKER_COUNT + 1))
-async def prepare_worker(function: object) -> None:
-    """Start a worker if none is idle. Unpickling `function` there imports its module."""
+async def prepare_worker(*functions: object) -> None:
+    """Start a worker if none is idle. Unpickling `functions` there imports their modules."""
     with anyio.fail_after(START_TIMEOUT_SECONDS):
-        await anyio.to_process.run_sync(callable, function, cancellable=True)
+        await anyio.to_process.run_sync(len, functions, cancellable=True)
 
 
 def call_with_limits(function: Callable[[*Arguments], Result], arguments: tuple[*Arguments]) -> Result:
