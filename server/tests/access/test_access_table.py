@@ -56,8 +56,9 @@ async def test_route_follows_its_rule(scenario, scenario_snapshot, services, pub
         await check_response(scenario, route, caller)
     assert (await take_snapshot(services.engine), publisher.events) == (scenario_snapshot, [])
     for caller in list_allowed_callers(route.rule):
-        await restore_snapshot(services.engine, scenario_snapshot)
         await check_response(scenario, route, caller)
+        if not route.request_line.startswith("GET"):
+            await restore_snapshot(services.engine, scenario_snapshot)
 
 
 @pytest.mark.parametrize("event", CLIENT_EVENT_ROWS, ids=lambda event: event.name)

@@ -7,29 +7,34 @@ from ajour.db.base import Base
 TABLES = Base.metadata.tables
 
 
+def repeat_for_tables(template):
+    return ", ".join(template.format(table=name) for name in TABLES)
+
+
+DELETE_STATEMENT = select(1).add_cte(*(delete(table).cte() for table in TABLES.values()))
+SNAPSHOT_COLUMNS = repeat_for_tables("(SELECT array_agg(t ORDER BY t)::text FROM {table} t) AS {table}")
+RESTORE_CTES = repeat_for_tables(
+    "new_{table} AS (INSERT INTO {table} OVERRIDING SYSTEM VALUE"
+    " SELECT * FROM unnest(CAST(:{table} AS text)::{table}[]))"
+)
+
+
 async def delete_all_rows(engine):
     async with engine.begin() as connection:
         await connection.execute(text("ALTER TABLE activity_entries DISABLE TRIGGER append_only"))
-        await connection.execute(select(1).add_cte(*(delete(table).cte() for table in TABLES.values())))
+        await connection.execute(DELETE_STATEMENT)
         await connection.execute(text("ALTER TABLE activity_entries ENABLE TRIGGER append_only"))
 
 
 async def take_snapshot(engine):
-    """Return the rows of each table as JSON text, by table name."""
-    columns = (f"(SELECT json_agg(t ORDER BY t::text)::text FROM {name} t) AS {name}" for name in TABLES)
+    """Return the rows of each table as the text of an array, by table name."""
     async with engine.connect() as connection:
-        result = await connection.execute(text(f"SELECT {', '.join(columns)}"))
-        return dict(result.mappings().one())
+        return dict((await connection.execute(text(f"SELECT {SNAPSHOT_COLUMNS}"))).mappings().one())
 
 
 async def restore_snapshot(engine, snapshot):
     if await take_snapshot(engine) == snapshot:
         return
     await delete_all_rows(engine)
-    inserts = (
-        f"new_{name} AS (INSERT INTO {name} OVERRIDING SYSTEM VALUE"
-        f" SELECT * FROM json_populate_recordset(NULL::{name}, CAST(:{name} AS text)::json))"
-        for name in TABLES
-    )
     async with engine.begin() as connection:
-        await connection.execute(text(f"WITH {', '.join(inserts)} SELECT 1"), snapshot)
+        await connection.execute(text(f"WITH {RESTORE_CTES} SELECT 1"), snapshot)
