@@ -1,6 +1,7 @@
 import type { MessageResponse } from '@/generated';
 
 const MAX_STORED_MESSAGE_COUNT = 100;
+export const CATCH_UP_INTERVAL_MS = 30_000;
 // A character takes up to 3 bytes, so a trimmed thread always fits into one cache entry.
 const MAX_STORED_JSON_LENGTH = 150_000;
 

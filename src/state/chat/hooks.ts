@@ -11,7 +11,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { listUnreadMessages } from '@/domain/chat/messages';
 import { isTransientError, type OutboxEntry, type OutgoingMessage } from '@/domain/chat/outbox';
-import { type Thread, trimThread } from '@/domain/chat/thread';
+import { CATCH_UP_INTERVAL_MS, type Thread, trimThread } from '@/domain/chat/thread';
 import type { OutboxFile } from '@/domain/files';
 import { deleteMessage, listMessages, type MessageResponse } from '@/generated';
 import { getData } from '@/net/http';
@@ -23,7 +23,7 @@ import { useServerEvent } from '../useServerEvent';
 import { useReadState, useReadStateLiveUpdates } from './readState';
 import { buildThreadKey, listOpenThreadIds, useChatServices } from './services';
 
-/** Returns the cached thread at once, and catches up on mount, on connect and on returning to the foreground. */
+/** Returns the cached thread at once, and catches up on mount, on connect, and periodically in the foreground. */
 export function useThread(companyId: string): UseQueryResult<Thread | undefined> {
   const { threadSync } = useChatServices();
   const queryClient = useQueryClient();
@@ -35,6 +35,8 @@ export function useThread(companyId: string): UseQueryResult<Thread | undefined>
       return queryClient.getQueryData<Thread>(queryKey);
     },
     staleTime: 0,
+    // An event is lost on an open socket if the server or its database connection fails right after the commit.
+    refetchInterval: CATCH_UP_INTERVAL_MS,
     // A cached thread would look complete after a failed catch-up. Without one, the error state offers Retry.
     retry: (_failureCount, error) => isTransientError(error) && queryClient.getQueryData(queryKey) !== undefined,
     structuralSharing: false,
