@@ -77,7 +77,7 @@ def inspect_image(path: Path, sha256: str) -> FileProperties:
         raise InvalidInputError("image_too_large", f"image has more than {MAX_PIXEL_COUNT} pixels") from None
     except UnidentifiedImageError:
         raise InvalidInputError("file_type_unsupported", "file content is not JPEG, PNG, HEIC or PDF") from None
-    except (OSError, ValueError, SyntaxError, EOFError) as error:
+    except Exception as error:  # Pillow and libheif have no common exception type for malformed files.
         raise InvalidInputError("file_damaged", f"image cannot be decoded: {error}") from None
 
 
