@@ -30,7 +30,11 @@ const PROCESS_FAULTS = [
   { name: 'serverKill', count: SIZE.serverKillCount, injectFault: restartServer },
 ];
 
-function summarizeContent({ body, isConfidential, photos = [] }: Omit<MessageContent, 'photos'> & { photos?: Buffer[] }) {
+function summarizeContent({
+  body,
+  isConfidential,
+  photos = [],
+}: Omit<MessageContent, 'photos'> & { photos?: Buffer[] }) {
   return { body, isConfidential, hashes: photos.map((photo) => createHash('sha256').update(photo).digest('hex')) };
 }
 

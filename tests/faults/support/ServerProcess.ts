@@ -35,7 +35,11 @@ export class ServerProcess {
   private childProcess?: ChildProcess;
   readonly socketPath = join(this.temporaryDirectory, 'api.sock');
   /** Reaches the server without a proxy. */
-  readonly http = axios.create({ baseURL: 'http://localhost', socketPath: this.socketPath, httpAgent: new Agent({ keepAlive: false }) });
+  readonly http = axios.create({
+    baseURL: 'http://localhost',
+    socketPath: this.socketPath,
+    httpAgent: new Agent({ keepAlive: false }),
+  });
 
   async createDatabase() {
     await mkdir(this.temporaryDirectory);
