@@ -82,10 +82,10 @@ async def test_reserved_name_does_not_reach_the_connection_handlers(websocket, d
     assert len(await database.list_rows(SocketConnection)) == 1
 
 
-@pytest.mark.parametrize("depth", [0, 800])
-async def test_binary_event_is_acknowledged_with_an_error(websocket, depth):
+@pytest.mark.parametrize(("attachment_count", "depth"), [(1, 0), (1, 800), (1000, 0)])
+async def test_binary_event_is_acknowledged_with_an_error(websocket, attachment_count, depth):
     placeholder = "[" * depth + '{"_placeholder": true, "num": 0}' + "]" * depth
-    await websocket.send_str(f'451-1["message:send", {placeholder}]')
+    await websocket.send_str(f'45{attachment_count}-1["message:send", {placeholder}]')
     await websocket.send_bytes(b"\xff\x00")
     [ack] = await receive_data(websocket, ACK_PREFIX)
     assert ack["error"]["code"] == "invalid_input"

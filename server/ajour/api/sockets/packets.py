@@ -4,8 +4,11 @@ By itself python-socketio drops an event that it cannot parse, and passes one na
 connection handlers.
 """
 
-from socketio.packet import BINARY_EVENT, EVENT, Packet
+import re
 
+from socketio.packet import EVENT, Packet
+
+BINARY_PACKET_HEADER = re.compile(r"^[56]\d+-")
 MALFORMED_EVENT_NAME = "malformed"
 RESERVED_EVENT_NAMES = ("*", "connect", "disconnect")
 
@@ -17,13 +20,15 @@ class ValidatedPacket(Packet):  # type: ignore[misc]
     data: object
 
     def decode(self, encoded_packet: str) -> int:
+        """Parse `encoded_packet`, and return the number of binary frames to wait for."""
         try:
-            attachment_count: int = super().decode(encoded_packet)
-        except (ValueError, RecursionError):
-            self.packet_type, self.data, attachment_count = EVENT, None, 0
-        if self.packet_type == BINARY_EVENT or (self.packet_type == EVENT and not has_valid_name(self.data)):
+            # No event takes binary data, so its placeholders stay in the payload and its frames count as malformed.
+            super().decode(BINARY_PACKET_HEADER.sub(str(EVENT), encoded_packet))
+        except (RecursionError, TypeError, ValueError):
+            self.packet_type, self.data = EVENT, None
+        if self.packet_type == EVENT and not has_valid_name(self.data):
             self.data = [MALFORMED_EVENT_NAME]
-        return attachment_count
+        return 0
 
 
 def has_valid_name(event: object) -> bool:
