@@ -7,9 +7,9 @@ from sqlalchemy import ColumnElement, ScalarSelect, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
-from ajour.core.access import CompanyAccess, build_access_filter, build_role_column
+from ajour.core.access import CompanyAccess, build_access_filter, build_role_column, require_staff
 from ajour.core.companies.details import build_company_response, build_withdrawn_filter
-from ajour.core.pagination import fetch_page
+from ajour.core.pagination import SortColumn, fetch_page
 from ajour.db.companies import Company
 from ajour.db.demands import Demand
 from ajour.db.messages import Message, ReadMarker
@@ -25,15 +25,20 @@ from ajour.schemas.company_list import CompanyCounts, CompanyListItem, CompanyLi
 
 
 async def list_companies(session: AsyncSession, query: CompanyListQuery, user: User) -> Page[CompanyListItem]:
-    """List the companies with the latest chat activity first."""
+    """List the companies with the latest chat activity first for staff, and the newest first for a client.
+
+    Chat activity includes confidential messages, so neither a client's order nor their filters depend on it.
+    """
     statement = select(Company).where(
         build_company_filter(user), build_search_filter(query.query, Company.name, Company.inn)
     )
     if query.state is not None:
         statement = statement.where(Company.state == query.state)
     if query.is_unanswered:
+        require_staff(user)
         statement = statement.where(select_waiting_since().is_not(None))
-    sort_columns = (func.coalesce(Company.thread_updated_at, Company.created_at), Company.id)
+    last_activity_at = func.coalesce(Company.thread_updated_at, Company.created_at)
+    sort_columns: list[SortColumn] = [last_activity_at if user.staff else Company.created_at, Company.id]
     page = await fetch_page(session, statement, query, sort_columns=sort_columns, is_descending=True)
     return Page(items=await build_list_items(session, page.items, user), next_cursor=page.next_cursor)
 

@@ -39,6 +39,20 @@ async def test_company_with_the_latest_message_is_first(api, factory, clock, com
     assert await list_names(api(manager)) == [company.name, "Quiet"]
 
 
+async def test_confidential_message_does_not_reorder_a_client_employees_list(
+    api, factory, clock, company, owner, client_employee
+):
+    clock.advance_time(minutes=1)
+    await factory.add_membership(await factory.create_company(name="Newer"), client_employee, Role.EMPLOYEE)
+    clock.advance_time(minutes=1)
+    await factory.create_message(company, owner, is_confidential=True)
+    assert await list_names(api(client_employee)) == ["Newer", company.name]
+
+
+async def test_unanswered_filter_is_for_staff(api, client_employee):
+    assert (await api(client_employee).get("/companies", params={"isUnanswered": True})).status_code == 403
+
+
 async def test_next_cursor_continues_the_list(api, factory, manager):
     for name in "ABC":
         await factory.create_company(name=name)
