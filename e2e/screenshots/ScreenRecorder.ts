@@ -5,17 +5,17 @@ import * as en from '@/i18n/en';
 
 import { ApiInterceptor } from './ApiInterceptor';
 import { findLayoutDefects } from './findLayoutDefects';
+import { findLowContrast } from './findLowContrast';
 
 declare const axe: typeof Axe;
 
-const AXE_RULES = [
+const AXE_LABEL_RULES = [
   'aria-command-name',
   'aria-dialog-name',
   'aria-input-field-name',
   'aria-progressbar-name',
   'aria-toggle-field-name',
   'button-name',
-  'color-contrast',
   'image-alt',
   'label',
   'link-name',
@@ -52,13 +52,14 @@ export class ScreenRecorder {
           path: `${this.pathPrefix}.${state}.${colorScheme}.${viewport.width}.png`,
           animations: 'disabled',
         });
-        if (viewportIndex === 0) defects.push(...(await this.findAxeViolations()));
+        if (viewportIndex === 0) defects.push(...(await findLowContrast(this.page)));
       }
       this.colorSchemes.reverse();
       const layoutDefects = await this.page.evaluate(findLayoutDefects, Object.keys(en));
       defects.push(...layoutDefects.map((defect) => `at ${viewport.width}, ${defect}`));
     }
     this.viewports.reverse();
+    defects.push(...(await this.findMissingLabels()));
     expect.soft([...new Set(defects)], `defects in ${this.pathPrefix}.${state}`).toEqual([]);
   }
 
@@ -68,13 +69,13 @@ export class ScreenRecorder {
     await expect.poll(isStable, { intervals: [20], message: 'the page keeps changing' }).toBe(true);
   }
 
-  private async findAxeViolations(): Promise<string[]> {
+  private async findMissingLabels(): Promise<string[]> {
     if (!this.hasAxe) await this.page.addScriptTag({ path: require.resolve('axe-core/axe.min.js') });
     this.hasAxe = true;
     return this.page.evaluate(async (runOnly) => {
       const { violations } = await axe.run({ runOnly, resultTypes: ['violations'], selectors: false, preload: false });
       return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.any[0]?.message} ${node.html}`));
-    }, AXE_RULES);
+    }, AXE_LABEL_RULES);
   }
 }
 

@@ -6,14 +6,17 @@ import { Text } from './Text';
 import { spacing } from './theme';
 import { useIsNarrow } from './useIsNarrow';
 
+// A longer figure would leave the title less than half of the row.
+const MAX_TRAILING_LENGTH = 14;
+
 export interface FigureRowProps extends Omit<RowProps, 'trailing'> {
   figure: string;
   badge?: ReactNode;
 }
 
-/** A Row with an amount on the right. On a narrow screen the amount moves under the texts. */
+/** A Row with an amount on the right. Where that does not fit, the amount moves under the texts. */
 export function FigureRow({ figure, badge, children, ...rowProps }: FigureRowProps) {
-  const isNarrow = useIsNarrow();
+  const isStacked = useIsNarrow() || figure.length > MAX_TRAILING_LENGTH;
   const figures = (
     <>
       <Text variant="strong">{figure}</Text>
@@ -21,9 +24,9 @@ export function FigureRow({ figure, badge, children, ...rowProps }: FigureRowPro
     </>
   );
   return (
-    <Row {...rowProps} trailing={!isNarrow && figures}>
+    <Row {...rowProps} trailing={!isStacked && figures}>
       {children}
-      {isNarrow && <View style={styles.figures}>{figures}</View>}
+      {isStacked && <View style={styles.figures}>{figures}</View>}
     </Row>
   );
 }

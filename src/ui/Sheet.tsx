@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -27,6 +27,7 @@ export function Sheet({ sheet, title, subtitle, children }: SheetProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
   // react-native-modal reads a duration of 0 as unset.
   const duration = useReducedMotion() ? 1 : ANIMATION_DURATION_MS;
 
@@ -43,6 +44,7 @@ export function Sheet({ sheet, title, subtitle, children }: SheetProps) {
       backdropTransitionOutTiming={duration}
       backdropColor={colors.backdrop}
       backdropOpacity={1}
+      deviceWidth={width}
       statusBarTranslucent
       style={styles.modal}
     >

@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   summary: { gap: spacing.xxs },
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  cameraButton: { flex: 1, minHeight: MIN_TARGET_SIZE },
+  cameraButton: { flex: 1, minHeight: MIN_TARGET_SIZE, paddingHorizontal: spacing.sm },
 });

@@ -1,8 +1,7 @@
-import Color from 'color';
+import { calculateContrast, MIN_CONTRAST } from '@tests/contrast';
 
 import { type ColorName, darkTheme, lightTheme } from '../theme';
 
-const MIN_CONTRAST = 4.5;
 const TONES = ['info', 'success', 'warning', 'error', 'violet', 'neutral'] as const;
 const SURFACES = ['background', 'surface', 'inset'] as const;
 
@@ -29,13 +28,12 @@ describe.each([
   ['dark', darkTheme.colors],
 ])('the %s theme', (_scheme, colors) => {
   test.each(OPAQUE_PAIRS)('%s on %s has a contrast of at least 4.5:1', (text, background) => {
-    expect(Color(colors[text]).contrast(Color(colors[background]))).toBeGreaterThanOrEqual(MIN_CONTRAST);
+    expect(calculateContrast(colors[text], [colors[background]])).toBeGreaterThanOrEqual(MIN_CONTRAST);
   });
 
   test.each(TRANSLUCENT_PAIRS)('onPrimary on %s over %s has a contrast of at least 4.5:1', (overlayName, baseName) => {
-    const overlay = Color(colors[overlayName]);
-    const background = Color(colors[baseName]).mix(overlay.alpha(1), overlay.alpha());
+    const backgrounds = [colors[overlayName], colors[baseName]];
 
-    expect(Color(colors.onPrimary).contrast(background)).toBeGreaterThanOrEqual(MIN_CONTRAST);
+    expect(calculateContrast(colors.onPrimary, backgrounds)).toBeGreaterThanOrEqual(MIN_CONTRAST);
   });
 });
