@@ -1,5 +1,6 @@
 import { type PropsWithChildren, useState } from 'react';
 import { type FieldValues, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsPreparingFiles } from '@/components/files/useFilePicker';
