@@ -57,6 +57,12 @@ export async function renderApp(path: string, { role = 'owner', ...options }: Re
   return { adapters };
 }
 
+/** Unmounts the app and drops its session from memory, so that the next `renderApp` starts from storage. */
+export async function terminateApp() {
+  await screen.unmountAsync();
+  useSessionStore.setState(useSessionStore.getInitialState());
+}
+
 export async function setServerReachable(isReachable: boolean) {
   if (isReachable) httpMock.onGet('/health').reply(200);
   else httpMock.onGet('/health').networkError();

@@ -10,14 +10,17 @@ interface StoredBlob {
 }
 
 const objectUrls = new Map<string, string>();
+const blobsByUrl = new Map<string, Blob>();
 
 async function readBlob(uri: string): Promise<Blob> {
-  return (await fetch(uri)).blob();
+  // A reload aborts a running fetch, which the outbox would record as a rejected file.
+  return blobsByUrl.get(uri) ?? (await fetch(uri)).blob();
 }
 
 function getObjectUrl(key: string, blob: Blob): string {
   const url = objectUrls.get(key) ?? URL.createObjectURL(blob);
   objectUrls.set(key, url);
+  blobsByUrl.set(url, blob);
   return url;
 }
 

@@ -5,7 +5,7 @@ import { buildMessage, buildMessagePage, buildTimestamp } from '@tests/builders/
 import { createFakeFilePicker, createFakeFileStore } from '@tests/fakes/files';
 import { fakeSocket } from '@tests/fakes/socket';
 import { buildErrorBody, buildPage, httpMock, matchPath } from '@tests/httpMock';
-import { fillField, pressButton, renderApp, selectOption, setServerReachable } from '@tests/renderApp';
+import { fillField, pressButton, renderApp, selectOption, setServerReachable, terminateApp } from '@tests/renderApp';
 import * as Clipboard from 'expo-clipboard';
 import { useReducedMotion } from 'react-native-reanimated';
 import { EMPTY_DRAFT } from '@/domain/chat/draft';
@@ -136,7 +136,7 @@ describe('reading', () => {
     await renderApp(CHAT_PATH);
     await screen.findByText('Message 1');
     await fillField('Message', 'Unfinished');
-    await screen.unmountAsync();
+    await terminateApp();
     httpMock.resetHandlers();
     mockNetwork();
     await renderApp(CHAT_PATH);
@@ -174,7 +174,7 @@ describe('sending', () => {
     await pressButton('Take a photo');
     await pressButton('Send');
     await findStatus('Waiting to send');
-    await screen.unmountAsync();
+    await terminateApp();
     await renderApp(CHAT_PATH, { adapters });
     expect(await findStatus('Waiting to send')).toBeOnTheScreen();
     expect(await screen.findByTestId('thumbnail', { includeHiddenElements: true })).toBeOnTheScreen();

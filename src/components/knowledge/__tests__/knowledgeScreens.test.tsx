@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { COMPANY_PATH } from '@tests/builders/accounts';
 import { buildArticle } from '@tests/builders/knowledge';
 import { buildPage, httpMock, listRequestBodies, matchPath } from '@tests/httpMock';
-import { fillField, pressButton, renderApp, selectOption } from '@tests/renderApp';
+import { fillField, pressButton, renderApp, selectOption, terminateApp } from '@tests/renderApp';
 import { i18n } from '@/i18n';
 import { useSessionStore } from '@/state/session';
 import { MAX_CACHE_BYTES } from '@/storage/UserStorage';
@@ -18,8 +18,7 @@ async function overfillCache() {
 }
 
 async function restartOffline(path: string) {
-  screen.unmount();
-  useSessionStore.setState(useSessionStore.getInitialState());
+  await terminateApp();
   httpMock.onGet(ARTICLES_PATH).networkError();
   await renderApp(path);
 }

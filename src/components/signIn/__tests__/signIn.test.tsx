@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildCompany, buildUser } from '@tests/builders/accounts';
 import { createFakeAdapters } from '@tests/fakes/adapters';
 import { buildErrorBody, buildPage, httpMock, listRequestBodies } from '@tests/httpMock';
-import { fillField, pressButton, renderApp, selectOption } from '@tests/renderApp';
+import { fillField, pressButton, renderApp, selectOption, terminateApp } from '@tests/renderApp';
 import { i18n } from '@/i18n';
 import { useLanguageStore } from '@/state/language';
 
@@ -113,7 +113,7 @@ test('keeps a language that was chosen before sign-in after a restart', async ()
   await renderApp('/', { role: null });
   await pressButton('Language');
   await selectOption('Русский');
-  screen.unmount();
+  await terminateApp();
   useLanguageStore.setState(useLanguageStore.getInitialState());
   await i18n.changeLanguage('en');
   await renderApp('/', { role: null });
