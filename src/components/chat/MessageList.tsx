@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-lis
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type NativeScrollEvent, type NativeSyntheticEvent, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import Animated, { FadeInDown, useReducedMotion } from 'react-native-reanimated';
 import { isOwnMessage, isReadByRecipient } from '@/domain/chat/messages';
@@ -20,11 +20,10 @@ import { JumpButton } from './JumpButton';
 import type { MessageActions } from './message/MessageActions';
 import { MessageRow } from './message/MessageRow';
 import { UnsentRow } from './message/UnsentRow';
+import { FOLLOW_THRESHOLD, useEndPosition } from './useEndPosition';
 import { useScrollTarget } from './useScrollTarget';
 import type { ThreadNavigation } from './useThreadNavigation';
 
-/** Within this fraction of the list's height from the end, the list follows new messages. */
-const FOLLOW_THRESHOLD = 0.2;
 const PAGE_LOAD_THRESHOLD = 1;
 const ENTERING_ANIMATION = FadeInDown.duration(200);
 
@@ -53,12 +52,7 @@ export function MessageList({ window, entries, latestTimestamp, navigation, acti
   const newerPage = usePageRequest(() => threadSync.loadNewerMessages(companyId));
 
   const { initialIndex, isSettled, handleLoad } = useScrollTarget(listRef, rows, scrollTarget);
-
-  const [isNearEnd, setIsNearEnd] = useState(true);
-  const handleScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
-    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
-    setIsNearEnd(contentSize.height - contentOffset.y <= layoutMeasurement.height * (1 + FOLLOW_THRESHOLD));
-  };
+  const { isNearEnd, handleScroll, handleResize } = useEndPosition(listRef, isSettled && !window.hasNewer);
 
   const [seenUntil, setSeenUntil] = useState<string | null>(null);
   useMarkRead(companyId, navigation.isVisible ? seenUntil : null);
@@ -98,7 +92,7 @@ export function MessageList({ window, entries, latestTimestamp, navigation, acti
   };
 
   return (
-    <View style={styles.container}>
+    <View style={styles.container} onLayout={handleResize}>
       <FlashList
         ref={listRef}
         data={rows}

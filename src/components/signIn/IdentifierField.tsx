@@ -25,13 +25,16 @@ interface IdentifierFieldProps<Values extends FieldValues, Output> extends Omit<
 
 export function IdentifierField<Values extends FieldValues, Output>(props: IdentifierFieldProps<Values, Output>) {
   const { t } = useTranslation();
-  const [selectedKind, setSelectedKind] = useState<IdentifierKind>('phone');
-  const { kind = selectedKind, ...fieldProps } = props;
+  const [selectedKind, setSelectedKind] = useState<IdentifierKind | null>(null);
+  const { kind = selectedKind ?? 'phone', ...fieldProps } = props;
   const options = IDENTIFIER_KINDS.map((value) => ({ value, label: t(`signIn.kinds.${value}`) }));
   return (
     <>
       {!props.kind && <Segments options={options} value={kind} onChange={setSelectedKind} />}
       <TextField
+        // iOS keeps the open keyboard when the input mode of a focused field changes.
+        key={kind}
+        autoFocus={selectedKind !== null}
         label={t(`signIn.labels.${kind}`)}
         autoCapitalize="none"
         autoCorrect={false}

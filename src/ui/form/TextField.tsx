@@ -1,9 +1,11 @@
 import { useState } from 'react';
 import { type FieldPath, type FieldValues, useController } from 'react-hook-form';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { inputTypography, useColors } from '../theme';
 import { FieldFrame, type FieldProps, getBoxStyle } from './FieldFrame';
+
+const NUMBER_PAD_MODES: TextInputProps['inputMode'][] = ['numeric', 'decimal', 'tel'];
 
 export interface TextFieldProps<Values extends FieldValues, Output> extends FieldProps<Values, Output>, TextInputProps {
   /** The field that the Return key moves to. */
@@ -19,6 +21,8 @@ export function TextField<Values extends FieldValues, Output>(props: TextFieldPr
   } = useController({ control: form.control, name });
   const [isFocused, setIsFocused] = useState(false);
   const boxStyle = getBoxStyle(colors, { hasError: fieldState.invalid, isFocused });
+  // An iOS number pad has no Return key. For a hint, React Native would add a toolbar whose button is always in English.
+  const hasReturnKey = Platform.OS !== 'ios' || !NUMBER_PAD_MODES.includes(inputProps.inputMode);
 
   return (
     <FieldFrame label={label} hint={hint} warning={warning} error={fieldState.error?.message}>
@@ -40,6 +44,7 @@ export function TextField<Values extends FieldValues, Output>(props: TextFieldPr
         placeholderTextColor={colors.textSecondary}
         style={[inputTypography, boxStyle, inputProps.multiline && styles.multiline, { color: colors.text }]}
         {...inputProps}
+        {...(!hasReturnKey && { enterKeyHint: undefined })}
       />
     </FieldFrame>
   );

@@ -3,6 +3,8 @@ import { buildCompany, buildUser } from '@tests/builders/accounts';
 import { createFakeAdapters } from '@tests/fakes/adapters';
 import { buildErrorBody, buildPage, httpMock, listRequestBodies } from '@tests/httpMock';
 import { fillField, pressButton, renderApp, selectOption, terminateApp } from '@tests/renderApp';
+import { Platform } from 'react-native';
+
 import { i18n } from '@/i18n';
 import { useLanguageStore } from '@/state/language';
 
@@ -26,6 +28,12 @@ test('shows where the code went and when another can be sent', async () => {
   await requestCode();
   expect(await screen.findByText('+7 912 345-67-89')).toBeOnTheScreen();
   expect(screen.getByText(/^Send a new code in (1:00|0:\d\d)$/)).toBeOnTheScreen();
+});
+
+test("only Android's phone pad has a Send key", async () => {
+  await renderApp('/', { role: null });
+  const input = await screen.findByLabelText('Phone number');
+  expect(input.props.enterKeyHint).toBe(Platform.OS === 'android' ? 'send' : undefined);
 });
 
 test('stores the token and leads a new account to onboarding', async () => {
