@@ -8,7 +8,8 @@ import type { OrderResponse } from '@/generated';
 import { i18n } from '@/i18n';
 import { formatMoney, joinParts } from '@/i18n/format';
 import { useRejectOrder } from '@/state/orders';
-import { Chip, ChipRow } from '@/ui/Chip';
+import { Chip } from '@/ui/Chip';
+import { ChipGroup } from '@/ui/ChipGroup';
 import { showSuccess } from '@/ui/feedback';
 import { buildOptionalTextSchema } from '@/ui/form/schemas';
 import { SubmitButton } from '@/ui/form/SubmitButton';
@@ -37,11 +38,11 @@ export function RejectSheet({ sheet, order }: { sheet: SheetController; order: O
       title={t('orders.rejection.title')}
       subtitle={joinParts(order.payee, formatMoney(order.amountKopecks))}
     >
-      <ChipRow>
+      <ChipGroup>
         {COMMON_REASONS.map((name) => t(`orders.rejection.reasons.${name}`)).map((reason) => (
           <Chip key={reason} label={reason} onPress={() => form.setValue('reason', reason, { shouldValidate: true })} />
         ))}
-      </ChipRow>
+      </ChipGroup>
       <TextField form={form} name="reason" label={t('orders.rejection.reason')} multiline />
       <SubmitButton form={form} onSubmit={rejectOrder} variant="destructive" label={t('orders.rejection.confirm')} />
     </Sheet>
