@@ -19,12 +19,6 @@ const PERMISSION_TEXTS = {
   },
 };
 
-const apiUrl = String(process.env.EXPO_PUBLIC_API_URL ?? '').replace(/\/$/, '');
-// Android refuses plain HTTP in a release build, and so does iOS outside the local network.
-if (process.env.NODE_ENV === 'production' && !apiUrl.startsWith('https://')) {
-  throw new Error("A release build needs EXPO_PUBLIC_API_URL, set to the server's https:// address");
-}
-
 const config: ExpoConfig = {
   name: NAMES.en,
   slug: 'ajour',
@@ -35,8 +29,6 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   primaryColor: BRAND_COLOR,
   icon: './assets/icon.png',
-  // A value that is inlined in the bundle would stay in Metro's cache after the variable changes.
-  extra: { apiUrl },
   ios: {
     bundleIdentifier: APPLICATION_ID,
     buildNumber: '1',
@@ -76,4 +68,13 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// Expo CLI loads this module once, before it sets NODE_ENV and reads .env, and calls this function each time.
+export default function buildConfig(): ExpoConfig {
+  const apiUrl = String(process.env.EXPO_PUBLIC_API_URL ?? '').replace(/\/$/, '');
+  // Android refuses plain HTTP in a release build, and so does iOS outside the local network.
+  if (process.env.NODE_ENV === 'production' && !apiUrl.startsWith('https://')) {
+    throw new Error("A release build needs EXPO_PUBLIC_API_URL, set to the server's https:// address");
+  }
+  // A value that is inlined in the bundle would stay in Metro's cache after the variable changes.
+  return { ...config, extra: { apiUrl } };
+}
