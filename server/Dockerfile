@@ -3,7 +3,8 @@ FROM python:3.11-slim
 ENV PYTHONUNBUFFERED=1 \
     MEDIA_DIRECTORY=/var/lib/ajour/media \
     UVICORN_HOST=0.0.0.0 \
-    UVICORN_PORT=8000
+    UVICORN_PORT=8000 \
+    UVICORN_WS_MAX_SIZE=1000000
 WORKDIR /opt/ajour
 
 COPY requirements.lock ./
