@@ -17,6 +17,7 @@ function getTexts(): typeof en {
 async function captureLoadedState(recorder: ScreenRecorder, state: string): Promise<void> {
   await recorder.waitUntilStable();
   await expect(recorder.page.getByLabel(getTexts().common.loading, { exact: true })).toHaveCount(0);
+  await expect(recorder.page.getByText(getTexts().common.crashHint)).toHaveCount(0);
   await recorder.captureState(state);
 }
 
