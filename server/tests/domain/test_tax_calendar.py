@@ -60,6 +60,16 @@ def test_patent_holder_without_employees_owes_only_contributions():
     assert [item.obligation for item in list_year("sole patent")] == ["additional_contributions", "fixed_contributions"]
 
 
+def test_llc_without_employees_files_a_notice_in_months_without_a_contributions_report():
+    expected = ["02-25", "03-25", "05-25", "06-25", "08-25", "09-27", "11-25", "12-27"]
+    assert list_due_dates("llc contributor", "payroll_tax_notice") == expected
+
+
+def test_employer_files_one_notice_a_month():
+    due_dates = list_due_dates("llc employer contributor", "payroll_tax_notice")
+    assert [int(due_date[:2]) for due_date in due_dates] == list(range(1, 13))
+
+
 def test_due_date_skips_a_transferred_day_off():
     assert "05-04" in list_due_dates("employer", "month_end_tax_notice")
 

@@ -51,6 +51,8 @@ JANUARY_TO_NOVEMBER = tuple(f"-{month:02d}" for month in range(1, 12))
 DECEMBER = ("-12",)
 MONTHS = JANUARY_TO_NOVEMBER + DECEMBER
 MONTHS_BEFORE_QUARTER_END = tuple(f"-{month:02d}" for month in range(1, 13) if month % 3)
+QUARTER_START_MONTHS = ("-01", "-04", "-07", "-10")
+MONTHS_AFTER_QUARTER_START = tuple(month for month in MONTHS if month not in QUARTER_START_MONTHS)
 
 LLC = {TaxStatus.LLC}
 SOLE = {TaxStatus.SOLE}
@@ -82,7 +84,10 @@ RULES = (
     Rule(TaxPayment.FIXED_CONTRIBUTIONS, SOLE, YEAR, month_offset=0, day=28),
     Rule(TaxPayment.ADDITIONAL_CONTRIBUTIONS, SOLE, YEAR, month_offset=7, day=1),
     Rule(ReportForm.FINANCIAL_STATEMENTS, LLC, YEAR, month_offset=3, day=31),
-    Rule(ReportForm.PAYROLL_TAX_NOTICE, EMPLOYER, MONTHS, month_offset=0, day=25),
+    # One notice states the month's withheld tax and the previous month's contributions. In a quarter's first month
+    # the contributions report states the contributions, so only an employer files the notice.
+    Rule(ReportForm.PAYROLL_TAX_NOTICE, EMPLOYER, QUARTER_START_MONTHS, month_offset=0, day=25),
+    Rule(ReportForm.PAYROLL_TAX_NOTICE, CONTRIBUTOR, MONTHS_AFTER_QUARTER_START, month_offset=0, day=25),
     Rule(TaxPayment.WITHHELD_TAX, EMPLOYER, MONTHS, month_offset=0, day=28),
     Rule(ReportForm.MONTH_END_TAX_NOTICE, EMPLOYER, JANUARY_TO_NOVEMBER, month_offset=1, day=3),
     Rule(TaxPayment.MONTH_END_TAX, EMPLOYER, JANUARY_TO_NOVEMBER, month_offset=1, day=5),
