@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import type { PayAmounts, PayrollEntryDetails } from '@/generated';
 import type { CalendarDate } from './dates';
+import { getCalendarPeriod, getQuarter, type PeriodUnit } from './periods';
 
 /** A month as `YYYY-MM`. */
 export type Month = string;
@@ -49,6 +50,17 @@ export function listPayrollMonths(firstDate: CalendarDate, today: CalendarDate):
 
 export function listYearMonths(year: number): Month[] {
   return Array.from({ length: MONTHS_PER_YEAR }, (_, index) => addMonths(`${year}-01`, index));
+}
+
+/** Lists the recent months, quarters and years since `hireDate` that a bonus of `accrualMonth` can reward. */
+export function listBonusPeriods(accrualMonth: Month, hireDate: CalendarDate): string[] {
+  const listEndDates = (unit: PeriodUnit, offsets: number[]) =>
+    offsets.map((offset) => getCalendarPeriod(accrualMonth, unit, offset).dateTo).filter((date) => date >= hireDate);
+  return [
+    ...listEndDates('month', [-1]).map(getMonth),
+    ...listEndDates('quarter', [0, -1, -2]).map((date) => `${getYear(date)}-Q${getQuarter(date)}`),
+    ...listEndDates('year', [0, -1]).map((date) => String(getYear(date))),
+  ];
 }
 
 /** Splits ascending `months` into runs of consecutive months. */

@@ -39,6 +39,8 @@ export function buildPayrollEntry(overrides: Partial<PayrollEntryResponse> = {})
     source: 'calculated',
     isDeductionEntered: false,
     isTaxEntered: false,
+    bonusPeriod: null,
+    isForTimeWorked: true,
     ...overrides,
   };
 }

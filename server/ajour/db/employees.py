@@ -88,3 +88,6 @@ class PayrollEntry(CompanyResource):
     # What a calculated gross amount came from, for the payslip.
     monthly_salary_kopecks: Mapped[int | None]
     paid_day_count: Mapped[int | None]
+    # How a bonus counts in average earnings.
+    bonus_period: Mapped[str | None]
+    is_for_time_worked: Mapped[bool]

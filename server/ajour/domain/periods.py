@@ -7,6 +7,16 @@ from ajour.domain.months import get_month_end
 PERIOD_PATTERN = r"^20[0-9]{2}(-(Q[1-4]|0[1-9]|1[0-2]))?$"
 
 
+def is_year_period(period: str) -> bool:
+    return "-" not in period
+
+
+def get_period_start(period: str) -> date:
+    year, _, part = period.partition("-")
+    month = int(part[1]) * 3 - 2 if part.startswith("Q") else int(part or 1)
+    return date(int(year), month, 1)
+
+
 def get_period_end(period: str) -> date:
     year, _, part = period.partition("-")
     month = int(part[1]) * 3 if part.startswith("Q") else int(part or 12)

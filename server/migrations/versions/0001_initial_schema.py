@@ -729,6 +729,8 @@ def upgrade() -> None:
         sa.Column("is_tax_entered", sa.Boolean(), nullable=False),
         sa.Column("monthly_salary_kopecks", sa.BigInteger(), nullable=True),
         sa.Column("paid_day_count", sa.BigInteger(), nullable=True),
+        sa.Column("bonus_period", sa.Text(), nullable=True),
+        sa.Column("is_for_time_worked", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(["absence_id"], ["absences.id"], name=op.f("fk_payroll_entries_absence_id")),
         sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_payroll_entries_company_id")),
         sa.ForeignKeyConstraint(["employee_id"], ["employees.id"], name=op.f("fk_payroll_entries_employee_id")),

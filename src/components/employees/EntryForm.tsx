@@ -5,10 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { getToday } from '@/domain/dates';
-import { getMonth, listPayrollMonths } from '@/domain/payroll';
+import { getMonth, listBonusPeriods, listPayrollMonths } from '@/domain/payroll';
 import type { PaymentType, PayrollEntryRequest, PayrollEntryResponse } from '@/generated';
 import { i18n } from '@/i18n';
 import { formatAmountInput, formatMonth } from '@/i18n/format';
+import { formatReportPeriod } from '@/i18n/reportPeriods';
 import { useCurrentCompany } from '@/state/companies';
 import { useDeleteEntry, useSaveEntry } from '@/state/payroll/entries';
 import { Banner } from '@/ui/Banner';
@@ -17,7 +18,8 @@ import { ConfirmSheet } from '@/ui/ConfirmSheet';
 import { showSuccess } from '@/ui/feedback';
 import { SelectField } from '@/ui/form/ChoiceField';
 import { DateField } from '@/ui/form/DateField';
-import { dateSchema, optionalAmountSchema } from '@/ui/form/schemas';
+import { convertEmptyToNull, dateSchema, optionalAmountSchema } from '@/ui/form/schemas';
+import { SwitchField } from '@/ui/form/SwitchField';
 import { TextField } from '@/ui/form/TextField';
 import { HeaderButton } from '@/ui/Header';
 import { useSheet } from '@/ui/useSheet';
@@ -37,11 +39,17 @@ const entrySchema = z
     grossKopecks: optionalAmountSchema.pipe(z.number({ error: () => i18n.t('common.validation.amount') })),
     deductionKopecks: optionalAmountSchema,
     taxKopecks: optionalAmountSchema,
+    // An empty string stands for the accrual month.
+    bonusPeriod: z.string().transform(convertEmptyToNull),
+    isForTimeWorked: z.boolean(),
   })
   .refine(({ grossKopecks, taxKopecks }) => (taxKopecks ?? 0) <= grossKopecks, {
     path: ['taxKopecks'],
     error: () => i18n.t('employees.errors.tax_exceeds_gross'),
-  });
+  })
+  .transform(({ bonusPeriod, isForTimeWorked, ...request }): PayrollEntryRequest =>
+    request.paymentType === 'bonus' ? { ...request, bonusPeriod, isForTimeWorked } : request,
+  );
 
 /** Corrects `entry`, or adds a payment of the month and type that the route names. */
 export function EntryForm({ employee, entry }: EmployeeProps & { entry?: PayrollEntryResponse }) {
@@ -61,9 +69,15 @@ export function EntryForm({ employee, entry }: EmployeeProps & { entry?: Payroll
       deductionKopecks: entry?.isDeductionEntered ? formatAmountInput(entry.deductionKopecks) : '',
       // Tax that has been withheld is a fact, so a correction keeps it unless the user clears the field.
       taxKopecks: entry && (entry.isTaxEntered || entry.paidOn < today) ? formatAmountInput(entry.taxKopecks) : '',
+      bonusPeriod: entry?.bonusPeriod ?? '',
+      isForTimeWorked: entry?.isForTimeWorked ?? true,
     },
   });
-  const paymentType = useWatch({ control: form.control, name: 'paymentType' });
+  const [paymentType, accrualMonth, bonusPeriod] = useWatch({
+    control: form.control,
+    name: ['paymentType', 'accrualMonth', 'bonusPeriod'],
+  });
+  const bonusPeriods = [...new Set(['', ...listBonusPeriods(accrualMonth, employee.hireDate), bonusPeriod])];
 
   const saveEntry = async (request: PayrollEntryRequest) => {
     await saving.mutateAsync(request);
@@ -118,6 +132,26 @@ export function EntryForm({ employee, entry }: EmployeeProps & { entry?: Payroll
           inputMode="decimal"
         />
       </Card>
+      {paymentType === 'bonus' && (
+        <Card>
+          <SelectField
+            form={form}
+            name="bonusPeriod"
+            label={t('employees.income.bonusPeriod')}
+            hint={t('employees.income.bonusPeriodHint')}
+            options={bonusPeriods.map((value) => ({
+              value,
+              label: value ? formatReportPeriod(value) : t('employees.income.monthlyBonus'),
+            }))}
+          />
+          <SwitchField
+            form={form}
+            name="isForTimeWorked"
+            label={t('employees.income.forTimeWorked')}
+            hint={t('employees.income.forTimeWorkedHint')}
+          />
+        </Card>
+      )}
       {entry && (
         <>
           <Banner text={t('employees.income.correctionHint')} />

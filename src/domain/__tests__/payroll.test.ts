@@ -1,4 +1,11 @@
-import { countDays, getUpcomingPayment, groupConsecutiveMonths, listPayrollMonths, listYears } from '../payroll';
+import {
+  countDays,
+  getUpcomingPayment,
+  groupConsecutiveMonths,
+  listBonusPeriods,
+  listPayrollMonths,
+  listYears,
+} from '../payroll';
 
 test('counts both ends of a range that crosses a daylight saving change', () => {
   expect(countDays('2027-03-01', '2027-03-28')).toBe(28);
@@ -6,6 +13,10 @@ test('counts both ends of a range that crosses a daylight saving change', () => 
 
 test('lists the months from the next one back to the first', () => {
   expect(listPayrollMonths('2026-11-20', '2026-12-31')).toEqual(['2027-01', '2026-12', '2026-11']);
+});
+
+test('lists the bonus periods since the hire date', () => {
+  expect(listBonusPeriods('2027-01', '2026-11-20')).toEqual(['2026-12', '2027-Q1', '2026-Q4', '2027', '2026']);
 });
 
 test('lists no year before the first one with tax figures', () => {

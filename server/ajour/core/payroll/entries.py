@@ -56,6 +56,11 @@ def build_entered_entry(source: PayrollEntryRequest | EntryRow) -> Entry:
     )
 
 
+def build_requested_entry(request: PayrollEntryRequest) -> Entry:
+    entry = build_entered_entry(request)
+    return replace(entry, bonus_period=request.bonus_period, is_for_time_worked=request.is_for_time_worked)
+
+
 async def create_entry(
     session: AsyncSession, employee: Employee, request: PayrollEntryRequest, *, entry_id: UUID
 ) -> PayrollEntry:
@@ -64,7 +69,7 @@ async def create_entry(
     if stored_row := await session.get(PayrollEntry, entry_id):
         return stored_row
     history = await load_history(session, employee)
-    entry = build_entered_entry(request)
+    entry = build_requested_entry(request)
     validate_entered_entry(history, entry)
     replaced_entry = find_replaced_entry(history, entry)
     if replaced_entry and replaced_entry.source is EntrySource.ENTERED:
@@ -83,7 +88,7 @@ async def correct_entry(session: AsyncSession, row: PayrollEntry, request: Payro
     stored_entry = next((entry for entry in history.entries if entry.id == row.id), None)
     if stored_entry is None:
         raise NotFoundError("not_found", f"entry_id={row.id} was deleted")
-    entry = build_entered_entry(request)
+    entry = build_requested_entry(request)
     validate_entered_entry(history, entry)
     for other in history.remove_entry(stored_entry).entries:
         if build_payment_key(other) == build_payment_key(entry):

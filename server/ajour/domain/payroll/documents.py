@@ -113,7 +113,7 @@ class PayrollStatement(PayrollDocument):
 
 @dataclass(frozen=True, kw_only=True)
 class EarningsMonth:
-    """`counted_days` is 29.3 for a full month."""
+    """`earnings_kopecks` excludes bonuses. `counted_days` is 29.3 for a full month."""
 
     month: date
     earnings_kopecks: int
@@ -122,10 +122,23 @@ class EarningsMonth:
 
 
 @dataclass(frozen=True, kw_only=True)
+class CountedBonus:
+    """A bonus for the work from `start_date` through `end_date`, and its part in average earnings."""
+
+    start_date: date
+    end_date: date
+    gross_kopecks: int
+    # The worked days and the working days of the base period, or None if the bonus is not prorated.
+    proration_day_counts: tuple[int, int] | None
+    counted_kopecks: int
+
+
+@dataclass(frozen=True, kw_only=True)
 class VacationPayCalculation:
     """`months` is empty if the average comes from the monthly salary."""
 
     months: tuple[EarningsMonth, ...]
+    bonuses: tuple[CountedBonus, ...] = ()
     earnings_kopecks: int
     counted_days: Fraction
     average_daily_kopecks: int

@@ -69,6 +69,10 @@ class Entry:
     is_tax_entered: bool = False
     monthly_salary_kopecks: int | None = None
     paid_day_count: int | None = None
+    # The year, quarter or month that a bonus rewards, in the format of `ajour.domain.periods`. None: `accrual_month`.
+    bonus_period: str | None = None
+    # False for a bonus whose amount ignores the time worked.
+    is_for_time_worked: bool = True
 
     @property
     def net_kopecks(self) -> int:

@@ -16,6 +16,7 @@ from ajour.domain.payroll.history import (
 from ajour.domain.payroll.income_tax import withhold_tax
 from ajour.domain.payroll.kinds import EntrySource, PaymentType
 from ajour.domain.payroll.yearly_figures import get_tax_rules
+from ajour.domain.periods import get_period_end, get_period_start
 
 MAX_VACATION_PAY_LEAD_TIME = timedelta(days=14)
 
@@ -65,17 +66,34 @@ def validate_entered_entry(history: EmployeeHistory, entry: Entry) -> None:
         raise InvalidInputError("tax_exceeds_gross", "tax_kopecks exceeds gross_kopecks")
     if not history.is_tax_resident and not entry.is_tax_entered:
         raise InvalidInputError("tax_required", "tax_kopecks is required for a non-resident")
+    _validate_bonus_fields(history, entry)
     get_tax_rules(entry.income_date.year)
 
 
+def _validate_bonus_fields(history: EmployeeHistory, entry: Entry) -> None:
+    period = entry.bonus_period
+    if entry.payment_type is not PaymentType.BONUS and (period or not entry.is_for_time_worked):
+        message = f"bonus_period and is_for_time_worked do not apply to payment_type={entry.payment_type}"
+        raise InvalidInputError("invalid_input", message)
+    if period and (get_period_end(period) < history.hire_date or get_period_start(period) > entry.accrual_month):
+        message = f"bonus_period={period} ends before the hire date or starts after accrual_month={entry.accrual_month}"
+        raise InvalidInputError("bonus_period_invalid", message)
+
+
+def _copy_bonus_fields(stored_entry: Entry | None, entry: Entry) -> Entry:
+    if stored_entry is None:
+        return entry
+    return replace(entry, bonus_period=stored_entry.bonus_period, is_for_time_worked=stored_entry.is_for_time_worked)
+
+
 def merge_entered_entries(history: EmployeeHistory, entries: Sequence[Entry]) -> list[Entry]:
-    """Complete `entries` in their order. One that replaces a stored entry takes its id."""
+    """Complete imported `entries` in their order. One that replaces a stored entry takes its id and bonus fields."""
     stored_entries = []
     for entry in entries:
         stored_entries.append(find_replaced_entry(history, entry))
         history = history.remove_entry(stored_entries[-1])
     merged_entries = []
     for stored_entry, entry in zip(stored_entries, entries, strict=True):
-        merged_entries.append(replace_stored_entry(history, stored_entry, entry))
+        merged_entries.append(replace_stored_entry(history, stored_entry, _copy_bonus_fields(stored_entry, entry)))
         history = history.add_entry(merged_entries[-1])
     return merged_entries

@@ -5,15 +5,15 @@ from fractions import Fraction
 
 from ajour.domain.months import add_months, count_full_months, get_month, get_month_end, list_months
 from ajour.domain.payroll.absences import build_absence_entry
-from ajour.domain.payroll.documents import EarningsMonth, VacationPayCalculation
+from ajour.domain.payroll.bonuses import list_counted_bonuses
+from ajour.domain.payroll.documents import CountedBonus, EarningsMonth, VacationPayCalculation
 from ajour.domain.payroll.gaps import (
     find_absence_date_gaps,
     find_income_gaps,
     get_monthly_salary,
     require_complete_data,
 )
-from ajour.domain.payroll.history import AbsencePeriod, EmployeeHistory, Entry
-from ajour.domain.payroll.kinds import PaymentType
+from ajour.domain.payroll.history import MONTHLY_PAYMENT_TYPES, AbsencePeriod, EmployeeHistory, Entry
 from ajour.domain.payroll.pay_days import get_vacation_pay_deadline
 from ajour.domain.payroll.rounding import round_to_kopeck
 from ajour.domain.payroll.salary import count_working_days, prorate_salary
@@ -23,7 +23,6 @@ from ajour.domain.production_calendar import ONE_DAY, list_days
 
 AVERAGE_MONTH_DAYS = Fraction("29.3")
 PERIOD_MONTH_COUNT = 12
-EARNINGS_TYPES = (PaymentType.ADVANCE, PaymentType.SALARY, PaymentType.BONUS)
 
 
 def calculate_counted_days(calendar_day_count: int, excluded_day_count: int) -> Fraction:
@@ -40,8 +39,10 @@ def calculate_vacation_pay(
     history: EmployeeHistory, vacation: AbsencePeriod, *, paid_on: date | None, today: date
 ) -> tuple[Entry, VacationPayCalculation]:
     months = _list_earnings_months(history, vacation.start_date, today)
+    bonuses = _list_bonuses(history, vacation.start_date)
     if months:
-        earnings_kopecks = sum(month.earnings_kopecks for month in months)
+        salary_kopecks = sum(month.earnings_kopecks for month in months)
+        earnings_kopecks = salary_kopecks + sum(bonus.counted_kopecks for bonus in bonuses)
         counted_days = sum((month.counted_days for month in months), Fraction())
     else:
         earnings_kopecks, counted_days = get_monthly_salary(history), AVERAGE_MONTH_DAYS
@@ -62,6 +63,7 @@ def calculate_vacation_pay(
     )
     return entry, VacationPayCalculation(
         months=tuple(months),
+        bonuses=tuple(bonuses),
         earnings_kopecks=earnings_kopecks,
         counted_days=counted_days,
         average_daily_kopecks=daily_kopecks,
@@ -78,12 +80,20 @@ def _list_earnings_months(history: EmployeeHistory, start_date: date, today: dat
     months = _list_base_months(history, start_month)
     require_complete_data(find_income_gaps(history, months, today) + find_absence_date_gaps(history, months))
     if months:
-        return [_build_month(history, get_month_end(month), _sum_earnings(history, month)) for month in months]
+        return [_build_month(history, get_month_end(month), _sum_salary(history, month)) for month in months]
     worked_day_count = history.count_worked_days(start_month, start_date - ONE_DAY)
     if worked_day_count == 0:
         return []
     earnings_kopecks = prorate_salary(get_monthly_salary(history), worked_day_count, count_working_days(start_month))
     return [_build_month(history, start_date - ONE_DAY, earnings_kopecks)]
+
+
+def _list_bonuses(history: EmployeeHistory, start_date: date) -> list[CountedBonus]:
+    months = _list_base_months(history, get_month(start_date))
+    if not months:
+        return []
+    base_start, base_end = add_months(months[-1], 1 - PERIOD_MONTH_COUNT), get_month_end(months[-1])
+    return list_counted_bonuses(history, base_start, base_end, vacation_year=start_date.year)
 
 
 def _list_base_months(history: EmployeeHistory, start_month: date) -> list[date]:
@@ -101,8 +111,8 @@ def _list_base_months(history: EmployeeHistory, start_month: date) -> list[date]
     return list_months(max(add_months(end_month, -PERIOD_MONTH_COUNT), hire_month), end_month)
 
 
-def _sum_earnings(history: EmployeeHistory, month: date) -> int:
-    return sum(entry.gross_kopecks for entry in history.list_entries(month, *EARNINGS_TYPES))
+def _sum_salary(history: EmployeeHistory, month: date) -> int:
+    return sum(entry.gross_kopecks for entry in history.list_entries(month, *MONTHLY_PAYMENT_TYPES))
 
 
 def _build_month(history: EmployeeHistory, last_day: date, earnings_kopecks: int) -> EarningsMonth:

@@ -5,7 +5,7 @@ from fractions import Fraction
 from reportlab.platypus import Flowable
 
 from ajour.domain.money import format_amount
-from ajour.domain.payroll.documents import VacationOrder, VacationPayCalculation
+from ajour.domain.payroll.documents import CountedBonus, VacationOrder, VacationPayCalculation
 from ajour.file_formats.payroll.labels import (
     format_calendar_days,
     format_date_range,
@@ -35,7 +35,13 @@ EARNINGS_COLUMNS = [
     Column("Месяц", 60),
     Column("Исключено дней", 40, "RIGHT"),
     Column("Учтено дней", 40, "RIGHT"),
-    Column("Заработок, руб.", 40, "RIGHT"),
+    Column("Зарплата, руб.", 40, "RIGHT"),
+]
+BONUS_COLUMNS = [
+    Column("Премия за период", 60),
+    Column("Начислено, руб.", 40, "RIGHT"),
+    Column("Доля", 40, "RIGHT"),
+    Column("Учтено, руб.", 40, "RIGHT"),
 ]
 
 
@@ -49,6 +55,7 @@ def build_vacation_pay_page(order: VacationOrder, calculation: VacationPayCalcul
         build_field_line(Field("Отпуск", duration)),
         build_paragraph("1. Заработок за расчётный период", HEADING_STYLE),
         *_build_earnings_section(calculation),
+        *_build_bonus_section(calculation.bonuses),
         build_paragraph("2. Средний дневной заработок", HEADING_STYLE),
         _build_average_table(calculation),
         build_paragraph("3. Отпускные", HEADING_STYLE),
@@ -78,13 +85,42 @@ def _build_earnings_section(calculation: VacationPayCalculation) -> list[Flowabl
         "Итого",
         str(sum(month.excluded_day_count for month in calculation.months)),
         _format_counted_days(calculation.counted_days),
-        format_amount(calculation.earnings_kopecks),
+        format_amount(sum(month.earnings_kopecks for month in calculation.months)),
     ]
     return [
         build_table(EARNINGS_COLUMNS, rows, total_row=total_row),
         build_paragraph(
             "Полный месяц учитывается как 29,3 дня (ст. 139 ТК РФ), неполный — пропорционально календарным дням, "
             "приходящимся на отработанное время.",
+            NOTE_STYLE,
+        ),
+    ]
+
+
+def _build_bonus_section(bonuses: tuple[CountedBonus, ...]) -> list[Flowable]:
+    if not bonuses:
+        return []
+    rows = [
+        [
+            format_date_range(bonus.start_date, bonus.end_date),
+            format_amount(bonus.gross_kopecks),
+            " / ".join(map(str, bonus.proration_day_counts)) if bonus.proration_day_counts else "полностью",
+            format_amount(bonus.counted_kopecks),
+        ]
+        for bonus in bonuses
+    ]
+    total_row = [
+        "Итого",
+        format_amount(sum(bonus.gross_kopecks for bonus in bonuses)),
+        "",
+        format_amount(sum(bonus.counted_kopecks for bonus in bonuses)),
+    ]
+    return [
+        build_table(BONUS_COLUMNS, rows, total_row=total_row),
+        build_paragraph(
+            "Премия за время, отработанное в расчётном периоде, учитывается полностью, остальные — в доле "
+            "отработанных рабочих дней периода. Годовая премия учитывается за год, предшествующий отпуску "
+            "(п. 15 Положения, утверждённого постановлением Правительства РФ от 24.04.2025 № 540).",
             NOTE_STYLE,
         ),
     ]

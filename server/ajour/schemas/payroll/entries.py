@@ -4,6 +4,7 @@ from uuid import UUID
 from pydantic import Field
 
 from ajour.domain.payroll.kinds import EntrySource, PaymentType
+from ajour.domain.periods import PERIOD_PATTERN
 from ajour.schemas.base import MAX_YEAR, MIN_YEAR, ApiModel, CalendarDate, PageQuery
 from ajour.schemas.payroll.fields import Month, NonNegativeKopecks
 
@@ -19,6 +20,12 @@ class PayrollEntryRequest(ApiModel):
     gross_kopecks: NonNegativeKopecks
     deduction_kopecks: NonNegativeKopecks | None = None
     tax_kopecks: NonNegativeKopecks | None = None
+    bonus_period: str | None = Field(
+        default=None,
+        pattern=PERIOD_PATTERN,
+        description="The period that a bonus rewards: 2026, 2026-Q3 or 2026-07. By default, the accrual month",
+    )
+    is_for_time_worked: bool = Field(default=True, description="False for a bonus whose amount ignores the time worked")
 
 
 class PayrollEntryDetails(ApiModel):
@@ -36,6 +43,8 @@ class PayrollEntryResponse(PayrollEntryDetails):
     source: EntrySource
     is_deduction_entered: bool
     is_tax_entered: bool
+    bonus_period: str | None
+    is_for_time_worked: bool
 
 
 class PayrollEntryListQuery(PageQuery):

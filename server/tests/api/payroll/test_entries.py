@@ -78,3 +78,21 @@ async def test_repeated_fill_adds_nothing(payroll, salaried_id):
 
 async def test_fill_needs_a_salary(payroll, employee_id):
     assert get_status_and_code(await payroll.fill_months(employee_id)) == (409, "payroll_gap_salary")
+
+
+async def test_bonus_is_monthly_and_for_time_worked_by_default(payroll, employee_id):
+    entry = read_json(await payroll.post_entry(employee_id, paymentType="bonus"))
+    assert (entry["bonusPeriod"], entry["isForTimeWorked"]) == (None, True)
+
+
+@pytest.mark.parametrize(
+    ("values", "expected_code"),
+    [
+        pytest.param({"paymentType": "bonus", "bonusPeriod": "2025"}, "bonus_period_invalid", id="before hiring"),
+        pytest.param({"paymentType": "bonus", "bonusPeriod": "2026-Q2"}, "bonus_period_invalid", id="after accrual"),
+        pytest.param({"paymentType": "bonus", "bonusPeriod": "2026-Q5"}, "invalid_input", id="malformed"),
+        pytest.param({"paymentType": "salary", "bonusPeriod": "2026"}, "invalid_input", id="not a bonus"),
+    ],
+)
+async def test_invalid_bonus_period_is_refused(payroll, employee_id, values, expected_code):
+    assert get_status_and_code(await payroll.post_entry(employee_id, **values)) == (422, expected_code)

@@ -38,6 +38,13 @@ async def test_workbook_variants_give_the_same_entries(payroll, employee_id, row
     assert await list_rows(payroll, employee_id) == EXPECTED_ROWS
 
 
+async def test_imported_bonus_keeps_the_fields_of_the_replaced_entry(payroll, employee_id):
+    read_json(await payroll.post_entry(employee_id, paymentType="bonus", bonusPeriod="2026-Q1", isForTimeWorked=False))
+    read_json(await post_file(payroll, employee_id, build_workbook([HEADER, [SALARY[0], "Премия", *SALARY[2:]]])))
+    [entry] = await payroll.list_entries(employee_id)
+    assert (entry["grossKopecks"], entry["bonusPeriod"], entry["isForTimeWorked"]) == (30_500_50, "2026-Q1", False)
+
+
 async def test_preview_stores_nothing(payroll, employee_id):
     preview = read_json(await post_file(payroll, employee_id, build_workbook([HEADER, ADVANCE]), isPreview=True))
     assert [row["entry"]["taxKopecks"] for row in preview["rows"]] == [2_600_00]

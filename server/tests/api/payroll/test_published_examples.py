@@ -40,6 +40,16 @@ async def test_average_earnings_with_a_partial_month(payroll, employee_id):
     assert "1 695,17" in await read_document(payroll, build_vacation(employee_id))
 
 
+# An accountants' forum, for 2015, which also had 247 working days: 45,000 / 247 * 179 days worked = 32,611.34.
+async def test_prorated_annual_bonus(payroll, employee_id):
+    leave = {"kind": "unpaid", "startDate": "2026-07-01", "endDate": "2026-10-02"}
+    read_json(await payroll.http.post(f"/employees/{employee_id}/absences", json=leave))
+    await post_salaries(payroll, employee_id, 50_000_00)
+    bonus = {"paymentType": "bonus", "bonusPeriod": "2026", "isForTimeWorked": False, "grossKopecks": 45_000_00}
+    read_json(await payroll.post_entry(employee_id, accrualMonth="2027-01", paidOn="2027-01-11", **bonus))
+    assert "45 000,00 179 / 247 32 611,34" in await read_document(payroll, build_vacation(employee_id))
+
+
 # fixprice-ras.ru/articles/kak-rasschitat-zarplatu-za-nepolnyy-mesyac: 40,909 rubles for 15 of 22 working days.
 async def test_salary_in_the_month_of_hiring(payroll):
     employee_id = await payroll.create_employee(hireDate="2026-09-10", monthlySalaryKopecks=60_000_00)

@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { COMPANY_PATH } from '@tests/builders/accounts';
 import { buildEmployee, buildPayrollEntry, EMPLOYEE_ID } from '@tests/builders/payroll';
 import { createFakeFilePicker } from '@tests/fakes/files';
 import { buildPage, defaultHttpMock, httpMock, listRequestBodies, matchPath } from '@tests/httpMock';
-import { fillField, pickDate, pressButton, renderApp } from '@tests/renderApp';
+import { fillField, pickDate, pressButton, renderApp, selectOption } from '@tests/renderApp';
 
 const LIST_PATH = `${COMPANY_PATH}/employees`;
 const API_PATH = `/employees/${EMPLOYEE_ID}`;
@@ -98,6 +98,30 @@ test('keeps the withheld tax when a paid amount is corrected', async () => {
   expect(listRequestBodies('put', '/payroll-entries/entry-1')).toMatchObject([
     { grossKopecks: 55_000_00, taxKopecks: 6_500_00 },
   ]);
+});
+
+test('saves a fixed annual bonus', async () => {
+  httpMock.onGet('/payroll-entries/entry-1').reply(200, buildPayrollEntry({ paymentType: 'bonus' }));
+  await renderApp(`${SCREEN_PATH}/entries/entry-1`);
+  await pressButton(/^Bonus period/);
+  await selectOption('2025');
+  await fireEvent(screen.getByRole('switch', { name: /For the time worked/ }), 'valueChange', false);
+  await pressButton('Save');
+  expect(listRequestBodies('put', '/payroll-entries/entry-1')).toMatchObject([
+    { bonusPeriod: '2025', isForTimeWorked: false },
+  ]);
+});
+
+test('omits the bonus period when a bonus becomes another payment type', async () => {
+  httpMock
+    .onGet('/payroll-entries/entry-1')
+    .reply(200, buildPayrollEntry({ paymentType: 'bonus', bonusPeriod: '2025' }));
+  await renderApp(`${SCREEN_PATH}/entries/entry-1`);
+  await pressButton(/^Payment type/);
+  await selectOption('Salary');
+  await pressButton('Save');
+  const [request] = listRequestBodies('put', '/payroll-entries/entry-1');
+  expect(request).not.toHaveProperty('bonusPeriod');
 });
 
 test('imports a workbook after its preview is confirmed', async () => {
