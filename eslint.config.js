@@ -16,8 +16,13 @@ module.exports = defineConfig([
   {
     files: ['**/*.{ts,tsx}'],
     extends: [tseslint.configs.recommended],
+    settings: { 'import/internal-regex': '^@(tests)?/' },
     rules: {
       'no-nested-ternary': 'error',
+      'import/order': [
+        'error',
+        { groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']], 'newlines-between': 'always' },
+      ],
       // tsc checks these, and much faster.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',

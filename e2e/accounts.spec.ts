@@ -1,5 +1,7 @@
 import { randomInt, randomUUID } from 'node:crypto';
+
 import type { Page } from '@playwright/test';
+
 import { getButton, pressButton } from './support/actions';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';

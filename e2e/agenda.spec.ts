@@ -1,5 +1,7 @@
 import { readFile } from 'node:fs/promises';
+
 import type { APIRequestContext } from '@playwright/test';
+
 import { chooseFiles } from './support/actions';
 import { expect, test } from './support/fixtures';
 

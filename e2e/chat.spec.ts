@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs';
+
 import type { Page } from '@playwright/test';
 import { io } from 'socket.io-client';
+
 import { chooseFiles, getButton, getComposer, pressButton, sendText } from './support/actions';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';

@@ -1,6 +1,8 @@
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
+
 import type { Page } from '@playwright/test';
+
 import { chooseFiles, getButton, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 

@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+
 import { chooseFiles, getButton, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 

@@ -1,5 +1,7 @@
 import type { APIRequestContext, Page } from '@playwright/test';
+
 import type { Push } from '@/adapters/PushGateway';
+
 import { chooseFiles, getButton, sendText } from './support/actions';
 import { expect, test } from './support/fixtures';
 

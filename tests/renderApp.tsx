@@ -4,12 +4,14 @@ import { notifyManager } from '@tanstack/react-query';
 import { act, configure, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
+
 import { type Adapters, AdaptersContext } from '@/adapters';
 import type { CompanyListItem, Role } from '@/generated';
 import { i18n } from '@/i18n';
 import { probeServer, useConnectivityStore } from '@/net/connectivity';
 import { useSessionStore } from '@/state/session';
 import { writeSignedInUser } from '@/storage/signedInUser';
+
 import { buildCompany, buildUser, COMPANY_PATH } from './builders/accounts';
 import { createFakeAdapters } from './fakes/adapters';
 import { fakeSocket } from './fakes/socket';

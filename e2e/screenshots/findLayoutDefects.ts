@@ -5,7 +5,8 @@ export function findLayoutDefects(areas: string[]): string[] {
   const defects: string[] = [];
 
   const isInHorizontalScroller = (element: Element | null): boolean =>
-    element !== null && (getComputedStyle(element).overflowX === 'auto' || isInHorizontalScroller(element.parentElement));
+    element !== null &&
+    (getComputedStyle(element).overflowX === 'auto' || isInHorizontalScroller(element.parentElement));
 
   if (document.documentElement.scrollWidth > innerWidth) defects.push('the page scrolls horizontally');
 

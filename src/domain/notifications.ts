@@ -1,4 +1,5 @@
 import type { NotificationKind, NotificationResponse } from '@/generated';
+
 import { getDemandPath, getMessagePath, getOrderPath, getReportPath, getRequestPath } from './paths';
 
 export const NOTIFICATION_KINDS: NotificationKind[] = [

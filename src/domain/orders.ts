@@ -1,4 +1,5 @@
 import type { OrderResponse, OrderState } from '@/generated';
+
 import type { CalendarDate } from './dates';
 
 export const MAX_PAYEE_LENGTH = 160;

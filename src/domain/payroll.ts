@@ -1,5 +1,7 @@
 import dayjs from 'dayjs';
+
 import type { PayAmounts, PayrollEntryDetails } from '@/generated';
+
 import type { CalendarDate } from './dates';
 import { getCalendarPeriod, getQuarter, type PeriodUnit } from './periods';
 

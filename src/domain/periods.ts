@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+
 import { type CalendarDate, toCalendarDate } from './dates';
 
 const MONTH_COUNTS = { month: 1, quarter: 3, year: 12 };

@@ -1,5 +1,7 @@
 import dayjs from 'dayjs';
+
 import type { CompanyResponse, ReportAuthority, ReportForm } from '@/generated';
+
 import { type CalendarDate, getToday } from './dates';
 import { getCalendarPeriod, getQuarter } from './periods';
 

@@ -1,4 +1,5 @@
 import type { TaskResponse } from '@/generated';
+
 import { getToday } from './dates';
 
 export type TaskUrgency = 'overdue' | 'today' | 'upcoming' | 'undated' | 'done';

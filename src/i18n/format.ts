@@ -1,8 +1,10 @@
 import 'dayjs/locale/ru';
 
 import dayjs from 'dayjs';
+
 import { KOPECKS_PER_RUBLE } from '@/domain/money';
 import type { Period } from '@/domain/periods';
+
 import { getLanguage, i18n } from '.';
 
 export const NO_BREAK_SPACE = '\u00A0';

@@ -4,7 +4,9 @@ import 'intl-pluralrules';
 import { getLocales } from 'expo-localization';
 import { createInstance, type ParseKeys } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+
 import type { Language } from '@/generated';
+
 import * as en from './en';
 import * as ru from './ru';
 

@@ -1,4 +1,5 @@
 import type { MessageResponse, NotificationKind, NotificationResponse } from '@/generated';
+
 import { i18n } from '.';
 import { formatMoney, joinParts } from './format';
 import { formatReportPeriod } from './reportPeriods';

@@ -1,6 +1,7 @@
 import type { CalendarDate } from '@/domain/dates';
 import { getMonth, getYear, groupConsecutiveMonths, type Month } from '@/domain/payroll';
 import type { BotJobResponse, PayrollGap } from '@/generated';
+
 import { getLanguage, i18n } from '.';
 import { formatDate, formatMoment, formatMonth, joinParts } from './format';
 

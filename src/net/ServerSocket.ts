@@ -1,6 +1,8 @@
 import { io, type Socket } from 'socket.io-client';
+
 import { AppError } from '@/domain/errors';
 import type { ClientEventAcks, ClientEvents, ErrorResponse, ServerEvents } from '@/generated';
+
 import { probeServer, useConnectivityStore } from './connectivity';
 import { REQUEST_TIMEOUT_MS } from './http';
 
@@ -55,7 +57,7 @@ export class ServerSocket {
   }
 
   /** Resolves with the acknowledgement. Nothing is buffered: without a connection it rejects at once. */
-  async sendEvent<Name extends keyof ClientEvents & string>(
+  async sendEvent<Name extends keyof ClientEvents>(
     name: Name,
     payload: ClientEvents[Name],
   ): Promise<ClientEventAcks[Name]> {

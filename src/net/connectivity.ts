@@ -1,8 +1,10 @@
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
+
 import { isConnectionError } from '@/domain/errors';
 import { getHealth } from '@/generated';
+
 import { subscribeToHttpErrors } from './http';
 
 const OFFLINE_PROBE_INTERVAL_MS = 5000;

@@ -1,7 +1,9 @@
 import { hashKey, type Query, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
+
 import { getGrantedAccess, type GrantedAccess } from '@/generated';
 import { getData } from '@/net/http';
+
 import { Drafts } from './chat/Drafts';
 import { useChatServices } from './chat/services';
 import { buildCompanyKey } from './companies';

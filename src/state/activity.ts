@@ -1,4 +1,5 @@
 import { type ActivityEntryResponse, listActivity, type ListActivityData } from '@/generated';
+
 import { buildAgendaKey } from './agenda';
 import { type ListFilter, type PagedQuery, usePagedQuery } from './usePagedQuery';
 

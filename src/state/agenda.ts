@@ -1,4 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
 import {
   type AgendaResponse,
   type DeadlineResponse,
@@ -9,6 +10,7 @@ import {
   type TaxCalendarResponse,
 } from '@/generated';
 import { getData } from '@/net/http';
+
 import { buildCompanyKey } from './companies';
 import { type PagedQuery, usePagedQuery } from './usePagedQuery';
 import { useServerEvent } from './useServerEvent';

@@ -1,7 +1,9 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
 import type { Period } from '@/domain/periods';
 import { type CompanyResponse, type ExportSummary, getExportSummary } from '@/generated';
 import { getData } from '@/net/http';
+
 import { buildCompanyKey } from './companies';
 import type { SharedDownload } from './sharing';
 

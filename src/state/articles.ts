@@ -6,6 +6,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+
 import { AppError } from '@/domain/errors';
 import {
   type ArticleResponse,
@@ -19,6 +20,7 @@ import {
 } from '@/generated';
 import { getLanguage } from '@/i18n';
 import { getData } from '@/net/http';
+
 import { fetchAllPages } from './fetchAllPages';
 import { useSession } from './session';
 import { useIdempotencyHeaders } from './useIdempotencyHeaders';

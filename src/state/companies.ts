@@ -1,5 +1,6 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { createContext, use } from 'react';
+
 import {
   type CompanyCounts,
   type CompanyListItem,
@@ -10,6 +11,7 @@ import {
   type ListCompaniesData,
 } from '@/generated';
 import { getData } from '@/net/http';
+
 import { type ListFilter, type PagedQuery, usePagedQuery } from './usePagedQuery';
 import { useServerEvent } from './useServerEvent';
 import { useThrottledInvalidation } from './useThrottledInvalidation';

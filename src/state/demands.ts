@@ -6,6 +6,7 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
+
 import type { CalendarDate } from '@/domain/dates';
 import { hasPermission } from '@/domain/permissions';
 import {
@@ -21,6 +22,7 @@ import {
   updateDemand,
 } from '@/generated';
 import { getData } from '@/net/http';
+
 import { buildCompanyKey } from './companies';
 import { useIdempotencyHeaders } from './useIdempotencyHeaders';
 import { type PagedQuery, usePagedQuery } from './usePagedQuery';

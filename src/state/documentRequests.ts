@@ -6,6 +6,7 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
+
 import {
   cancelDocumentRequest,
   createDocumentRequest,
@@ -19,6 +20,7 @@ import {
   type RequestBatchCreate,
 } from '@/generated';
 import { getData } from '@/net/http';
+
 import { buildAgendaKey } from './agenda';
 import { useOutboxEntries } from './chat/hooks';
 import { useIdempotencyHeaders } from './useIdempotencyHeaders';

@@ -7,6 +7,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
+
 import {
   type AttachmentDetails,
   type AttachmentResponse,
@@ -21,6 +22,7 @@ import {
   updateAttachment,
 } from '@/generated';
 import { getData } from '@/net/http';
+
 import { buildCompanyKey } from './companies';
 import { type ListFilter, type PagedQuery, usePagedQuery } from './usePagedQuery';
 import { useServerEvent } from './useServerEvent';

@@ -1,4 +1,5 @@
 import { getData } from '@/net/http';
+
 import type { Page } from './usePagedQuery';
 
 const MAX_PAGE_SIZE = 250;

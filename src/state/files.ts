@@ -1,5 +1,6 @@
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
+
 import { useAdapters } from '@/adapters';
 import type { LocalFile, OutboxFile } from '@/domain/files';
 import { getMediaDetails, type MediaResponse } from '@/generated';
@@ -11,6 +12,7 @@ import {
   uploadFile,
 } from '@/net/fileTransfer';
 import { getData } from '@/net/http';
+
 import { useSession } from './session';
 
 // A URI is looked up again on every mount, because the file may have been evicted.

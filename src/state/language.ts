@@ -2,10 +2,12 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
+
 import type { Language } from '@/generated';
 import { getDeviceLanguage, getLanguage, i18n } from '@/i18n';
 import { useIsOnline } from '@/net/connectivity';
 import { readLanguagePreference, writeLanguagePreference } from '@/storage/languagePreference';
+
 import { useProfile, useUpdateProfile } from './profile';
 
 /** A null `preference` follows the device's language. */

@@ -1,6 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
+
 import { useSession } from './session';
 
 const RECORD_NAME = 'lastCompanyId';

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+
 import { getChatPath, isChatPath } from '@/domain/paths';
 import type { UserResponse } from '@/generated';
 

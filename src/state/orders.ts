@@ -7,6 +7,7 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
+
 import { useAdapters } from '@/adapters';
 import {
   cancelOrder,
@@ -29,6 +30,7 @@ import {
 } from '@/generated';
 import { i18n } from '@/i18n';
 import { getData } from '@/net/http';
+
 import { buildCompanyKey } from './companies';
 import { useIdempotencyHeaders } from './useIdempotencyHeaders';
 import { type ListFilter, type PagedQuery, usePagedQuery } from './usePagedQuery';

@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+
 import type { FilePicker, PickedFile } from '@/adapters/FilePicker';
 import type { FileStore } from '@/adapters/FileStore';
 import { AppError } from '@/domain/errors';

@@ -1,4 +1,5 @@
 import { useMutation, type UseMutationResult, useQuery, useQueryClient } from '@tanstack/react-query';
+
 import {
   confirmIdentifier,
   deleteProfilePhoto,
@@ -9,6 +10,7 @@ import {
   type UserResponse,
 } from '@/generated';
 import { getData } from '@/net/http';
+
 import { useSession } from './session';
 
 const PROFILE_KEY = ['profile'] as const;

@@ -6,6 +6,7 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
+
 import {
   createReport,
   getReport,
@@ -16,6 +17,7 @@ import {
   retractReport,
 } from '@/generated';
 import { getData } from '@/net/http';
+
 import { buildCompanyKey } from './companies';
 import { useIdempotencyHeaders } from './useIdempotencyHeaders';
 import { type ListFilter, type PagedQuery, usePagedQuery } from './usePagedQuery';

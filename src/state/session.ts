@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import { create } from 'zustand';
+
 import type { Adapters } from '@/adapters';
 import type { UserResponse, VerifyResponse } from '@/generated';
 import { configureHttp } from '@/net/http';
@@ -8,6 +9,7 @@ import { ServerSocket } from '@/net/ServerSocket';
 import { deleteSignedInUser, readSignedInUser, writeSignedInUser } from '@/storage/signedInUser';
 import { deleteUserFiles, UserFiles } from '@/storage/UserFiles';
 import { deleteUserData, UserStorage } from '@/storage/UserStorage';
+
 import { createQueryClient, restoreQueries } from './queryClient';
 
 /** Everything that belongs to one sign-in. The next user gets new objects, so a late response cannot reach them. */

@@ -1,9 +1,11 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
+
 import { useAdapters } from '@/adapters';
 import { getMediaPath } from '@/domain/files';
 import type { MediaResponse } from '@/generated';
 import { downloadFile } from '@/net/fileTransfer';
+
 import { useCachedDownloader } from './files';
 import { useSession } from './session';
 

@@ -1,4 +1,5 @@
 import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+
 import {
   listTasks,
   type ListTasksData,
@@ -8,6 +9,7 @@ import {
   updateTask,
 } from '@/generated';
 import { getData } from '@/net/http';
+
 import { type ListFilter, type PagedQuery, usePagedQuery } from './usePagedQuery';
 import { useServerEvent } from './useServerEvent';
 

@@ -1,4 +1,5 @@
 import { type InfiniteData, type QueryKey, useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+
 import { getData } from '@/net/http';
 
 export interface Page<Item> {

@@ -1,6 +1,7 @@
 import { hashKey, type QueryKey, useQueryClient } from '@tanstack/react-query';
 import debounce from 'lodash.debounce';
 import { useCallback, useEffect, useMemo, useState } from 'react';
+
 import { isAppVisible } from './notifications/visibility';
 
 /** Returns a stable function that invalidates a query key: at once, and during a burst once per `intervalMs`. */

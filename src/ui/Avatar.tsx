@@ -1,6 +1,8 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
+
 import { getInitials } from '@/domain/names';
+
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { radius, type Tone, useColors } from './theme';

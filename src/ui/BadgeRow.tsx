@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { spacing } from './theme';
 
 /** A wrapping line of badges. */

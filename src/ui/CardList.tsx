@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { Divider, SectionTitle } from './Card';
 import { radius, spacing, useColors } from './theme';
 import { usePullToRefresh } from './usePullToRefresh';

@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { MIN_TARGET_SIZE, radius, spacing, useColors } from './theme';

@@ -1,4 +1,5 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
+
 import { Chip } from './Chip';
 import type { Option } from './OptionSheet';
 import { spacing } from './theme';

@@ -1,4 +1,5 @@
 import type { PropsWithChildren } from 'react';
+
 import { Text } from './Text';
 
 /** An error beside the control that it concerns. */

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+
 import { Text, type TextProps } from './Text';
 import { spacing } from './theme';
 

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Markdown, { type RenderFunction, type RenderRules } from 'react-native-markdown-display';
+
 import { openUrl } from './systemActions';
 import { type Colors, fontFamilies, radius, spacing, typography, useColors } from './theme';
 

@@ -1,6 +1,7 @@
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { CountBadge } from './Badge';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';

@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import type { IconName } from './Icon';
 import { IconBox } from './IconBox';
 import { Text } from './Text';

@@ -22,6 +22,7 @@ export function ToastLayer() {
       preventScreenReaderFromHiding
       defaultStyle={{
         pressable: { backgroundColor: colors.createButton, borderRadius: radius.control },
+        indicator: { display: 'none' },
         text: { ...typography.body, color: colors.onPrimary },
       }}
     />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { AccessibilityProps, StyleProp, ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
+
 import { DISABLED_OPACITY } from './theme';
 
 interface TouchableProps extends AccessibilityProps {

@@ -3,6 +3,9 @@ import * as Haptics from 'expo-haptics';
 
 import { getErrorText } from '@/i18n/errors';
 
+// A toast covers the header, so a confirmation is shown for less time than an error.
+const SUCCESS_DURATION_MS = 2500;
+
 export function playTapHaptic(): void {
   void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
 }
@@ -13,7 +16,7 @@ export function playErrorHaptic(): void {
 
 export function showSuccess(text: string): void {
   void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
-  toast.success(text, { id: text, accessabilityMessage: text });
+  toast.success(text, { id: text, duration: SUCCESS_DURATION_MS, accessabilityMessage: text });
 }
 
 export function showError(error: unknown): void {

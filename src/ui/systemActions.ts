@@ -1,5 +1,6 @@
 import { setStringAsync } from 'expo-clipboard';
 import { Linking } from 'react-native';
+
 import { showError, showSuccess } from './feedback';
 
 export function openUrl(url: string): void {

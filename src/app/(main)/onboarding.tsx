@@ -1,5 +1,6 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+
 import { LinkRow } from '@/components/common/LinkRow';
 import { ApplicationForm } from '@/components/company/ApplicationForm';
 import { getDeviceTimeZone } from '@/components/company/timeZones';

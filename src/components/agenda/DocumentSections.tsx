@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import dayjs from 'dayjs';
 
 import { MediaThumbnail } from '@/components/files/MediaThumbnail';
 import { openViewer } from '@/components/files/openViewer';
@@ -16,7 +17,6 @@ import { ProgressBar } from '@/ui/ProgressBar';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
-import dayjs from 'dayjs';
 
 export function MonthSection({ month: { month, sentCount, totalCount, requests } }: { month: AgendaMonth }) {
   const { t } = useTranslation();

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
+
 import { PagedList } from '@/components/common/PagedList';
 import { formatMonth } from '@/i18n/format';
 import { useStaffDeadlines } from '@/state/agenda';
+
 import { DeadlineRow } from './DeadlineRow';
 
 /** The overdue and coming reports of all of a staff member's clients, or of those that match `searchQuery`. */

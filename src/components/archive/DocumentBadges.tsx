@@ -1,8 +1,10 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import type { AttachmentResponse } from '@/generated';
 import { Badge } from '@/ui/Badge';
 import { BadgeRow } from '@/ui/BadgeRow';
+
 import { DOC_TYPE_TONES } from './docTypes';
 
 /** A wrapping line of the document's type, the given badges and its flags. */

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+
 import { getDocumentPath, getMessagePath } from '@/domain/paths';
 import type { AttachmentResponse } from '@/generated';
 import { useRemoveAttachment } from '@/state/documents';

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+
 import { type CalendarDate, getToday } from '@/domain/dates';
 import { getCalendarPeriod, getQuarter, type Period, type PeriodUnit } from '@/domain/periods';
 import { i18n } from '@/i18n';

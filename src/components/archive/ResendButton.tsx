@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
 import { hasPermission } from '@/domain/permissions';
 import type { AttachmentResponse } from '@/generated';
 import { translateCode } from '@/i18n';

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { type FieldPath, useController, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import type { CalendarDate } from '@/domain/dates';
 import { ErrorText } from '@/ui/ErrorText';
 import { DateField } from '@/ui/form/DateField';

@@ -1,6 +1,7 @@
 import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
 import type { EmployeeResponse } from '@/generated';
 import { joinParts } from '@/i18n/format';
 import { Avatar } from '@/ui/Avatar';

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import type { BotJobPreview, BotJobType, StatementLine } from '@/generated';
 import { formatDate, formatDayAndMonth, formatFullDate, formatMoney, joinParts } from '@/i18n/format';
 import { Amount } from '@/ui/Amount';

@@ -1,5 +1,6 @@
 /** Each schema validates one bot form and turns its values into the job's request. */
 import { z } from 'zod';
+
 import { countDays, MAX_STATEMENT_EMPLOYEE_COUNT, MAX_VACATION_REQUEST_DAYS } from '@/domain/payroll';
 import { i18n } from '@/i18n';
 import type { BotJobRequest } from '@/state/payroll/botJobs';

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import Animated, { FadeInDown, useReducedMotion } from 'react-native-reanimated';
+
 import { isOwnMessage, isReadByRecipient } from '@/domain/chat/messages';
 import type { OutboxEntry } from '@/domain/chat/outbox';
 import { buildRows, type ChatRow } from '@/domain/chat/rows';
@@ -16,6 +17,7 @@ import { useCurrentCompany } from '@/state/companies';
 import { useSession } from '@/state/session';
 import { Button } from '@/ui/Button';
 import { spacing } from '@/ui/theme';
+
 import { JumpButton } from './JumpButton';
 import type { MessageActions } from './message/MessageActions';
 import { MessageRow } from './message/MessageRow';

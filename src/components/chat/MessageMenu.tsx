@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+
 import { TaskSheet } from '@/components/tasks/TaskSheet';
 import { canDeleteMessage } from '@/domain/chat/messages';
 import type { OutboxEntry } from '@/domain/chat/outbox';
@@ -17,6 +18,7 @@ import { ConfirmSheet } from '@/ui/ConfirmSheet';
 import { showError } from '@/ui/feedback';
 import { copyText } from '@/ui/systemActions';
 import { type SheetController, useSheet } from '@/ui/useSheet';
+
 import type { MessageActions } from './message/MessageActions';
 
 interface MenuSheets {

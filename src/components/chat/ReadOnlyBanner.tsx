@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import { formatIdentifier } from '@/domain/identifiers';
 import { findRoleHolder } from '@/domain/memberships';
 import { hasPermission } from '@/domain/permissions';

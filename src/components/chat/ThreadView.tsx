@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { ErrorNotice } from '@/components/common/QueryView';
 import type { OutboxEntry } from '@/domain/chat/outbox';
 import { getVisibleWindow, type MessageWindow } from '@/domain/chat/thread';
@@ -11,6 +12,7 @@ import { useCurrentCompany } from '@/state/companies';
 import { playTapHaptic } from '@/ui/feedback';
 import { ScreenNotice } from '@/ui/ScreenNotice';
 import { useSheet } from '@/ui/useSheet';
+
 import type { MessageActions } from './message/MessageActions';
 import { MessageList } from './MessageList';
 import { EntryMenu, MessageMenu } from './MessageMenu';

@@ -1,5 +1,6 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect } from 'react';
+
 import { prefillDraft } from '@/domain/chat/draft';
 import type { DraftStore } from '@/state/chat/Drafts';
 

@@ -2,6 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { ConfirmSheet } from '@/ui/ConfirmSheet';
 import { useSheet } from '@/ui/useSheet';
 

@@ -3,10 +3,12 @@ import { type FieldValues, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { useIsPreparingFiles } from '@/components/files/useFilePicker';
 import { ActionBar } from '@/ui/ActionBar';
 import { SubmitButton, type SubmitProps } from '@/ui/form/SubmitButton';
 import { spacing } from '@/ui/theme';
+
 import { DiscardGuard } from './DiscardGuard';
 import { Screen, type ScreenProps } from './Screen';
 

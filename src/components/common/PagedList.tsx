@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native-paper';
+
 import { loadNextPage, type PagedQuery } from '@/state/usePagedQuery';
 import { Button } from '@/ui/Button';
 import { CardList, type CardListProps } from '@/ui/CardList';
 import { ScreenNotice, type ScreenNoticeProps } from '@/ui/ScreenNotice';
 import { spacing } from '@/ui/theme';
+
 import { QueryView } from './QueryView';
 
 interface PagedListProps<Item> extends Pick<

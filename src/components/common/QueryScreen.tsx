@@ -1,4 +1,5 @@
 import type { ComponentProps, ReactNode } from 'react';
+
 import { getVisibleData, QueryView } from './QueryView';
 import { Screen } from './Screen';
 

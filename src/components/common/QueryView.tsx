@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { getErrorCode, isAccessError } from '@/domain/errors';
 import { getErrorText } from '@/i18n/errors';
 import { ListSkeleton } from '@/ui/ListSkeleton';

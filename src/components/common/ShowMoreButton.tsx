@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+
 import { loadNextPage, type PagedQuery } from '@/state/usePagedQuery';
 import { Button } from '@/ui/Button';
 

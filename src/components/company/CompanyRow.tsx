@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+
 import type { CompanyListItem, CompanyResponse } from '@/generated';
 import { i18n } from '@/i18n';
 import { joinParts } from '@/i18n/format';

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import type { FeeLineKind, FeeQuote } from '@/generated';
 import { formatMoney } from '@/i18n/format';
 import { Amount } from '@/ui/Amount';

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { BIK_PATTERN, isValidCorrespondentAccount, isValidSettlementAccount, KPP_PATTERN } from '@/domain/bankDetails';
 import { INN_LENGTHS, isWellFormedInn } from '@/domain/inn';
 import type { Industry, LegalForm, TaxRegime } from '@/generated';

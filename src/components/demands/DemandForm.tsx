@@ -4,6 +4,7 @@ import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
+
 import { FormScreen } from '@/components/common/FormScreen';
 import { FileField, optionalFileSchema } from '@/components/files/FileField';
 import { getToday } from '@/domain/dates';

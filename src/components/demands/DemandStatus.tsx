@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import { getToday } from '@/domain/dates';
 import { hasPermission } from '@/domain/permissions';
 import type { DemandResponse, DemandState } from '@/generated';

@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
+
 import { getDemandPath } from '@/domain/paths';
 import type { DemandResponse } from '@/generated';
 import { cacheDemand } from '@/state/demands';

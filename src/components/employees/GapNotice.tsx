@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+
 import { getEmployeePath } from '@/domain/payroll';
 import type { GapKind, PayrollGap } from '@/generated';
 import { describeGap } from '@/i18n/payrollFormat';

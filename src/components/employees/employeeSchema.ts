@@ -1,5 +1,6 @@
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
+
 import { listYears, MONTHS_PER_YEAR } from '@/domain/payroll';
 import type { EmployeeCreate, EmployeeResponse } from '@/generated';
 import { i18n } from '@/i18n';

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import type { Period } from '@/domain/periods';
 import { formatFileSize, joinParts } from '@/i18n/format';
 import { useIsOnline } from '@/net/connectivity';

@@ -1,6 +1,7 @@
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import type { CalendarDate } from '@/domain/dates';
 import { getCalendarPeriod, type Period } from '@/domain/periods';
 import { Banner } from '@/ui/Banner';

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
+
 import { getMediaPath, isImage } from '@/domain/files';
 import type { MediaResponse } from '@/generated';
 import { formatFileSize } from '@/i18n/format';
@@ -10,6 +11,7 @@ import { useShareMedia } from '@/state/sharing';
 import { ScreenNotice } from '@/ui/ScreenNotice';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
+
 import { ErrorNotice } from '../common/QueryView';
 import { PdfDocument } from './PdfDocument';
 import { ZoomableImage } from './ZoomableImage';

@@ -1,9 +1,11 @@
 import { StyleSheet, View } from 'react-native';
+
 import type { MediaResponse } from '@/generated';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 import { radius, spacing, useColors } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
+
 import { describeFile } from './describeFile';
 import { MediaThumbnail } from './MediaThumbnail';
 import { openViewer } from './openViewer';

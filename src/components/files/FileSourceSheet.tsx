@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
+
 import { getErrorText } from '@/i18n/errors';
 import { ActionSheet } from '@/ui/ActionSheet';
 import { Button } from '@/ui/Button';
@@ -7,6 +8,7 @@ import { showError } from '@/ui/feedback';
 import { IconBox } from '@/ui/IconBox';
 import { Row } from '@/ui/Row';
 import { Sheet } from '@/ui/Sheet';
+
 import type { FilePickerController } from './useFilePicker';
 
 const SOURCES = [

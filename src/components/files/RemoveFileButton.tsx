@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+
 import { Icon } from '@/ui/Icon';
 import type { IconButtonProps } from '@/ui/IconButton';
 import { MIN_TARGET_SIZE, radius, spacing, useColors } from '@/ui/theme';

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+
 import type { MediaResponse } from '@/generated';
 import { useShareMedia } from '@/state/sharing';
 import { HeaderButton } from '@/ui/Header';

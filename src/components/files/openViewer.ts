@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+
 import { getDocumentPath } from '@/domain/paths';
 import type { AttachmentResponse, MediaResponse } from '@/generated';
 import { cacheAttachment } from '@/state/documents';

@@ -1,5 +1,6 @@
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+
 import { useAdapters } from '@/adapters';
 import type { PickedFile } from '@/adapters/FilePicker';
 import { AppError } from '@/domain/errors';

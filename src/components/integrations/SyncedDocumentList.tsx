@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { PagedList } from '@/components/common/PagedList';
 import type { IntegrationSystem, SyncedDocumentResponse, SyncedDocumentType } from '@/generated';
 import { formatDayAndMonth, formatMoney, formatMonth, joinParts } from '@/i18n/format';

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+
 import { FormScreen } from '@/components/common/FormScreen';
 import { goBack } from '@/components/common/Screen';
 import type { ArticleSourceOutput } from '@/generated';
@@ -15,6 +16,7 @@ import { ChoiceField } from '@/ui/form/ChoiceField';
 import { buildOptionalTextSchema, buildTextSchema, convertEmptyToNull } from '@/ui/form/schemas';
 import { TextField } from '@/ui/form/TextField';
 import { MarkdownView } from '@/ui/MarkdownView';
+
 import { CATEGORIES } from './categories';
 
 const MAX_BODY_LENGTH = 20_000;

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+
 import { formatIdentifier, getContactName } from '@/domain/identifiers';
 import type { UserContact } from '@/generated';
 import { ActionSheet, type SheetAction } from '@/ui/ActionSheet';

@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import { UserAvatar } from '@/components/common/UserAvatar';
 import { getNotificationPath } from '@/domain/notifications';
 import type { NotificationResponse } from '@/generated';
@@ -12,6 +13,7 @@ import { IconBox } from '@/ui/IconBox';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 import { radius, useColors } from '@/ui/theme';
+
 import { KIND_ICONS } from './kindIcons';
 
 const LEADING_SIZE = 44;

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
 import { ShowMoreButton } from '@/components/common/ShowMoreButton';
 import { hasPermission } from '@/domain/permissions';
 import type { OrderResponse } from '@/generated';
@@ -12,6 +13,7 @@ import { IconBox } from '@/ui/IconBox';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
+
 import { OrderRow } from './OrderRow';
 
 export function AwaitingOrders({ query }: { query: PagedQuery<OrderResponse> }) {

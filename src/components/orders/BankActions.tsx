@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native-paper';
+
 import type { OrderResponse } from '@/generated';
 import { useCurrentCompany } from '@/state/companies';
 import { type SharedDownload, useShareDownload } from '@/state/sharing';
@@ -8,6 +9,7 @@ import { Icon } from '@/ui/Icon';
 import { IconBox } from '@/ui/IconBox';
 import { Row } from '@/ui/Row';
 import { useSheet } from '@/ui/useSheet';
+
 import { QrSheet } from './QrSheet';
 
 /** The ways to take an approved order to the bank. A paid order keeps only its PDF. */

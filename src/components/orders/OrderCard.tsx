@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import { getOrderPath } from '@/domain/paths';
 import { hasPermission } from '@/domain/permissions';
 import type { OrderResponse } from '@/generated';
@@ -10,6 +11,7 @@ import { Button } from '@/ui/Button';
 import { CardHeading } from '@/ui/CardHeading';
 import { Text } from '@/ui/Text';
 import { MIN_TARGET_SIZE, spacing } from '@/ui/theme';
+
 import { OrderBadge } from './OrderBadge';
 import { useOrderStatus } from './orderStatus';
 

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+
 import { FileRow } from '@/components/files/FileRow';
 import { formatAccount } from '@/domain/bankDetails';
 import type { OrderDetails } from '@/generated';

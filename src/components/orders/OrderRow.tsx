@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+
 import { getOrderPath } from '@/domain/paths';
 import type { OrderResponse } from '@/generated';
 import { formatDate, joinParts } from '@/i18n/format';
 import { IconBox } from '@/ui/IconBox';
+
 import { OrderBadge } from './OrderBadge';
 import { STATUS_STYLES, useOrderStatus } from './orderStatus';
 import { PaymentRow } from './PaymentRow';

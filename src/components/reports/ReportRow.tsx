@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
+
 import { MediaThumbnail } from '@/components/files/MediaThumbnail';
 import type { ReportResponse } from '@/generated';
 import { formatDayAndMonth, joinParts } from '@/i18n/format';
 import { formatReportPeriod } from '@/i18n/reportPeriods';
 import { Row } from '@/ui/Row';
+
 import { AuthorityBadge } from './AuthorityBadge';
 import { useOpenReport } from './useOpenReport';
 

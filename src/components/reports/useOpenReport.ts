@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
+
 import { getReportPath } from '@/domain/paths';
 import type { ReportResponse } from '@/generated';
 import { cacheReport } from '@/state/reports';

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import { FileSourceSheet } from '@/components/files/FileSourceSheet';
 import { Thumbnail } from '@/components/files/MediaThumbnail';
 import { RemoveFileButton } from '@/components/files/RemoveFileButton';

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
 import { QueryView } from '@/components/common/QueryView';
 import { ShowMoreButton } from '@/components/common/ShowMoreButton';
 import type { CompanyReference } from '@/generated';
@@ -15,6 +16,7 @@ import { Row } from '@/ui/Row';
 import { SearchField } from '@/ui/SearchField';
 import { Sheet } from '@/ui/Sheet';
 import { useSheet } from '@/ui/useSheet';
+
 import type { RequestInput, RequestOutput } from './requestSchema';
 
 const MAX_NAMED_CLIENT_COUNT = 3;

@@ -1,11 +1,13 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+
 import { ShowMoreButton } from '@/components/common/ShowMoreButton';
 import { hasPermission } from '@/domain/permissions';
 import { useCurrentCompany } from '@/state/companies';
 import { useDocumentRequests } from '@/state/documentRequests';
 import { RowCard } from '@/ui/Card';
 import { Row } from '@/ui/Row';
+
 import { RequestRow } from './RequestRow';
 
 /** The documents requested for a demand. The team can request another from here. */

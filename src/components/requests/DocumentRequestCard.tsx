@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import type { DocumentRequestResponse } from '@/generated';
 import { Button } from '@/ui/Button';
 import { CardHeading } from '@/ui/CardHeading';
@@ -7,6 +8,7 @@ import { IconButton } from '@/ui/IconButton';
 import { Text } from '@/ui/Text';
 import { MIN_TARGET_SIZE, spacing } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
+
 import { describeRequest, describeReturn } from './describeRequest';
 import { RequestBadge } from './RequestBadge';
 import { useOpenRequest } from './useOpenRequest';

@@ -12,8 +12,8 @@ import { Button } from '@/ui/Button';
 import { ConfirmSheet } from '@/ui/ConfirmSheet';
 import { ScrollContent } from '@/ui/ScrollContent';
 import { useSheet } from '@/ui/useSheet';
-
 import { Screen } from '@/components/common/Screen';
+
 import { AnswerForm } from './AnswerForm';
 import { RequestFiles, RequestSummary } from './RequestSummary';
 import { useRequestStatus } from './useRequestStatus';

@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import type { DocumentRequestResponse } from '@/generated';
 import { joinParts } from '@/i18n/format';
 import { IconButton } from '@/ui/IconButton';
 import { Row } from '@/ui/Row';
 import { MIN_TARGET_SIZE } from '@/ui/theme';
+
 import { describeRequest, describeReturn } from './describeRequest';
 import { RequestBadge } from './RequestBadge';
 import { useOpenRequest } from './useOpenRequest';

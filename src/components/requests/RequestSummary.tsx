@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+
 import { FileRow } from '@/components/files/FileRow';
 import type { DocumentRequestDetails } from '@/generated';
 import { formatMonth } from '@/i18n/format';
@@ -9,6 +10,7 @@ import { Banner } from '@/ui/Banner';
 import { Card, RowCard } from '@/ui/Card';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
+
 import { describeRequest, describeReturn } from './describeRequest';
 import { RequestBadge } from './RequestBadge';
 import { useRequestStatus } from './useRequestStatus';

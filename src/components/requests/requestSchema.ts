@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { addDays, type CalendarDate } from '@/domain/dates';
 import { getClosingMonth, MAX_BATCH_SIZE } from '@/domain/documentRequests';
 import type { CompanyReference, DocType } from '@/generated';

@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
+
 import type { FileSource } from '@/domain/files';
 import { getRequestPath } from '@/domain/paths';
 import type { DocumentRequestResponse } from '@/generated';

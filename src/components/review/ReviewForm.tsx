@@ -3,6 +3,7 @@ import { useController, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { z } from 'zod';
+
 import { DOC_TYPES, listDocTypeOptions } from '@/components/archive/docTypes';
 import { DiscardGuard } from '@/components/common/DiscardGuard';
 import type { AttachmentResponse, AttachmentUpdate } from '@/generated';
@@ -21,6 +22,7 @@ import { useSubmit } from '@/ui/form/SubmitButton';
 import { TextField } from '@/ui/form/TextField';
 import { spacing, useColors } from '@/ui/theme';
 import { useSheet } from '@/ui/useSheet';
+
 import { ReturnSheet } from './ReturnSheet';
 
 const detailsSchema = z.object({

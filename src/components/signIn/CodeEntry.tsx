@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
+
 import { isConnectionError } from '@/domain/errors';
 import { CODE_LENGTH, formatIdentifier } from '@/domain/identifiers';
 import { formatWaitTime, getRetryTime } from '@/domain/waitTime';
@@ -12,6 +13,7 @@ import { Button } from '@/ui/Button';
 import { playErrorHaptic } from '@/ui/feedback';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
+
 import { CodeInput } from './CodeInput';
 
 interface CodeEntryProps {

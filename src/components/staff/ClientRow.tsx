@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import { getFirstName } from '@/domain/names';
 import { getChatPath } from '@/domain/paths';
 import { hasPermission } from '@/domain/permissions';
@@ -15,6 +16,7 @@ import { BadgeRow } from '@/ui/BadgeRow';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
+
 import { WaitingBadge } from './WaitingBadge';
 
 export function ClientRow({ company }: { company: CompanyListItem }) {

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+
 import { Sheet } from '@/ui/Sheet';
 import { Tile, TileGrid } from '@/ui/Tile';
 import type { SheetController } from '@/ui/useSheet';

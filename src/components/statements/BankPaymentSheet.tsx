@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
 import { formatAccount } from '@/domain/bankDetails';
 import { getOrderPath } from '@/domain/paths';
 import type { BankPaymentResponse } from '@/generated';

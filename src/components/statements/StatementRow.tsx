@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+
 import type { BankStatementResponse } from '@/generated';
 import { formatMoney, formatPeriod } from '@/i18n/format';
 import { Row } from '@/ui/Row';

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+
 import { addDays, getToday } from '@/domain/dates';
 import { hasPermission } from '@/domain/permissions';
 import type { BankPaymentResponse } from '@/generated';
@@ -14,6 +15,7 @@ import { showSuccess } from '@/ui/feedback';
 import { DateField } from '@/ui/form/DateField';
 import { dateSchema } from '@/ui/form/schemas';
 import { SubmitButton } from '@/ui/form/SubmitButton';
+
 import { BankPaymentRow } from './BankPaymentRow';
 import { FindingList } from './FindingList';
 

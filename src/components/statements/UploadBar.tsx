@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
 import { FileSourceSheet } from '@/components/files/FileSourceSheet';
 import { useFilePicker } from '@/components/files/useFilePicker';
 import { getErrorText } from '@/i18n/errors';

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+
 import { ROLE_TONES } from '@/components/common/roleTones';
 import { getTaskUrgency, type TaskUrgency } from '@/domain/tasks';
 import type { TaskResponse } from '@/generated';

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+
 import { TEAM_ROLES } from '@/domain/memberships';
 import type { MessageResponse, TaskUpdate } from '@/generated';
 import { useUpdateTask } from '@/state/tasks';

@@ -1,8 +1,8 @@
+import type { AxiosProgressEvent } from 'axios';
+
 import { buildLocalFile, buildMedia } from '@tests/builders/documents';
 import { createFakeFileStore } from '@tests/fakes/files';
 import { buildErrorBody, httpMock } from '@tests/httpMock';
-import type { AxiosProgressEvent } from 'axios';
-
 import { HttpStatusError } from '@/adapters/FileStore';
 import { MAX_FILE_SIZE_BYTES } from '@/domain/files';
 

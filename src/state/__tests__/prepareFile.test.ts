@@ -1,6 +1,5 @@
 import { buildLocalFile } from '@tests/builders/documents';
 import { createFakeFilePicker, createFakeFileStore, createTemporaryFile } from '@tests/fakes/files';
-
 import { type AcceptedFiles, type LocalFile, MAX_FILE_SIZE_BYTES } from '@/domain/files';
 import { UserFiles } from '@/storage/UserFiles';
 

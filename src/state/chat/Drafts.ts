@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
+
 import { type Draft, EMPTY_DRAFT, isConfidentialDraft } from '@/domain/chat/draft';
 import { UserStorage } from '@/storage/UserStorage';
 

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+
 import {
   getRetryDelayMs,
   isTransientError,
@@ -12,6 +13,7 @@ import type { MediaResponse, MessageResponse } from '@/generated';
 import type { ServerSocket } from '@/net/ServerSocket';
 import type { UserFiles } from '@/storage/UserFiles';
 import type { UserStorage } from '@/storage/UserStorage';
+
 import { SerialQueue } from './SerialQueue';
 
 const RECORD_PREFIX = 'outbox:';

@@ -1,6 +1,8 @@
 import debounce from 'lodash.debounce';
 import { useEffect, useState } from 'react';
+
 import type { Draft } from '@/domain/chat/draft';
+
 import type { DraftStore } from './Drafts';
 import { useChatServices } from './services';
 

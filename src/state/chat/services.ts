@@ -1,10 +1,12 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
+
 import { type Adapters, useAdapters } from '@/adapters';
 import { type Thread, trimThread } from '@/domain/chat/thread';
 import { getMessageContext, listMessages } from '@/generated';
 import { uploadMediaFile } from '@/net/fileTransfer';
 import { getData } from '@/net/http';
+
 import { buildCompanyKey } from '../companies';
 import { type Session, useSession } from '../session';
 import { Drafts } from './Drafts';

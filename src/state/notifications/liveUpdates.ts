@@ -2,10 +2,12 @@ import { QueryObserver, useQuery } from '@tanstack/react-query';
 import { usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useAdapters } from '@/adapters';
 import type { Push } from '@/adapters/PushGateway';
 import { isNotificationTarget } from '@/domain/notifications';
 import { updateProfile } from '@/generated';
+
 import { buildCompanyKey } from '../companies';
 import { openNotificationPath } from '../navigation';
 import { useSession, useSessionStore } from '../session';

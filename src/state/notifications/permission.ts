@@ -1,7 +1,9 @@
 import { useMutation, type UseMutationResult, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
+
 import { useAdapters } from '@/adapters';
 import type { PushPermission } from '@/adapters/PushGateway';
+
 import { useSession } from '../session';
 import { useServerEvent } from '../useServerEvent';
 import { isAppVisible } from './visibility';

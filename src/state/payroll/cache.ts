@@ -1,4 +1,5 @@
 import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+
 import { buildCompanyKey, useCurrentCompany } from '../companies';
 import { useServerEvent } from '../useServerEvent';
 

@@ -1,4 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
 import {
   type AbsenceCreate,
   type AbsenceResponse,
@@ -14,6 +15,7 @@ import {
   updateEmployee,
 } from '@/generated';
 import { getData } from '@/net/http';
+
 import { useCurrentCompany } from '../companies';
 import { fetchAllPages } from '../fetchAllPages';
 import { useIdempotencyHeaders } from '../useIdempotencyHeaders';

@@ -1,4 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
 import type { LocalFile } from '@/domain/files';
 import type { Month } from '@/domain/payroll';
 import {
@@ -16,6 +17,7 @@ import {
   type SalaryFillResponse,
 } from '@/generated';
 import { getData } from '@/net/http';
+
 import { fetchAllPages } from '../fetchAllPages';
 import { useFileUpload } from '../files';
 import { useIdempotencyHeaders } from '../useIdempotencyHeaders';

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import { deleteUserData, MAX_CACHE_BYTES, MAX_CACHE_ENTRY_BYTES, UserStorage } from '../UserStorage';
 
 const LARGE_TEXT = 'я'.repeat(200_000);

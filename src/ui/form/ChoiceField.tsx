@@ -1,4 +1,5 @@
 import { type FieldValues, useController } from 'react-hook-form';
+
 import { ChipGroup, RadioChips } from '../ChipGroup';
 import { type Option, OptionSheet } from '../OptionSheet';
 import { useSheet } from '../useSheet';

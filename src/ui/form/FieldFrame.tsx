@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import { View, type ViewStyle } from 'react-native';
+
 import { ErrorText } from '../ErrorText';
 import { Text } from '../Text';
 import { type Colors, radius, spacing } from '../theme';

@@ -1,5 +1,6 @@
 /** Zod schemas for common fields. Messages are functions, so they follow the current language. */
 import { z } from 'zod';
+
 import { isWellFormedInn, removeWhitespace } from '@/domain/inn';
 import { MAX_AMOUNT_KOPECKS, parseAmount } from '@/domain/money';
 import { i18n } from '@/i18n';

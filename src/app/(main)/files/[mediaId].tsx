@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+
 import { getVisibleData, QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
 import { describeFile } from '@/components/files/describeFile';

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+
 import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
 import { DeviceRow } from '@/components/profile/DeviceRow';

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+
 import { buildUser, COMPANY_PATH } from '@tests/builders/accounts';
 import { buildAgenda, buildDeadline, buildRequest } from '@tests/builders/agenda';
 import { buildMessage, buildMessagePage } from '@tests/builders/messages';

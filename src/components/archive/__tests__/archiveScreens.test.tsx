@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+
 import { COMPANY_PATH } from '@tests/builders/accounts';
 import { buildAttachmentDetails, buildLocalFile, buildMedia } from '@tests/builders/documents';
 import { buildMessage } from '@tests/builders/messages';

@@ -1,4 +1,5 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
 import { COMPANY_PATH } from '@tests/builders/accounts';
 import { buildMessage, buildMessagePage, buildTimestamp } from '@tests/builders/messages';
 import { buildBotJob, buildBotJobPreview, buildEmployee, EMPLOYEE_ID } from '@tests/builders/payroll';

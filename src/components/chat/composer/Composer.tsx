@@ -2,6 +2,7 @@ import { type Ref, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useStore } from 'zustand';
+
 import { FileSourceSheet } from '@/components/files/FileSourceSheet';
 import { useFilePicker } from '@/components/files/useFilePicker';
 import {
@@ -22,6 +23,7 @@ import { playTapHaptic, showError } from '@/ui/feedback';
 import { IconButton, type IconButtonProps } from '@/ui/IconButton';
 import { Text } from '@/ui/Text';
 import { inputTypography, MIN_TARGET_SIZE, spacing, useColors } from '@/ui/theme';
+
 import { QuoteBox } from '../message/QuoteBox';
 import { ComposerChips } from './ComposerChips';
 import { DraftFiles } from './DraftFiles';

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+
 import { listDocTypeOptions } from '@/components/archive/docTypes';
 import { BotButton } from '@/components/bot/BotButton';
 import { CreateChip } from '@/components/staff/CreateChip';
@@ -7,6 +8,7 @@ import { isImage } from '@/domain/files';
 import { hasPermission } from '@/domain/permissions';
 import { useCurrentCompany } from '@/state/companies';
 import { Chip, ChipRow } from '@/ui/Chip';
+
 import { OptionChip } from './OptionChip';
 import { type DraftProps, TaskChips } from './TaskChips';
 

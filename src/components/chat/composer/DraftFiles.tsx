@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
+
 import { Thumbnail } from '@/components/files/MediaThumbnail';
 import { RemoveFileButton } from '@/components/files/RemoveFileButton';
 import { isImage, type LocalFile } from '@/domain/files';

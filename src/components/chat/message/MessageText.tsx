@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+
 import { splitLinks } from '@/domain/chat/links';
 import { openUrl } from '@/ui/systemActions';
 import { Text } from '@/ui/Text';

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import { FileLabel } from '@/components/files/FileRow';
 import { Thumbnail } from '@/components/files/MediaThumbnail';
 import type { QueuedFile } from '@/domain/chat/outbox';
@@ -9,6 +10,7 @@ import { useUploadProgress } from '@/state/chat/hooks';
 import { useOutboxFileUri } from '@/state/files';
 import { Text } from '@/ui/Text';
 import { radius, spacing, useColors } from '@/ui/theme';
+
 import { FileGrid, FileLine, getPhotoStyle } from './FileGrid';
 
 export function QueuedFiles({ files, isAtTop }: { files: QueuedFile[]; isAtTop: boolean }) {

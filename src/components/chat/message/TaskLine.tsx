@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import { getToday } from '@/domain/dates';
 import { findRoleHolder } from '@/domain/memberships';
 import { getFirstName } from '@/domain/names';

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import type { OutboxEntry, SendError } from '@/domain/chat/outbox';
 import type { RowPosition } from '@/domain/chat/rows';
 import { translateCode } from '@/i18n';
@@ -10,6 +11,7 @@ import { Chip } from '@/ui/Chip';
 import { ChipGroup } from '@/ui/ChipGroup';
 import { showError } from '@/ui/feedback';
 import { spacing } from '@/ui/theme';
+
 import { Bubble } from './Bubble';
 import type { MessageActions } from './MessageActions';
 import { MessageFooter } from './MessageFooter';

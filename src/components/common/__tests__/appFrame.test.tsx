@@ -1,8 +1,9 @@
 import { act, screen, within } from '@testing-library/react-native';
-import { COMPANY_PATH } from '@tests/builders/accounts';
-import { pressButton, renderApp } from '@tests/renderApp';
 import { router } from 'expo-router';
 import { AccessibilityInfo } from 'react-native';
+
+import { COMPANY_PATH } from '@tests/builders/accounts';
+import { pressButton, renderApp } from '@tests/renderApp';
 import { useSessionStore } from '@/state/session';
 import { showSuccess } from '@/ui/feedback';
 

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+
 import { COMPANY_PATH } from '@tests/builders/accounts';
 import { buildEmployee, buildPayrollEntry, EMPLOYEE_ID } from '@tests/builders/payroll';
 import { createFakeFilePicker } from '@tests/fakes/files';

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+
 import { COMPANY_ID, COMPANY_PATH } from '@tests/builders/accounts';
 import { fakeSocket } from '@tests/fakes/socket';
 import { buildErrorBody, buildPage, httpMock, matchPath } from '@tests/httpMock';

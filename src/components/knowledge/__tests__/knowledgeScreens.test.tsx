@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+
 import { COMPANY_PATH } from '@tests/builders/accounts';
 import { buildArticle } from '@tests/builders/knowledge';
 import { buildPage, httpMock, listRequestBodies, matchPath } from '@tests/httpMock';
@@ -95,7 +96,7 @@ test('a category lists only its own articles', async () => {
   const taxArticle = buildArticle({ id: 'article-2', category: 'taxes', title: 'Patent' });
   httpMock.onGet(ARTICLES_PATH).reply(200, buildPage([buildArticle(), taxArticle]));
   await renderApp('/knowledge');
-  await pressButton(/^Taxes/);
+  await pressButton('Taxes');
   await screen.findByRole('heading', { name: 'Taxes' });
   expect(screen.getByText('Patent')).toBeOnTheScreen();
   expect(screen.queryByText('Vacation pay')).toBeNull();

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
 import { buildCompany, buildUser, COMPANY_PATH } from '@tests/builders/accounts';
 import { buildMessage, buildMessagePage } from '@tests/builders/messages';
 import { buildDemand, buildDemandNotification, buildNotification } from '@tests/builders/notices';

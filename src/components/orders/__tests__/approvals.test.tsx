@@ -1,5 +1,6 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { act, screen, waitFor } from '@testing-library/react-native';
+
 import { COMPANY_PATH } from '@tests/builders/accounts';
 import { buildOrder } from '@tests/builders/orders';
 import { fakeSocket } from '@tests/fakes/socket';

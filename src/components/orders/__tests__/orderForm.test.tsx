@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+
 import { COMPANY_PATH } from '@tests/builders/accounts';
 import { buildAttachment } from '@tests/builders/documents';
 import { buildOrder } from '@tests/builders/orders';

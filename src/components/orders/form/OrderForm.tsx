@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+
 import { FormScreen } from '@/components/common/FormScreen';
 import { getToday } from '@/domain/dates';
 import { getOrderPath } from '@/domain/paths';
@@ -15,6 +16,7 @@ import { showSuccess } from '@/ui/feedback';
 import { DateField } from '@/ui/form/DateField';
 import { SwitchField } from '@/ui/form/SwitchField';
 import { TextField } from '@/ui/form/TextField';
+
 import { buildNewOrder, getInitialValues, type OrderOutput, orderSchema } from './orderSchema';
 import { PayeeBankCard, PayeeCard } from './PayeeCards';
 import { PayeeShortcuts } from './PayeeShortcuts';

@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
 import { QueryView } from '@/components/common/QueryView';
 import { ShowMoreButton } from '@/components/common/ShowMoreButton';
 import type { PagedQuery } from '@/state/usePagedQuery';
@@ -40,7 +40,6 @@ interface SearchResultsProps<Item> {
 }
 
 export function SearchResults<Item>({ query, emptyText, renderItem }: SearchResultsProps<Item>) {
-  const { t } = useTranslation();
   return (
     <QueryView query={query}>
       {(items) => (

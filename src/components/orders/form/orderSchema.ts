@@ -1,5 +1,6 @@
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
+
 import { optionalFileSchema } from '@/components/files/FileField';
 import {
   ACCOUNT_PATTERN,

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
+
 import { buildCompany, buildUser, COMPANY_ID, COMPANY_PATH } from '@tests/builders/accounts';
 import { buildLocalFile, buildMedia } from '@tests/builders/documents';
 import { createFakeFilePicker } from '@tests/fakes/files';

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+
 import { COMPANY_PATH } from '@tests/builders/accounts';
 import { buildLocalFile, buildMedia } from '@tests/builders/documents';
 import { buildDemand, buildReport } from '@tests/builders/notices';

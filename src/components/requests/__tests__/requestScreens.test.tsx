@@ -1,4 +1,5 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
 import { buildCompany, COMPANY_ID, COMPANY_PATH } from '@tests/builders/accounts';
 import { buildAgenda, buildRequest } from '@tests/builders/agenda';
 import { buildLocalFile, buildMedia } from '@tests/builders/documents';

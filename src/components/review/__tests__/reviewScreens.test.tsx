@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+
 import { buildAttachmentDetails } from '@tests/builders/documents';
 import { buildErrorBody, buildPage, httpMock, listRequestBodies } from '@tests/httpMock';
 import { fillField, pickDate, pressButton, renderApp, selectOption, setServerReachable } from '@tests/renderApp';

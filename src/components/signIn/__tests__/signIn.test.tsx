@@ -1,10 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
 import { buildCompany, buildUser } from '@tests/builders/accounts';
 import { createFakeAdapters } from '@tests/fakes/adapters';
 import { buildErrorBody, buildPage, httpMock, listRequestBodies } from '@tests/httpMock';
 import { fillField, pressButton, renderApp, selectOption, terminateApp } from '@tests/renderApp';
-import { Platform } from 'react-native';
-
 import { i18n } from '@/i18n';
 import { useLanguageStore } from '@/state/language';
 

@@ -1,4 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
+
 import { buildUser, COMPANY_PATH } from '@tests/builders/accounts';
 import { buildMessage } from '@tests/builders/messages';
 import { buildErrorBody, buildPage, httpMock, listRequestBodies, matchPath } from '@tests/httpMock';

@@ -1,4 +1,5 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
 import { COMPANY_PATH } from '@tests/builders/accounts';
 import { buildLocalFile } from '@tests/builders/documents';
 import { buildBankPayment, buildOrder, buildReconciliation, buildStatement } from '@tests/builders/orders';

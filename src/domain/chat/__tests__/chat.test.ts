@@ -1,5 +1,4 @@
 import { buildMessage, buildThread, buildTimestamp } from '@tests/builders/messages';
-
 import type { MessageResponse } from '@/generated';
 
 import { EMPTY_DRAFT, prefillDraft, removeSentContent } from '../draft';

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import { COMPANY_ID } from '@tests/builders/accounts';
 import { buildLocalFile } from '@tests/builders/documents';
 import { buildMessage, buildThread } from '@tests/builders/messages';
@@ -8,6 +10,7 @@ import { type Thread, trimThread } from '@/domain/chat/thread';
 import { AppError } from '@/domain/errors';
 import { UserFiles } from '@/storage/UserFiles';
 import { MAX_CACHE_BYTES, UserStorage } from '@/storage/UserStorage';
+
 import { Outbox } from '../Outbox';
 
 const PHOTO = buildLocalFile();

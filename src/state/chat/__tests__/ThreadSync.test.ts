@@ -1,6 +1,5 @@
 import { COMPANY_ID } from '@tests/builders/accounts';
 import { buildMessage, buildMessagePage, buildThread, buildTimestamp } from '@tests/builders/messages';
-
 import { getVisibleWindow, type Thread } from '@/domain/chat/thread';
 
 import { ThreadSync } from '../ThreadSync';

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import { buildUser, COMPANY_PATH } from '@tests/builders/accounts';
 import { buildRequest } from '@tests/builders/agenda';
 import { buildMessage } from '@tests/builders/messages';
@@ -8,6 +9,7 @@ import { buildPage, httpMock, matchPath } from '@tests/httpMock';
 import { i18n } from '@/i18n';
 import { writeLanguagePreference } from '@/storage/languagePreference';
 import { writeSignedInUser } from '@/storage/signedInUser';
+
 import { fetchNotificationsInBackground } from '../backgroundTask';
 
 const CHAT_PATH = `${COMPANY_PATH}/chat?messageId=message-1`;

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Screen } from '@/components/common/Screen';
 import { TaskList } from '@/components/tasks/TaskList';
 import type { TaskFilter } from '@/state/tasks';

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+
 import { Screen } from '@/components/common/Screen';
 import { StaffList } from '@/components/members/StaffList';
 import { EditableStaffRow } from '@/components/members/StaffRow';

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { DocumentMenu } from '@/components/archive/DocumentMenu';
 import { getVisibleData, QueryView } from '@/components/common/QueryView';
 import { goBack, Screen } from '@/components/common/Screen';

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+
 import { Screen } from '@/components/common/Screen';
 import { formatCounterpartyDetails, listDetailSections } from '@/components/company/detailSections';
 import { hasPermission } from '@/domain/permissions';

@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+
 import { DocumentMenu } from '@/components/archive/DocumentMenu';
 import { DocumentPanel } from '@/components/archive/DocumentPanel';
 import { getVisibleData, QueryView } from '@/components/common/QueryView';

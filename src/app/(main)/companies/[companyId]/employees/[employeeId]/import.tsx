@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+
 import { goBack, Screen } from '@/components/common/Screen';
 import { EmployeeLoader, type EmployeeProps } from '@/components/employees/EmployeeLoader';
 import { ImportPreview } from '@/components/employees/ImportPreview';
