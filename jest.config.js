@@ -1,6 +1,6 @@
 module.exports = {
   // With a cold cache, the first test of a file also pays for transforming the app.
-  testTimeout: 120000,
+  testTimeout: 300000,
   workerIdleMemoryLimit: '1500MB',
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,

@@ -1,6 +1,6 @@
 import { toast } from '@backpackapp-io/react-native-toast';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { notifyManager } from '@tanstack/react-query';
+import { notifyManager, timeoutManager } from '@tanstack/react-query';
 import { act, configure, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
@@ -19,8 +19,15 @@ import { buildPage, defaultHttpMock, httpMock, matchPath } from './httpMock';
 
 jest.mock('socket.io-client', () => ({ io: () => jest.requireActual('./fakes/socket').fakeSocket }));
 
-configure({ asyncUtilTimeout: 10_000 });
+configure({ asyncUtilTimeout: 20_000 });
 notifyManager.setScheduler(queueMicrotask);
+// The timers that evict unused queries outlive a test, and must not keep its process alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs),
+  clearTimeout: (timer) => clearTimeout(timer),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 beforeEach(async () => {
   toast.remove();

@@ -28,6 +28,8 @@ export function usePagedQuery<Item>({ fetchPage, isTransient, ...options }: Page
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages<Item>,
+    // `loadNextPage` reads `isRefetching` outside a render, where an untracked property would be stale.
+    notifyOnChangeProps: 'all',
     meta: { isTransient },
   });
 }

@@ -1,3 +1,5 @@
+import { buildMessage } from '@tests/builders/messages';
+
 import { getTaskUrgency } from '../tasks';
 
 test.each([
