@@ -106,7 +106,7 @@ test('saves a fixed annual bonus', async () => {
   await renderApp(`${SCREEN_PATH}/entries/entry-1`);
   await pressButton(/^Bonus period/);
   await selectOption('2025');
-  await fireEvent(screen.getByRole('switch', { name: /For the time worked/ }), 'valueChange', false);
+  await fireEvent(screen.getByLabelText(/For the time worked/), 'valueChange', false);
   await pressButton('Save');
   expect(listRequestBodies('put', '/payroll-entries/entry-1')).toMatchObject([
     { bonusPeriod: '2025', isForTimeWorked: false },
