@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Divider, SectionTitle } from './Card';
+import { ListCell } from './ListCell';
 import { radius, spacing, useColors } from './theme';
 import { usePullToRefresh } from './usePullToRefresh';
 
@@ -57,6 +58,7 @@ export function CardList<Item extends { id: string }>(props: CardListProps<Item>
       {...refreshProps}
       data={items}
       renderItem={renderCell}
+      CellRendererComponent={ListCell}
       keyExtractor={(item) => item.id}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListFooterComponent={footer}

@@ -16,6 +16,7 @@ import { useChatServices } from '@/state/chat/services';
 import { useCurrentCompany } from '@/state/companies';
 import { useSession } from '@/state/session';
 import { Button } from '@/ui/Button';
+import { ListCell } from '@/ui/ListCell';
 import { spacing } from '@/ui/theme';
 
 import { JumpButton } from './JumpButton';
@@ -99,6 +100,7 @@ export function MessageList({ window, entries, latestTimestamp, navigation, acti
         ref={listRef}
         data={rows}
         renderItem={renderCell}
+        CellRendererComponent={ListCell}
         keyExtractor={(row) => row.key}
         getItemType={getRowKind}
         initialScrollIndex={initialIndex}
