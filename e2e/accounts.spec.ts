@@ -159,3 +159,17 @@ test('a sign-in time that is stored in UTC shows in Moscow time', async ({ openA
   const page = await openApp(company.identifiers.owner, '/profile/devices');
   await expect(page.getByText(/^Signed in/)).toContainText(moscowTime);
 });
+
+test('an offline sign-out ends the session when the connection returns', async ({ openApp, connectApi, company }) => {
+  const page = await openApp(company.identifiers.owner, '/profile');
+  const api = await connectApi(company.identifiers.owner);
+  const countSessions = async () => (await (await api.get('/me/devices')).json()).items.length;
+  await pressButton(page, 'Sign out');
+  await page.context().setOffline(true);
+  await pressButton(page, 'Yes, sign out');
+  await expect(getButton(page, 'Get a code')).toBeVisible();
+  expect(await countSessions()).toBe(2);
+
+  await page.context().setOffline(false);
+  await expect.poll(countSessions).toBe(1);
+});

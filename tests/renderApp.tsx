@@ -9,6 +9,7 @@ import { type Adapters, AdaptersContext } from '@/adapters';
 import type { CompanyListItem, Role } from '@/generated';
 import { i18n } from '@/i18n';
 import { probeServer, useConnectivityStore } from '@/net/connectivity';
+import { useLanguageStore } from '@/state/language';
 import { useSessionStore } from '@/state/session';
 import { writeSignedInUser } from '@/storage/signedInUser';
 
@@ -29,11 +30,16 @@ timeoutManager.setTimeoutProvider({
   clearInterval: (timer) => clearInterval(timer),
 });
 
+function resetMemory() {
+  useSessionStore.setState(useSessionStore.getInitialState());
+  useConnectivityStore.setState(useConnectivityStore.getInitialState());
+  useLanguageStore.setState(useLanguageStore.getInitialState());
+}
+
 beforeEach(async () => {
   toast.remove();
   fakeSocket.reset();
-  useSessionStore.setState(useSessionStore.getInitialState());
-  useConnectivityStore.setState(useConnectivityStore.getInitialState());
+  resetMemory();
   await AsyncStorage.clear();
   await i18n.changeLanguage('en');
 });
@@ -66,10 +72,10 @@ export async function renderApp(path: string, { role = 'owner', ...options }: Re
   return { adapters };
 }
 
-/** Unmounts the app and drops its session from memory, so that the next `renderApp` starts from storage. */
+/** Unmounts the app and drops its state from memory, so that the next `renderApp` starts from storage. */
 export async function terminateApp() {
   await screen.unmountAsync();
-  useSessionStore.setState(useSessionStore.getInitialState());
+  resetMemory();
 }
 
 export async function setServerReachable(isReachable: boolean) {

@@ -7,6 +7,7 @@ import { useAdapters } from '@/adapters';
 import { AppStack } from '@/components/common/Navigators';
 import { monitorConnectivity } from '@/net/connectivity';
 import { useRestoredLanguage } from '@/state/language';
+import { retryRevocations } from '@/state/revocation';
 import { closeSession, restoreSession, useSessionStore } from '@/state/session';
 import { ScreenNotice } from '@/ui/ScreenNotice';
 import { UiProvider } from '@/ui/UiProvider';
@@ -25,6 +26,7 @@ export default function RootLayout() {
     void SplashScreen.hideAsync();
     return monitorConnectivity();
   }, [isReady]);
+  useEffect(() => (isRestored ? retryRevocations(adapters.tokenStore) : undefined), [adapters, isRestored]);
 
   if (!isReady) return null;
   return (

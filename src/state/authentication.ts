@@ -2,11 +2,12 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import * as Device from 'expo-device';
 
 import { type Adapters, useAdapters } from '@/adapters';
-import { deleteAccount, requestCode, signOut, verifyCode } from '@/generated';
+import { deleteAccount, requestCode, verifyCode } from '@/generated';
 import { getLanguage } from '@/i18n';
 import { joinParts } from '@/i18n/format';
 import { getData } from '@/net/http';
 
+import { revokeSession } from './revocation';
 import { closeSession, deleteDeviceData, startSession } from './session';
 
 export interface SentCode {
@@ -27,10 +28,8 @@ export async function signInWithCode(adapters: Adapters, identifier: string, cod
 }
 
 export async function signOutAndWipeDevice(adapters: Adapters, token: string): Promise<void> {
-  // The wipe does not wait for the network. A session that could not be revoked stays listed under Devices.
-  const revocation = Promise.allSettled([signOut({ auth: token })]);
-  await wipeDevice(adapters);
-  await revocation;
+  // The wipe does not wait for the network.
+  await Promise.all([wipeDevice(adapters), revokeSession(adapters.tokenStore, token)]);
 }
 
 export function useDeleteAccount(): UseMutationResult<unknown, Error, void> {

@@ -14,10 +14,13 @@ function FakeDatePicker({ onChange }: DatePickerProps) {
 
 function createFakeTokenStore(): TokenStore {
   let storedToken: string | null = null;
+  let signedOutTokens: string[] = [];
   return {
     readToken: async () => storedToken,
     writeToken: async (token) => void (storedToken = token),
     deleteToken: async () => void (storedToken = null),
+    readSignedOutTokens: async () => signedOutTokens,
+    writeSignedOutTokens: async (tokens) => void (signedOutTokens = tokens),
   };
 }
 

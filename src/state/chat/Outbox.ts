@@ -14,7 +14,7 @@ import type { ServerSocket } from '@/net/ServerSocket';
 import type { UserFiles } from '@/storage/UserFiles';
 import type { UserStorage } from '@/storage/UserStorage';
 
-import { SerialQueue } from './SerialQueue';
+import { SerialQueue } from '../SerialQueue';
 
 const RECORD_PREFIX = 'outbox:';
 

@@ -2,7 +2,7 @@ import { applyChanges, getVisibleWindow, mergeMessages, showWindow, type Thread 
 import type { ListMessagesData, MessageContext, MessagePage, MessageResponse } from '@/generated';
 import type { ServerSocket } from '@/net/ServerSocket';
 
-import { SerialQueue } from './SerialQueue';
+import { SerialQueue } from '../SerialQueue';
 
 const CATCH_UP_PAGE_SIZE = 250;
 

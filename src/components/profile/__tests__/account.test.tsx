@@ -6,7 +6,7 @@ import { buildLocalFile, buildMedia } from '@tests/builders/documents';
 import { createFakeFilePicker } from '@tests/fakes/files';
 import { fakeSocket } from '@tests/fakes/socket';
 import { buildErrorBody, buildPage, httpMock, listRequestBodies } from '@tests/httpMock';
-import { fillField, pressButton, renderApp, selectOption, setServerReachable } from '@tests/renderApp';
+import { fillField, pressButton, renderApp, selectOption, setServerReachable, terminateApp } from '@tests/renderApp';
 import { listDevices } from '@/generated';
 import { buildThreadKey } from '@/state/chat/services';
 import { buildCompanyKey } from '@/state/companies';
@@ -62,7 +62,7 @@ describe('sign-out', () => {
     ]);
   });
 
-  test('leaves no token, list, draft or file, even without a connection', async () => {
+  test('leaves no session token, list, draft or file, even without a connection', async () => {
     httpMock.onPost('/auth/sign-out').networkError();
     const { tokenStore, fileStore } = await renderWithPayrollData();
     await getSession().storage.writeRecord('draft', 'Hello');
@@ -110,6 +110,67 @@ describe('sign-out', () => {
     await pressButton('Company');
     await pressButton('Sign out');
     expect(await screen.findByText('Not sent yet: 1 message with 2 files.')).toBeOnTheScreen();
+  });
+});
+
+describe('sign-out without a connection', () => {
+  async function signOutOffline() {
+    const { adapters } = await renderApp('/profile');
+    httpMock.onPost('/auth/sign-out').networkError();
+    await setServerReachable(false);
+    await signOut();
+    httpMock.resetHistory();
+    return adapters;
+  }
+
+  function expectRevocation() {
+    const expectedRequest = { url: '/auth/sign-out', headers: { Authorization: 'Bearer token' } };
+    return waitFor(() => expect(httpMock.history.post).toMatchObject([expectedRequest]));
+  }
+
+  test('revokes the session when the connection returns', async () => {
+    await signOutOffline();
+    httpMock.onPost('/auth/sign-out').reply(204);
+    await setServerReachable(true);
+    await expectRevocation();
+  });
+
+  test('revokes the session at the next start', async () => {
+    const adapters = await signOutOffline();
+    await terminateApp();
+    httpMock.reset();
+    httpMock.onPost('/auth/sign-out').reply(204);
+    await renderApp('/', { role: null, adapters });
+    await expectRevocation();
+  });
+
+  test('stays signed out after a restart', async () => {
+    const adapters = await signOutOffline();
+    await terminateApp();
+    await renderApp('/', { role: null, adapters });
+    expect(await screen.findByText('Get a code')).toBeOnTheScreen();
+  });
+
+  test.each([
+    [204, []],
+    [401, []],
+    [503, ['token']],
+  ])('after a retry with status %i, the stored tokens are %j', async (status, expectedTokens) => {
+    const { tokenStore } = await signOutOffline();
+    httpMock.onPost('/auth/sign-out').reply(status);
+    await setServerReachable(true);
+    await expectRevocation();
+    expect(await tokenStore.readSignedOutTokens()).toEqual(expectedTokens);
+  });
+
+  test('keeps the next user signed in when the server refuses the old token', async () => {
+    const { adapters } = await renderApp('/profile');
+    await adapters.tokenStore.writeSignedOutTokens(['old-token']);
+    httpMock.onPost('/auth/sign-out').reply(401, buildErrorBody('session_invalid'));
+    await setServerReachable(false);
+    await setServerReachable(true);
+    await waitFor(async () => expect(await adapters.tokenStore.readSignedOutTokens()).toEqual([]));
+    expect(getSession()?.token).toBe('token');
   });
 });
 

@@ -6,7 +6,6 @@ import { createFakeAdapters } from '@tests/fakes/adapters';
 import { buildErrorBody, buildPage, httpMock, listRequestBodies } from '@tests/httpMock';
 import { fillField, pressButton, renderApp, selectOption, terminateApp } from '@tests/renderApp';
 import { i18n } from '@/i18n';
-import { useLanguageStore } from '@/state/language';
 
 const PHONE = '+79123456789';
 const USER = buildUser('owner', { displayName: '' });
@@ -122,7 +121,6 @@ test('keeps a language that was chosen before sign-in after a restart', async ()
   await pressButton('Language');
   await selectOption('Русский');
   await terminateApp();
-  useLanguageStore.setState(useLanguageStore.getInitialState());
   await i18n.changeLanguage('en');
   await renderApp('/', { role: null });
   expect(await screen.findByText('Получить код')).toBeOnTheScreen();
