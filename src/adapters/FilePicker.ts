@@ -16,6 +16,8 @@ export interface PickOptions {
 export interface FilePicker {
   /** Resolves to no files if the user cancels. */
   pickFiles: (source: FileSource, options: PickOptions) => Promise<PickedFile[] | 'denied'>;
+  /** Returns, once, the result of a pick from `source` during which Android ended the app. */
+  takePendingFiles: (source: FileSource) => Promise<PickedFile[]>;
   /** Writes an upright JPEG whose sides are at most `maxSide` pixels, and returns its URI. */
   convertToJpeg: (uri: string, maxSide: number) => Promise<string>;
 }

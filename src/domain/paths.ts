@@ -37,6 +37,10 @@ export function getRequestPath({ companyId, id }: CompanyResource): string {
   return `/companies/${companyId}/requests/${id}`;
 }
 
+export function getResendPath({ companyId, id }: CompanyResource): string {
+  return `/companies/${companyId}/resend/${id}`;
+}
+
 /** Returns the screen that a client starts on. */
 export function getStartPath(companies: CompanyResponse[], lastCompanyId: string | null): string {
   if (companies.length === 0) return '/onboarding';

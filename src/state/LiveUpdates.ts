@@ -4,12 +4,13 @@ import { useChatLiveUpdates } from './chat/hooks';
 import { useCompanyLiveUpdates } from './companies';
 import { useDemandLiveUpdates } from './demands';
 import { useDocumentLiveUpdates } from './documents';
+import { useIntegrationLiveUpdates } from './integrations';
 import { useAccountLanguageSync } from './language';
 import { useNotificationLiveUpdates } from './notifications/liveUpdates';
-import { useReportLiveUpdates } from './reports';
-import { useIntegrationLiveUpdates } from './integrations';
 import { usePaymentLiveUpdates } from './orders';
 import { usePayrollLiveUpdates } from './payroll/cache';
+import { usePickRecovery } from './pickRecovery';
+import { useReportLiveUpdates } from './reports';
 import { useTaskLiveUpdates } from './tasks';
 
 /** Runs each area's subscriptions for as long as the user is signed in. */
@@ -27,5 +28,6 @@ export function LiveUpdates(): null {
   usePaymentLiveUpdates();
   useAccountLanguageSync();
   useRevokedDataCleanup();
+  usePickRecovery();
   return null;
 }

@@ -23,6 +23,8 @@ export function SessionProvider({ session, children }: PropsWithChildren<{ sessi
     const appState = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
     const cleanups = [
       () => appState.remove(),
+      // Android can unmount the app while a picker is open, and the picker's mutation then never settles.
+      () => queryClient.getMutationCache().clear(),
       persistQueries(queryClient, storage),
       subscribeToHttpErrors((error) => error.code === 'session_invalid' && expireSession()),
       useConnectivityStore.subscribe((state, previous) => state.isOnline && !previous.isOnline && refreshQueries()),

@@ -9,7 +9,7 @@ export function openCompany(companyId: string): void {
 }
 
 /** A client's chat has no Back button, so it replaces the open screens instead of covering them. */
-export function openNotificationPath(path: string, { staff }: UserResponse): void {
+export function openPath(path: string, { staff }: UserResponse): void {
   if (!staff && isChatPath(path)) replaceHistory(path);
   else router.push(path);
 }

@@ -28,6 +28,7 @@ export function createFakeFilePicker(files: LocalFile[] | 'denied' = []): jest.M
       .mockResolvedValue(
         files === 'denied' ? files : files.map((file) => ({ uri: createTemporaryFile(file), name: file.name })),
       ),
+    takePendingFiles: jest.fn().mockResolvedValue([]),
     convertToJpeg: jest.fn().mockResolvedValue('file:///picker/converted.jpg'),
   };
 }

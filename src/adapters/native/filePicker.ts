@@ -16,22 +16,25 @@ const ACCEPTED_MIMES: Record<AcceptedFiles, string[]> = {
   any: ['*/*'],
 };
 
+function toPickedFiles({ assets }: ImagePicker.ImagePickerResult, source: FileSource): PickedFile[] {
+  return (assets ?? []).map(({ uri, fileName }) => ({ uri, name: source === 'camera' ? null : (fileName ?? null) }));
+}
+
 async function takePhoto(): Promise<PickedFile[] | 'denied'> {
   const { granted } = await ImagePicker.requestCameraPermissionsAsync();
   if (!granted) return 'denied';
-  const { assets } = await ImagePicker.launchCameraAsync({ mediaTypes: 'images' });
-  return (assets ?? []).map(({ uri }) => ({ uri, name: null }));
+  return toPickedFiles(await ImagePicker.launchCameraAsync({ mediaTypes: 'images' }), 'camera');
 }
 
 async function pickPhotos({ maxCount }: PickOptions): Promise<PickedFile[]> {
   // The system's photo picker needs no permission request.
-  const { assets } = await ImagePicker.launchImageLibraryAsync({
+  const result = await ImagePicker.launchImageLibraryAsync({
     mediaTypes: 'images',
     allowsMultipleSelection: maxCount > 1,
     selectionLimit: maxCount,
     orderedSelection: true,
   });
-  return (assets ?? []).map(({ uri, fileName }) => ({ uri, name: fileName ?? null }));
+  return toPickedFiles(result, 'gallery');
 }
 
 async function pickDocuments({ accept, maxCount }: PickOptions): Promise<PickedFile[]> {
@@ -54,6 +57,11 @@ async function pickFiles(source: FileSource, options: PickOptions): Promise<Pick
   }
 }
 
+async function takePendingFiles(source: FileSource): Promise<PickedFile[]> {
+  const result = await ImagePicker.getPendingResultAsync();
+  return result && 'assets' in result ? toPickedFiles(result, source) : [];
+}
+
 async function convertToJpeg(uri: string, maxSide: number): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
   // A decoded photo takes about 50 MB of native memory, which the garbage collector would free too late.
@@ -71,4 +79,4 @@ async function convertToJpeg(uri: string, maxSide: number): Promise<string> {
   }
 }
 
-export const filePicker: FilePicker = { pickFiles, convertToJpeg };
+export const filePicker: FilePicker = { pickFiles, takePendingFiles, convertToJpeg };

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { getResendPath } from '@/domain/paths';
 import { hasPermission } from '@/domain/permissions';
 import type { AttachmentResponse } from '@/generated';
 import { translateCode } from '@/i18n';
@@ -26,7 +27,7 @@ export function ResendButton({ attachment, variant, style }: ResendButtonProps) 
   const isQueued = entry?.error === null;
   const openForm = () => {
     cacheAttachment(queryClient, attachment);
-    router.push(`/companies/${company.id}/resend/${attachment.id}`);
+    router.push(getResendPath(attachment));
   };
 
   if (hasPermission(company, 'team') || company.state !== 'active') return null;

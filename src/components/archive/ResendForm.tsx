@@ -5,6 +5,7 @@ import { FormScreen } from '@/components/common/FormScreen';
 import { goBack } from '@/components/common/Screen';
 import { AnswerFiles } from '@/components/requests/AnswerFiles';
 import type { LocalFile } from '@/domain/files';
+import { getResendPath } from '@/domain/paths';
 import type { AttachmentResponse } from '@/generated';
 import { useSendMessage } from '@/state/chat/hooks';
 import { Banner } from '@/ui/Banner';
@@ -39,7 +40,12 @@ export function ResendForm({ attachment }: { attachment: AttachmentResponse }) {
         <Banner tone="error" text={t('documents.returnedWithReason', { reason: returnReason })} />
       )}
       <Card title={t('documents.resend.newFile')}>
-        <AnswerFiles files={files} initialSource={undefined} onChange={setFiles} />
+        <AnswerFiles
+          screenPath={getResendPath(attachment)}
+          files={files}
+          initialSource={undefined}
+          onChange={setFiles}
+        />
       </Card>
     </FormScreen>
   );

@@ -5,6 +5,7 @@ import { useAdapters } from '@/adapters';
 import type { PickedFile } from '@/adapters/FilePicker';
 import { AppError } from '@/domain/errors';
 import { type AcceptedFiles, type FileSource, type LocalFile, MAX_FILE_COUNT } from '@/domain/files';
+import { type PickTarget, runRecordedPick, useRecoveredFiles } from '@/state/pickRecovery';
 import { getPickedName, prepareFile } from '@/state/prepareFile';
 import { useSession } from '@/state/session';
 import { playErrorHaptic, showError } from '@/ui/feedback';
@@ -18,6 +19,8 @@ interface FilePickerOptions {
   /** How many more files may be added. */
   maxCount?: number;
   accept?: AcceptedFiles;
+  /** Where the files return if Android ends the app during a pick. Without it they are lost. */
+  recoveryTarget?: PickTarget;
 }
 
 interface RejectedFile {
@@ -38,9 +41,9 @@ export interface FilePickerController {
 
 /** Picks, converts and checks files. Render a FileSourceSheet with the result. */
 export function useFilePicker(options: FilePickerOptions): FilePickerController {
-  const { onPick, maxCount = MAX_FILE_COUNT, accept = 'documents' } = options;
+  const { onPick, maxCount = MAX_FILE_COUNT, accept = 'documents', recoveryTarget } = options;
   const { fileStore, filePicker } = useAdapters();
-  const { userFiles } = useSession();
+  const { storage, userFiles } = useSession();
   const sheets = { source: useSheet(), permission: useSheet(), rejection: useSheet() };
   const [rejectedFiles, setRejectedFiles] = useState<RejectedFile[]>([]);
 
@@ -59,21 +62,30 @@ export function useFilePicker(options: FilePickerOptions): FilePickerController 
     return { files, rejections };
   };
 
+  const acceptFiles = async (pickedFiles: PickedFile[]) => {
+    const { files, rejections } = await prepareFiles(pickedFiles);
+    if (rejections.length > 0) {
+      setRejectedFiles(rejections);
+      playErrorHaptic();
+      sheets.rejection.open();
+    }
+    if (files.length > 0) await onPick(files);
+  };
+
   const mutation = useMutation({
     mutationKey: PICK_MUTATION_KEY,
     mutationFn: async (source: FileSource) => {
       if (maxCount < 1) throw buildCountError();
-      const result = await filePicker.pickFiles(source, { accept, maxCount });
-      if (result === 'denied') return sheets.permission.open();
-      const { files, rejections } = await prepareFiles(result);
-      if (rejections.length > 0) {
-        setRejectedFiles(rejections);
-        playErrorHaptic();
-        sheets.rejection.open();
-      }
-      if (files.length > 0) await onPick(files);
+      const pickFiles = () => filePicker.pickFiles(source, { accept, maxCount });
+      const result = recoveryTarget
+        ? await runRecordedPick(storage, { ...recoveryTarget, source }, pickFiles)
+        : await pickFiles();
+      if (result === 'denied') sheets.permission.open();
+      else await acceptFiles(result);
     },
   });
+  const recovery = useMutation({ mutationKey: PICK_MUTATION_KEY, mutationFn: acceptFiles });
+  useRecoveredFiles(recoveryTarget, recovery.mutate);
 
   const openPicker = () => {
     if (maxCount < 1) showError(buildCountError());
@@ -84,7 +96,7 @@ export function useFilePicker(options: FilePickerOptions): FilePickerController 
   return {
     open: openPicker,
     pickFrom: mutation.mutate,
-    isPreparing: mutation.isPending,
+    isPreparing: mutation.isPending || recovery.isPending,
     accept,
     lastSource: mutation.variables,
     rejectedFiles,

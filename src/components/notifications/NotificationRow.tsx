@@ -7,7 +7,7 @@ import { getNotificationPath } from '@/domain/notifications';
 import type { NotificationResponse } from '@/generated';
 import { formatDate, formatDay, formatMonth, formatTime, joinParts } from '@/i18n/format';
 import { describeNotification } from '@/i18n/notificationText';
-import { openNotificationPath } from '@/state/navigation';
+import { openPath } from '@/state/navigation';
 import { useSession } from '@/state/session';
 import { IconBox } from '@/ui/IconBox';
 import { Row } from '@/ui/Row';
@@ -40,7 +40,7 @@ export function NotificationRow({ notification }: { notification: NotificationRe
         )
       }
       trailing={!isRead && <UnreadDot />}
-      onPress={() => openNotificationPath(getNotificationPath(notification), user)}
+      onPress={() => openPath(getNotificationPath(notification), user)}
     >
       <Text color={isRead ? 'textSecondary' : 'text'} numberOfLines={2}>
         {details}

@@ -12,6 +12,7 @@ import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
 
 interface AnswerFilesProps {
+  screenPath: string;
   files: LocalFile[];
   /** The picker that opens on mount. */
   initialSource: FileSource | undefined;
@@ -19,10 +20,11 @@ interface AnswerFilesProps {
 }
 
 /** The pages of an answer, with the buttons that add more. */
-export function AnswerFiles({ files, initialSource, onChange }: AnswerFilesProps) {
+export function AnswerFiles({ screenPath, files, initialSource, onChange }: AnswerFilesProps) {
   const { t } = useTranslation();
   const picker = useFilePicker({
     maxCount: MAX_FILE_COUNT - files.length,
+    recoveryTarget: { path: screenPath, files },
     onPick: (pickedFiles) => onChange([...files, ...pickedFiles]),
   });
   const openInitialPicker = useEffectEvent(() => initialSource && picker.pickFrom(initialSource));

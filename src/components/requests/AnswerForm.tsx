@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { FormScreen } from '@/components/common/FormScreen';
 import { goBack } from '@/components/common/Screen';
 import { type FileSource, isImage, type LocalFile } from '@/domain/files';
+import { getRequestPath } from '@/domain/paths';
 import type { DocumentRequestDetails } from '@/generated';
 import { useIsOnline } from '@/net/connectivity';
 import { useSendMessage } from '@/state/chat/hooks';
@@ -56,7 +57,7 @@ export function AnswerForm({ request }: { request: DocumentRequestDetails }) {
     >
       <RequestSummary request={request} />
       <Card title={t('requests.answer.title')}>
-        <AnswerFiles files={files} initialSource={source} onChange={setFiles} />
+        <AnswerFiles screenPath={getRequestPath(request)} files={files} initialSource={source} onChange={setFiles} />
         {files.filter((file) => isImage(file.mime)).length > 1 && (
           <SwitchField
             form={form}

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import { type Draft, EMPTY_DRAFT, isConfidentialDraft } from '@/domain/chat/draft';
-import { UserStorage } from '@/storage/UserStorage';
+import type { UserStorage } from '@/storage/UserStorage';
 
 const RECORD_PREFIX = 'draft:';
 
@@ -21,7 +21,8 @@ export class Drafts {
 
   /** Picked files are not stored: they are in the cache directory, which the system may empty. */
   writeDraft(companyId: string, draft: Draft): Promise<void> {
-    if (draft.body === '' && !draft.quote) return this.storage.deleteRecord(RECORD_PREFIX + companyId);
+    const isEmpty = draft.body === '' && !draft.quote && !draft.isConfidential && !draft.isTask;
+    if (isEmpty) return this.storage.deleteRecord(RECORD_PREFIX + companyId);
     return this.storage.writeRecord(RECORD_PREFIX + companyId, { ...draft, files: [] });
   }
 

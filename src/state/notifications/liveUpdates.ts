@@ -9,7 +9,7 @@ import { isNotificationTarget } from '@/domain/notifications';
 import { updateProfile } from '@/generated';
 
 import { buildCompanyKey } from '../companies';
-import { openNotificationPath } from '../navigation';
+import { openPath } from '../navigation';
 import { useSession, useSessionStore } from '../session';
 import { useServerEvent } from '../useServerEvent';
 import { useThrottledInvalidation } from '../useThrottledInvalidation';
@@ -106,7 +106,7 @@ function usePushEvents(): void {
     if (isStarting) return;
     return pushGateway.onOpen((push) => {
       refreshQueries(push);
-      openNotificationPath(push.path, user);
+      openPath(push.path, user);
     });
   }, [pushGateway, isStarting, user]);
 }

@@ -1,6 +1,11 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator } from 'expo-image-manipulator';
-import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
 
 import { filePicker } from '../filePicker';
 
@@ -10,6 +15,7 @@ jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
 }));
 jest.mock('expo-image-picker', () => ({
+  getPendingResultAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
@@ -67,6 +73,20 @@ test('the file picker offers PDFs and returns their names', async () => {
   jest.mocked(getDocumentAsync).mockResolvedValue({ assets: [file] } as never);
   expect(await filePicker.pickFiles('files', OPTIONS)).toEqual([file]);
   expect(getDocumentAsync).toHaveBeenCalledWith({ type: expect.arrayContaining(['application/pdf']), multiple: true });
+});
+
+test.each([
+  ['camera', null],
+  ['gallery', 'a.jpg'],
+] as const)('a pending photo from the %s has the name %p', async (source, expectedName) => {
+  const assets = [{ uri: 'file:///a.jpg', fileName: 'a.jpg', width: 400, height: 300 }];
+  jest.mocked(getPendingResultAsync).mockResolvedValue({ canceled: false, assets });
+  expect(await filePicker.takePendingFiles(source)).toEqual([{ uri: 'file:///a.jpg', name: expectedName }]);
+});
+
+test.each([null, { code: 'ERR_FAILED', message: 'failed' }])('the pending result %j has no files', async (result) => {
+  jest.mocked(getPendingResultAsync).mockResolvedValue(result);
+  expect(await filePicker.takePendingFiles('camera')).toEqual([]);
 });
 
 test.each([

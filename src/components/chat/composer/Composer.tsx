@@ -14,6 +14,7 @@ import {
 } from '@/domain/chat/draft';
 import { MAX_BODY_LENGTH } from '@/domain/chat/messages';
 import { MAX_FILE_COUNT } from '@/domain/files';
+import { getChatPath } from '@/domain/paths';
 import type { DraftStore } from '@/state/chat/Drafts';
 import { useSendMessage } from '@/state/chat/hooks';
 import { useAnnounceTyping } from '@/state/chat/typing';
@@ -47,6 +48,7 @@ export function Composer({ draftStore, inputRef, onJumpToMessage, onQueued }: Co
   const sendDraft = useSendDraft(companyId, draftStore, onQueued);
   const picker = useFilePicker({
     maxCount: MAX_FILE_COUNT - draft.files.length,
+    recoveryTarget: { path: getChatPath(companyId), files: draft.files },
     onPick: (pickedFiles) => draftStore.setState(({ files }) => ({ files: [...files, ...pickedFiles] })),
   });
 
