@@ -4,9 +4,12 @@ Payloads stay models until this point, because python-socketio searches every va
 """
 
 import json
-from functools import partial
 
-from pydantic_core import to_jsonable_python
+from pydantic_core import to_json
 
-dumps = partial(json.dumps, default=to_jsonable_python)
 loads = json.loads
+
+
+def dumps(value: object, **_options: object) -> str:
+    """Encode `value` without whitespace, which is all that python-socketio's options ask for."""
+    return to_json(value).decode()
