@@ -32,7 +32,7 @@ async def list_messages(
         sync_cursor = latest_update or EPOCH
     else:
         page = await fetch_messages(session, query, access)
-        sync_cursor = page.items[-1].updated_at if page.items else query.updated_after
+        sync_cursor = page.items[-1]["updated_at"] if page.items else query.updated_after
     # The cursor comes from the rows, because a message can change again before its response is loaded.
     items = await load_responses(session, page.items)
     return MessagePage(items=items, next_cursor=page.next_cursor, sync_cursor=sync_cursor, server_time=now)

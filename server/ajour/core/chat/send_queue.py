@@ -130,12 +130,12 @@ class SendQueue:
         arrays["auth_session_id_array"] = [send.auth_session_id for send in batch]
         async with self.autocommit_engine.connect() as connection:
             result = await connection.execute(BATCH_STATEMENT, {**arrays, NOW.key: self.services.get_time()})
-        return {row.company_id: row for row in result}
+        return {row["company_id"]: dict(row) for row in result.mappings()}
 
     async def publish_row(self, row: MessageRow) -> MessageResponse:
-        author = {"id": row.author_id, "display_name": row.display_name, "photo_media_id": row.photo_media_id}
+        author = {"id": row["author_id"], "display_name": row["display_name"], "photo_media_id": row["photo_media_id"]}
         payload = build_text_response(row, author)
-        audience = get_company_audience(row.company_id, is_confidential=row.is_confidential)
+        audience = get_company_audience(payload.company_id, is_confidential=payload.is_confidential)
         await publish_committed_events(self.services.publisher, [Event("message:new", payload, audience)])
         return payload
 
