@@ -1,4 +1,5 @@
 import asyncio
+from contextlib import asynccontextmanager
 
 from sqlalchemy import select, text
 
@@ -32,6 +33,12 @@ class Database:
                 setattr(stored_row, name, value)
             await session.commit()
         return stored_row
+
+    @asynccontextmanager
+    async def lock_row(self, row):
+        async with self.services.open_session() as session, session.begin():
+            await session.get_one(type(row), row.id, with_for_update=True)
+            yield session
 
     async def wait_for_row(self, query):
         async with asyncio.timeout(TIMEOUT_SECONDS):

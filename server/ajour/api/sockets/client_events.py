@@ -1,7 +1,9 @@
 """Handles the events that the app emits. Each one is acknowledged, with its result or with {"error": ...}."""
 
+import asyncio
 from typing import TypeVar
 from uuid import UUID
+from weakref import WeakValueDictionary
 
 import socketio
 from fastapi.exceptions import RequestValidationError
@@ -14,16 +16,20 @@ from ajour.core.chat.send_queue import SendQueue
 from ajour.core.chat.typing_events import announce_typing
 from ajour.core.events import commit_and_publish_events
 from ajour.core.services import Services
-from ajour.domain.errors import InvalidInputError
+from ajour.domain.errors import InvalidInputError, UnavailableError
 from ajour.domain.roles import Permission
 from ajour.schemas.base import ApiModel
 from ajour.schemas.chat import EmptyAck, SendMessageAck, SendMessageRequest, TypingRequest
+
+MAX_PENDING_EVENT_COUNT = 100
 
 Request = TypeVar("Request", bound=ApiModel)
 
 
 def register_event_handler(server: socketio.AsyncServer, services: Services) -> None:
     send_queue = SendQueue(services)
+    # python-socketio starts a task for every event, so a client that never waits would exhaust the server's memory.
+    session_slots: WeakValueDictionary[UUID, asyncio.Semaphore] = WeakValueDictionary()
 
     async def dispatch_event(name: str, auth_session_id: UUID, payload: object) -> ApiModel:
         """Each handler checks the session again, because it can expire while the socket stays open."""
@@ -38,8 +44,12 @@ def register_event_handler(server: socketio.AsyncServer, services: Services) -> 
 
     async def acknowledge_event(name: str, sid: str, payload: object = None, *_arguments: object) -> object:
         try:
-            socket_session = await server.get_session(sid)
-            return await dispatch_event(name, socket_session["auth_session_id"], payload)
+            auth_session_id = (await server.get_session(sid))["auth_session_id"]
+            slots = session_slots.setdefault(auth_session_id, asyncio.Semaphore(MAX_PENDING_EVENT_COUNT))
+            if slots.locked():
+                raise UnavailableError("server_unavailable", f"session has {MAX_PENDING_EVENT_COUNT} pending events")
+            async with slots:
+                return await dispatch_event(name, auth_session_id, payload)
         except Exception as error:
             # python-socketio sends no acknowledgement for an exception, and the app would resend until its timeout.
             _, body = describe_error(error)

@@ -1,5 +1,4 @@
 import asyncio
-from contextlib import asynccontextmanager
 from uuid import uuid4
 
 import pytest
@@ -37,13 +36,6 @@ async def other_company(factory):
 @pytest.fixture
 async def other_owner(factory, other_company):
     return await factory.create_member(other_company, Role.OWNER)
-
-
-@asynccontextmanager
-async def lock_row(services, row):
-    async with services.open_session() as session, session.begin():
-        await session.get_one(type(row), row.id, with_for_update=True)
-        yield session
 
 
 async def test_concurrent_sends_share_one_statement(
@@ -91,10 +83,10 @@ async def test_revoked_session_cannot_send(submit_message, services, company, ow
 
 @pytest.mark.parametrize("locked_row", ["company", "author"])
 async def test_locked_row_delays_only_its_company(
-    submit_message, services, company, owner, other_company, other_owner, locked_row
+    submit_message, database, company, owner, other_company, other_owner, locked_row
 ):
     send_count = 20  # More than the connections of the pool.
-    async with lock_row(services, company if locked_row == "company" else owner):
+    async with database.lock_row(company if locked_row == "company" else owner):
         delayed_sends = [submit_message(owner, company) for _ in range(send_count)]
         await submit_message(other_owner, other_company)
         await submit_message(other_owner, other_company, is_task=True)
@@ -102,8 +94,8 @@ async def test_locked_row_delays_only_its_company(
     assert len({message.created_at for message in await asyncio.gather(*delayed_sends)}) == send_count
 
 
-async def test_member_removed_during_the_lock_wait_cannot_send(submit_message, services, database, company, owner):
-    async with lock_row(services, company) as session:
+async def test_member_removed_during_the_lock_wait_cannot_send(submit_message, database, company, owner):
+    async with database.lock_row(company) as session:
         send = submit_message(owner, company)
         await database.wait_for_blocked_query()
         await session.execute(delete(Membership))

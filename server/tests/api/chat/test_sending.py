@@ -4,6 +4,7 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import delete
 
+from ajour.api.sockets.client_events import MAX_PENDING_EVENT_COUNT
 from ajour.core.auth_sessions import SESSION_LIFETIME
 from ajour.db.attachments import Attachment
 from ajour.db.companies import Membership
@@ -92,6 +93,24 @@ async def test_invalid_field_is_acknowledged_with_an_error(socket, company, fiel
 @pytest.mark.parametrize("name", ["message:send", "typing:send", "unknown"])
 async def test_malformed_event_is_acknowledged_with_an_error(socket, name, payload):
     assert (await socket.call(name, payload))["error"]["code"] == "invalid_input"
+
+
+async def exceed_pending_event_limit(socket, company, database):
+    """Return the acknowledgements of one send too many, emitted while the server can store none."""
+    async with database.lock_row(company):
+        sends = [asyncio.create_task(send_message(socket, company)) for _ in range(MAX_PENDING_EVENT_COUNT + 1)]
+        await asyncio.wait(sends, return_when=asyncio.FIRST_COMPLETED)
+    return await asyncio.gather(*sends)
+
+
+async def test_only_the_event_past_the_pending_limit_is_refused(socket, company, database):
+    acks = await exceed_pending_event_limit(socket, company, database)
+    assert [ack["error"]["code"] for ack in acks if "error" in ack] == ["server_unavailable"]
+
+
+async def test_acknowledged_events_do_not_count_toward_the_pending_limit(socket, company, database):
+    await exceed_pending_event_limit(socket, company, database)
+    assert "message" in await send_message(socket, company)
 
 
 async def test_reply_quotes_the_author_and_the_text(socket, company, accountant, factory):
