@@ -1,5 +1,6 @@
 """Stored files of a company: saving, attaching and access."""
 
+import os
 import shutil
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
@@ -15,12 +16,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from ajour.core.access import CompanyAccess, build_not_found_error, get_company_resource
 from ajour.core.services import Services
+from ajour.core.stored_files import save_files
 from ajour.db.media import Media
 from ajour.db.users import User
 from ajour.domain.documents import MediaVisibility, correct_file_extension
 from ajour.domain.errors import InvalidInputError
 from ajour.domain.roles import Permission
-from ajour.file_formats.inspection import inspect_file
+from ajour.file_formats.inspection import FileProperties, inspect_file
 from ajour.gateways.worker_process import run_in_worker
 
 
@@ -33,19 +35,42 @@ async def copy_to_temporary_file(source: BinaryIO) -> AsyncIterator[Path]:
         yield Path(file.name)
 
 
+async def inspect_source(source: BinaryIO) -> FileProperties:
+    async with copy_to_temporary_file(source) as path:
+        return await run_in_worker(inspect_file, path)
+
+
 async def store_media(
     services: Services, source: BinaryIO, *, file_name: str, company_id: UUID, uploader_id: UUID
 ) -> Media:
-    """Validate `source` and make it durable. The caller adds the returned row to its session."""
-    async with copy_to_temporary_file(source) as path:
-        properties = await run_in_worker(inspect_file, path)
+    """Validate `source` and commit it as an unattached upload, in a transaction of its own."""
+    properties = await inspect_source(source)
+    async with services.open_session() as session:
+        media = await add_media(
+            session, services, source, properties, file_name=file_name, company_id=company_id, uploader_id=uploader_id
+        )
+        await session.commit()
+    return media
+
+
+async def add_media(
+    session: AsyncSession,
+    services: Services,
+    source: BinaryIO,
+    properties: FileProperties,
+    *,
+    file_name: str,
+    company_id: UUID,
+    uploader_id: UUID,
+) -> Media:
+    """Make `source` durable and add its row to `session`."""
     media = Media(
         id=uuid4(),
         company_id=company_id,
         uploader_id=uploader_id,
         file_name=correct_file_extension(file_name, properties.mime),
         mime=properties.mime,
-        size_bytes=source.tell(),
+        size_bytes=source.seek(0, os.SEEK_END),
         sha256=properties.sha256,
         page_count=properties.page_count,
         width=properties.width,
@@ -54,9 +79,11 @@ async def store_media(
         created_at=services.get_time(),
     )
     source.seek(0)
-    await services.media_store.save_file(media.content_key, source)
+    sources_by_key = {media.content_key: source}
     if properties.thumbnail is not None:
-        await services.media_store.save_file(media.thumbnail_key, BytesIO(properties.thumbnail))
+        sources_by_key[media.thumbnail_key] = BytesIO(properties.thumbnail)
+    await save_files(session, services, sources_by_key)
+    session.add(media)
     return media
 
 

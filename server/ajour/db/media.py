@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index, true
 from sqlalchemy.orm import Mapped, mapped_column
 
-from ajour.db.base import CompanyResource
+from ajour.db.base import Base, CompanyResource
 from ajour.domain.documents import MediaVisibility
 
 
@@ -35,3 +35,15 @@ class Media(CompanyResource):
     @property
     def thumbnail_key(self) -> str:
         return f"{self.content_key}.thumbnail"
+
+
+class UnreferencedFile(Base):
+    """A key of the media store that no committed row refers to; see ajour.core.stored_files."""
+
+    __tablename__ = "unreferenced_files"
+
+    key: Mapped[str] = mapped_column(primary_key=True)
+    # When a file that is being written is discarded, unless its transaction has committed.
+    expires_at: Mapped[datetime | None]
+    # True once no row can come to refer to the file.
+    is_discarded: Mapped[bool] = mapped_column(default=False)

@@ -12,7 +12,7 @@ from reportlab.graphics.shapes import Circle, Drawing, PolyLine, String
 from reportlab.lib.colors import HexColor
 
 from ajour.core.access import CompanyAccess
-from ajour.core.media import store_media
+from ajour.core.media import add_media, inspect_source
 from ajour.db.media import Media
 from ajour.domain.dates import format_date
 from ajour.domain.documents import DocType
@@ -77,14 +77,15 @@ async def upload_text_document(
 
 
 async def upload_file(context: SeedContext, access: CompanyAccess, file_name: str, content: bytes) -> Media:
-    media = await store_media(
+    media = await add_media(
+        context.session,
         context.services,
         BytesIO(content),
+        await inspect_source(BytesIO(content)),
         file_name=file_name,
         company_id=access.company.id,
         uploader_id=access.user.id,
     )
-    context.session.add(media)
     await context.session.flush()
     return media
 

@@ -6,7 +6,9 @@ from datetime import timedelta
 
 import pytest
 from sqlalchemy import text
+from sqlalchemy.exc import DBAPIError
 
+from ajour.core.stored_files import COMMIT_TIMEOUT
 from ajour.db.bot_jobs import BotJob
 from ajour.db.integrations import Integration
 from ajour.db.media import Media
@@ -93,6 +95,18 @@ async def test_unattached_upload_is_deleted_from_s3(
     await Factory(replace(services, media_store=s3_store), database).create_upload(company, owner)
     assert len(list_company_keys(s3_store, company)) == 2
     await run_servers_until("SELECT 1 FROM media WHERE NOT has_content")
+    assert list_company_keys(s3_store, company) == []
+
+
+async def test_upload_whose_commit_failed_is_deleted_from_s3(
+    run_servers_until, services, database, s3_store, clock, company, owner
+):
+    clock.now -= COMMIT_TIMEOUT
+    async with database.fail_commits("media"):
+        with pytest.raises(DBAPIError):
+            await Factory(replace(services, media_store=s3_store), database).create_upload(company, owner)
+    assert len(list_company_keys(s3_store, company)) == 2
+    await run_servers_until("SELECT count(*) = 0 FROM unreferenced_files")
     assert list_company_keys(s3_store, company) == []
 
 

@@ -40,6 +40,25 @@ class Database:
             await session.get_one(type(row), row.id, with_for_update=True)
             yield session
 
+    async def execute_sql(self, statement):
+        async with self.services.engine.begin() as connection:
+            await connection.execute(text(statement))
+
+    @asynccontextmanager
+    async def fail_commits(self, table_name):
+        """Inside the block, fail the commit of every transaction that writes to `table_name`."""
+        await self.execute_sql(
+            "CREATE FUNCTION fail_commit() RETURNS trigger LANGUAGE plpgsql AS $$ BEGIN RAISE disk_full; END $$"
+        )
+        try:
+            await self.execute_sql(
+                f"CREATE CONSTRAINT TRIGGER fail_commit AFTER INSERT OR UPDATE ON {table_name}"
+                " DEFERRABLE INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION fail_commit()"
+            )
+            yield
+        finally:
+            await self.execute_sql("DROP FUNCTION fail_commit CASCADE")
+
     async def wait_for_row(self, query):
         async with asyncio.timeout(TIMEOUT_SECONDS):
             while True:

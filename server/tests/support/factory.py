@@ -64,7 +64,6 @@ class Factory:
 
     async def create_upload(self, company, uploader, content=None, file_name="invoice.pdf"):
         source = BytesIO(content or build_pdf())
-        media = await store_media(
+        return await store_media(
             self.services, source, file_name=file_name, company_id=company.id, uploader_id=uploader.id
         )
-        return await self.database.add_row(media)

@@ -5,6 +5,7 @@ from datetime import datetime
 from sqlalchemy import or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from ajour.core.accounts.profile import remove_photo
 from ajour.core.accounts.users import lock_roles
 from ajour.core.auth_sessions import revoke_all_auth_sessions
 from ajour.core.companies.details import queue_company_update
@@ -72,7 +73,8 @@ async def delete_account(session: AsyncSession, user: User, *, now: datetime) ->
 
 
 async def erase_personal_details(session: AsyncSession, user: User) -> None:
+    await remove_photo(session, user)
     user.display_name = ""
-    user.phone = user.email = user.photo_media_id = None
+    user.phone = user.email = None
     await session.flush()  # Frees the unique identifiers before another row takes them.
     await revoke_all_auth_sessions(session, user)

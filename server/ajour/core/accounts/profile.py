@@ -7,13 +7,12 @@ from uuid import UUID, uuid4
 from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from ajour.core.media import copy_to_temporary_file
+from ajour.core.media import inspect_source
 from ajour.core.services import Services
+from ajour.core.stored_files import discard_file, save_files
 from ajour.db.users import AuthSession, User
 from ajour.domain.documents import PDF_MIME
 from ajour.domain.errors import InvalidInputError, NotFoundError
-from ajour.file_formats.inspection import inspect_file
-from ajour.gateways.worker_process import run_in_worker
 from ajour.schemas.users import ProfileResponse, ProfileUpdate, UserResponse
 
 
@@ -43,18 +42,21 @@ async def require_current_photo(session: AsyncSession, user_id: UUID, photo_id: 
         raise NotFoundError("not_found", f"photo_id={photo_id} not found")
 
 
-async def store_photo(services: Services, source: BinaryIO) -> UUID:
-    """Store an upright, downscaled JPEG of `source` without its metadata, and return the photo's id."""
-    async with copy_to_temporary_file(source) as path:
-        properties = await run_in_worker(inspect_file, path)
+async def store_photo(session: AsyncSession, services: Services, user: User, source: BinaryIO) -> None:
+    """Replace the photo of `user` with an upright, downscaled JPEG of `source` without its metadata."""
+    properties = await inspect_source(source)
     if properties.mime == PDF_MIME or properties.thumbnail is None:
         raise InvalidInputError("photo_not_image", f"file has mime={properties.mime}, expected an image")
     photo_id = uuid4()
-    await services.media_store.save_file(get_photo_key(photo_id), BytesIO(properties.thumbnail))
-    return photo_id
+    await save_files(session, services, {get_photo_key(photo_id): BytesIO(properties.thumbnail)})
+    await remove_photo(session, user)
+    user.photo_media_id = photo_id
 
 
-async def delete_photo_file(services: Services, photo_id: UUID | None) -> None:
-    """Call after the commit that removed the last reference to `photo_id`."""
-    if photo_id is not None:
-        await services.media_store.delete_file(get_photo_key(photo_id))
+async def remove_photo(session: AsyncSession, user: User) -> None:
+    """Hide the photo at once. The media clean-up job deletes its file."""
+    # A concurrent upload may have replaced the photo since `user` was loaded.
+    await session.refresh(user, ["photo_media_id"], with_for_update={"key_share": True})
+    if user.photo_media_id is not None:
+        discard_file(session, get_photo_key(user.photo_media_id))
+    user.photo_media_id = None

@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from ajour.core.bot.cards import publish_job_update
 from ajour.core.bot.drafting import calculate_draft, load_job_employees
 from ajour.core.locks import lock_company
-from ajour.core.media import store_media
+from ajour.core.media import add_media, inspect_source
 from ajour.core.notifications.cards import notify_about_card
 from ajour.core.payroll.histories import lock_payroll, save_entries
 from ajour.core.services import Services
@@ -49,11 +49,18 @@ async def complete_job(session: AsyncSession, services: Services, job: BotJob, *
     number = await select_number(session, job)
     document = draft.build_document(number=number, issued_on=today, employer=describe_employer(company))
     file_name, content = await run_in_worker(render_document, document)
-    media = await store_media(
-        services, BytesIO(content), file_name=file_name, company_id=company.id, uploader_id=job.author_id
+    properties = await inspect_source(BytesIO(content))
+    await save_entries(session, company.id, draft.entries_by_employee_id)
+    media = await add_media(
+        session,
+        services,
+        BytesIO(content),
+        properties,
+        file_name=file_name,
+        company_id=company.id,
+        uploader_id=job.author_id,
     )
     media.visibility = MediaVisibility.CONFIDENTIAL
-    await save_entries(session, company.id, draft.entries_by_employee_id)
 
     await lock_company(session, company)
     job.state, job.number, job.result_media = BotJobState.DONE, number, media
