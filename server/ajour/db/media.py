@@ -12,7 +12,11 @@ class Media(CompanyResource):
     """A stored file. Its bytes are in the media store under `content_key`."""
 
     __tablename__ = "media"
-    __table_args__ = (Index(None, "company_id", "sha256"), Index(None, "visibility", "has_content"))
+    __table_args__ = (
+        Index(None, "company_id", "sha256"),
+        Index(None, "visibility", "has_content"),
+        Index(None, "uploader_id", "created_at"),
+    )
 
     uploader_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     visibility: Mapped[MediaVisibility] = mapped_column(default=MediaVisibility.UPLOADER)

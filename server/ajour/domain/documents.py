@@ -1,4 +1,5 @@
 import unicodedata
+from datetime import timedelta
 from enum import StrEnum
 from pathlib import PureWindowsPath
 from urllib.parse import unquote
@@ -6,6 +7,9 @@ from urllib.parse import unquote
 MAX_FILE_SIZE_BYTES = 20 * 1024 * 1024
 MAX_FILE_COUNT = 10
 MAX_FILE_NAME_LENGTH = 200
+UPLOAD_QUOTA_WINDOW = timedelta(hours=24)
+UPLOAD_QUOTA_FILE_COUNT = 5000
+UPLOAD_QUOTA_BYTES = 4 * 1024**3
 
 PDF_MIME = "application/pdf"
 # The first extension of each type is the default one.

@@ -43,6 +43,7 @@ export const files = {
     image_too_large: 'The image is over 64 megapixels. Send a smaller one.',
     too_many_files: 'One message can have up to 10 files.',
     upload_not_found: 'The upload has expired. Attach the file again.',
+    upload_quota_reached: 'You have reached the daily upload limit. Try again tomorrow.',
     download_refused: 'This file is not available right now. Refresh the screen and try again.',
   },
 };

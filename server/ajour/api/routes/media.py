@@ -6,7 +6,7 @@ from fastapi import APIRouter, Query, Request, Response
 from ajour.api.dependencies import AppServices, CurrentUser, DatabaseSession
 from ajour.api.files import DOWNLOAD_ROUTE, UPLOAD_BODY, build_download_response, read_upload
 from ajour.core.access import get_company_access
-from ajour.core.media import get_media, store_media
+from ajour.core.media import enforce_upload_quota, get_media, store_media
 from ajour.db.engine import release_connection
 from ajour.domain.documents import normalize_file_name
 from ajour.domain.errors import NotFoundError
@@ -28,6 +28,7 @@ async def upload_media(
     # Anyone can register a pending company, which must not give them free storage.
     if not access.has_permission(Permission.TEAM):
         access.require_active_company()
+    await enforce_upload_quota(session, user.id, services.get_time())
     await release_connection(session)
     async with read_upload(request) as upload:
         file_name = normalize_file_name(upload.filename or "")

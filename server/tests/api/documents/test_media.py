@@ -7,7 +7,9 @@ from PIL import ExifTags, Image
 
 from ajour.db.media import Media
 from ajour.domain.companies import CompanyState
-from ajour.domain.documents import MAX_FILE_SIZE_BYTES
+from ajour.domain.documents import MAX_FILE_SIZE_BYTES, UPLOAD_QUOTA_BYTES, UPLOAD_QUOTA_WINDOW
+from ajour.domain.errors import AppError
+from tests.support.responses import get_status_and_code
 from tests.support.sample_files import build_image, build_pdf
 
 MULTIPART_HEADERS = {"Content-Type": "multipart/form-data; boundary=b"}
@@ -38,10 +40,6 @@ def build_rotated_image(image_format):
     exif = Image.Exif()
     exif[ExifTags.Base.Orientation] = 6
     return build_image(image_format, (400, 300), exif=exif.tobytes())
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]
 
 
 @pytest.fixture
@@ -130,45 +128,45 @@ async def test_file_of_exactly_the_size_limit_is_stored(upload_file):
 
 
 async def test_file_one_byte_over_the_size_limit_is_refused(upload_file):
-    assert get_error(await upload_file(build_pdf().ljust(MAX_FILE_SIZE_BYTES + 1))) == (413, "file_too_large")
+    assert get_status_and_code(await upload_file(build_pdf().ljust(MAX_FILE_SIZE_BYTES + 1))) == (413, "file_too_large")
 
 
 async def test_streamed_body_is_not_read_past_the_size_limit(api, company, owner):
     body = CountingBody(chunk_count=100)
     response = await api(owner).post(f"/media?companyId={company.id}", content=body, headers=MULTIPART_HEADERS)
-    assert (get_error(response), body.read_chunk_count) == ((413, "file_too_large"), 21)
+    assert (get_status_and_code(response), body.read_chunk_count) == ((413, "file_too_large"), 21)
 
 
 async def test_empty_file_is_refused(upload_file):
-    assert get_error(await upload_file(b"")) == (422, "file_empty")
+    assert get_status_and_code(await upload_file(b"")) == (422, "file_empty")
 
 
 @pytest.mark.parametrize("file_format", ["JPEG", "PNG", "HEIF", "PDF"])
 @pytest.mark.parametrize("kept_fraction", [0.3, 0.9, 0.99])
 async def test_truncated_file_is_refused(upload_file, database, file_format, kept_fraction):
     content = build_file(file_format)
-    assert get_error(await upload_file(content[: int(len(content) * kept_fraction)])) == (422, "file_damaged")
+    assert get_status_and_code(await upload_file(content[: int(len(content) * kept_fraction)])) == (422, "file_damaged")
     assert await database.list_rows(Media) == []
 
 
 async def test_pdf_truncated_in_an_appended_revision_is_refused(upload_file):
-    assert get_error(await upload_file(build_pdf() + b"12 0 obj\n<< /Type /Pa")) == (422, "file_damaged")
+    assert get_status_and_code(await upload_file(build_pdf() + b"12 0 obj\n<< /Type /Pa")) == (422, "file_damaged")
 
 
 @pytest.mark.parametrize("content", [b"<html>Invoice</html>", b"PK\x03\x04" + bytes(64), build_image("GIF")], ids=len)
 async def test_other_content_under_a_pdf_name_is_refused(upload_file, content):
-    assert get_error(await upload_file(content)) == (422, "file_type_unsupported")
+    assert get_status_and_code(await upload_file(content)) == (422, "file_type_unsupported")
 
 
 async def test_image_with_too_many_pixels_is_refused(upload_file):
     png = BytesIO()
     Image.new("1", (9000, 9000)).save(png, "PNG")
-    assert get_error(await upload_file(png.getvalue())) == (422, "image_too_large")
+    assert get_status_and_code(await upload_file(png.getvalue())) == (422, "image_too_large")
 
 
 async def test_body_without_a_file_is_refused(api, company, owner):
     response = await api(owner).post(f"/media?companyId={company.id}", data={"file": "text"})
-    assert get_error(response) == (422, "invalid_input")
+    assert get_status_and_code(response) == (422, "invalid_input")
 
 
 @pytest.mark.parametrize(("is_signed_in", "expected_status"), [(False, 401), (True, 404)])
@@ -181,7 +179,39 @@ async def test_access_is_checked_before_the_body_is_read(api, company, non_membe
 
 async def test_owner_of_a_pending_company_cannot_upload(upload_file, database, company):
     await database.update_row(company, state=CompanyState.PENDING)
-    assert get_error(await upload_file(build_pdf())) == (409, "company_pending")
+    assert get_status_and_code(await upload_file(build_pdf())) == (409, "company_pending")
+
+
+async def test_upload_count_has_a_quota(upload_file, monkeypatch):
+    monkeypatch.setattr("ajour.core.media.UPLOAD_QUOTA_FILE_COUNT", 2)
+    assert [(await upload_file(build_pdf())).status_code for _ in range(3)] == [201, 201, 409]
+
+
+class TestReachedSizeQuota:
+    @pytest.fixture(autouse=True)
+    async def photos(self, factory, database, company, owner):
+        uploads = [await factory.create_upload(company, owner, build_image()) for _ in range(2)]
+        return [await database.update_row(upload, size_bytes=UPLOAD_QUOTA_BYTES // 2) for upload in uploads]
+
+    async def test_upload_is_refused_before_its_body_is_read(self, api, company, owner):
+        body = CountingBody(chunk_count=1)
+        response = await api(owner).post(f"/media?companyId={company.id}", content=body, headers=MULTIPART_HEADERS)
+        assert (get_status_and_code(response), body.read_chunk_count) == ((409, "upload_quota_reached"), 0)
+
+    async def test_photos_are_not_merged(self, send_uploads, photos):
+        with pytest.raises(AppError, match="upload_quota_reached"):
+            await send_uploads(photos, merge_photos=True)
+
+    async def test_stored_uploads_can_be_sent(self, send_uploads, photos):
+        assert len(await send_uploads(photos)) == 2
+
+    async def test_another_member_can_upload(self, api, company, accountant):
+        response = await api(accountant).post(f"/media?companyId={company.id}", files={"file": build_pdf()})
+        assert response.status_code == 201
+
+    async def test_upload_succeeds_after_the_window(self, upload_file, clock):
+        clock.now += UPLOAD_QUOTA_WINDOW
+        assert (await upload_file(build_pdf())).status_code == 201
 
 
 @pytest.mark.parametrize("suffix", ["", "/thumbnail", "/details"])

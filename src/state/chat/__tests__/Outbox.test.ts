@@ -171,6 +171,17 @@ test('uploads again when the server has removed an unattached upload', async () 
   expect(listSentBodies()).toEqual(['A']);
 });
 
+test('keeps a message past the upload quota with its files until it is retried', async () => {
+  uploadFile.mockRejectedValueOnce(buildError('upload_quota_reached', 409));
+  const { outbox, enqueueMessage, listEntries } = await startOutbox();
+  await enqueueMessage('A', { files: [PHOTO] });
+  await enqueueMessage('B');
+  await outbox.retryEntry(listEntries()[0]!.request.clientTempId);
+  await flushPromises();
+  expect(listSentBodies()).toEqual(['B', 'A']);
+  expect(sendEvent.mock.lastCall[1].attachments).toHaveLength(1);
+});
+
 test('cancels the upload of a deleted message and sends the next one', async () => {
   uploadFile.mockReturnValue(new Promise(() => {}));
   const { outbox, enqueueMessage, listEntries } = await startOutbox();
