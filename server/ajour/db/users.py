@@ -18,6 +18,8 @@ class User(Base):
     display_name: Mapped[str] = mapped_column(default="")
     phone: Mapped[str | None] = mapped_column(unique=True)
     email: Mapped[str | None] = mapped_column(unique=True)
+    # Set instead of both on an account that holds the invitations to a staff member's identifier. It cannot sign in.
+    placeholder_identifier: Mapped[str | None] = mapped_column(unique=True)
     language: Mapped[Language] = mapped_column(default=Language.RUSSIAN)
     staff_role: Mapped[StaffRole | None]
     photo_media_id: Mapped[UUID | None]

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from ajour.core.accounts.users import get_or_create_user
+from ajour.core.accounts.users import get_or_create_invitee, get_or_create_user
 from ajour.core.memberships import clients, team
 from ajour.core.memberships.changes import get_managing_permission, lock_company_access, lock_membership
 from ajour.db.companies import Membership
@@ -38,8 +38,9 @@ async def resolve_user(
     """Return the user that `request` names, and as much of their identifier as `actor` may see."""
     if request.identifier is not None:
         identifier = normalize_identifier(request.identifier)
-        return await get_or_create_user(session, identifier, language=actor.language, now=now), identifier
+        get_user = get_or_create_invitee if request.role in CLIENT_ROLES else get_or_create_user
+        return await get_user(session, identifier, language=actor.language, now=now), identifier
     user = await session.get(User, request.user_id)
-    if user is None or not user.auth_id:
+    if user is None or not (stored_identifier := user.placeholder_identifier or user.auth_id):
         raise NotFoundError("not_found", f"user_id={request.user_id} not found")
-    return user, mask_identifier(user.auth_id)
+    return user, mask_identifier(stored_identifier)

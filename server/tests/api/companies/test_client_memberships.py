@@ -3,7 +3,7 @@ import asyncio
 import pytest
 
 from ajour.db.companies import Membership
-from ajour.domain.roles import Role
+from ajour.domain.roles import Role, StaffRole
 from tests.support.memberships import get_membership_path, list_holder_ids, post_membership
 from tests.support.network import wait_until
 from tests.support.responses import get_status_and_code
@@ -65,8 +65,49 @@ async def test_only_an_owner_invites(api, factory, company, role):
     assert get_status_and_code(response) == (403, "owner_required")
 
 
-async def test_staff_account_cannot_be_invited(api, company, owner, manager):
-    response = await post_membership(api(owner), company, "owner", identifier=manager.email)
+@pytest.mark.parametrize(
+    "account_values",
+    [
+        pytest.param({}, id="no account"),
+        pytest.param({"phone": PHONE}, id="client"),
+        pytest.param({"phone": PHONE, "staff_role": StaffRole.TAX}, id="staff"),
+    ],
+)
+class TestInvitationOfAnyAccount:
+    @pytest.fixture
+    async def invitation(self, api, factory, company, owner, account_values):
+        await factory.create_user(**account_values)
+        return (await post_membership(api(owner), company, "employee", identifier=PHONE)).raise_for_status().json()
+
+    async def test_response_has_only_the_identifier(self, invitation):
+        expected = {"id": invitation["userId"], "displayName": "", "photoMediaId": None, "phone": PHONE, "email": None}
+        assert (invitation["isInvited"], invitation["user"]) == (True, expected)
+
+    async def test_invitation_is_listed(self, api, company, owner, invitation):
+        assert invitation in (await api(owner).get(f"/companies/{company.id}/memberships")).json()["items"]
+
+    async def test_repeated_identifier_returns_the_invitation(self, api, company, owner, invitation):
+        assert (await post_membership(api(owner), company, "employee", identifier=PHONE)).json() == invitation
+
+    async def test_returned_user_id_returns_the_invitation(self, api, company, owner, invitation):
+        response = await post_membership(api(owner), company, "employee", userId=invitation["userId"])
+        assert response.json() == invitation
+
+
+async def test_invitation_gives_a_staff_account_no_access(api, factory, company, owner):
+    colleague = await factory.create_user(phone=PHONE, staff_role=StaffRole.TAX)
+    await post_membership(api(owner), company, "owner", identifier=PHONE)
+    assert (await api(colleague).get(f"/companies/{company.id}")).status_code == 404
+
+
+async def test_invited_staff_identifier_still_opens_the_staff_account(api, gateway, company, owner, manager):
+    await post_membership(api(owner), company, "owner", identifier=manager.email)
+    client = await sign_in(api(), gateway, manager.email)
+    assert (await client.get("/me")).json()["id"] == str(manager.id)
+
+
+async def test_staff_account_cannot_be_invited_by_its_id(api, company, owner, manager):
+    response = await post_membership(api(owner), company, "owner", userId=str(manager.id))
     assert get_status_and_code(response) == (409, "staff_account")
 
 
