@@ -31,6 +31,7 @@ from ajour.gateways.s3_media_store import S3MediaStore
 from ajour.gateways.sms import HttpSmsGateway, SmsGateway
 from ajour.gateways.worker_process import prepare_worker
 from ajour.jobs.schedules import run_scheduler
+from ajour.jobs.socket_revocation import listen_for_revocations
 from ajour.logs import configure_logging
 
 GC_ALLOCATION_THRESHOLD = 20_000
@@ -71,11 +72,14 @@ def build_app(services: Services) -> FastAPI:
         gc.set_threshold(GC_ALLOCATION_THRESHOLD)
         # Otherwise the first bot job waits for a worker process to start and import the PDF libraries.
         worker_startup = asyncio.create_task(prepare_worker(render_document, inspect_file))
+        revocation_listener = asyncio.create_task(listen_for_revocations(services))
         async with run_scheduler(services):
             logger.info("server_started")
             yield
             logger.info("server_stopping")
         worker_startup.cancel()
+        revocation_listener.cancel()
+        await asyncio.wait([revocation_listener])
         await services.publisher.socket_server.shutdown()
         await services.engine.dispose()
         logger.info("server_stopped")

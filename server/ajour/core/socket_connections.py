@@ -1,6 +1,7 @@
 """A socket may receive events only while its SocketConnection row exists and has not expired.
 
-A change of a user's access deletes the user's rows in the same transaction.
+A change of a user's access deletes the user's rows in the same transaction, whose commit sends each deleted sid to
+REVOCATION_CHANNEL.
 """
 
 from datetime import datetime, timedelta
@@ -14,6 +15,7 @@ from ajour.db.users import AuthSession, SocketConnection
 
 # The app connects again when its socket expires. The rows of a crashed process expire in the same way.
 CONNECTION_LIFETIME = timedelta(hours=24)
+REVOCATION_CHANNEL = "revoked_sockets"
 
 
 async def create_connection(session: AsyncSession, sid: str, auth_session: AuthSession, *, now: datetime) -> None:
@@ -30,7 +32,8 @@ async def delete_user_connections(session: AsyncSession, user_ids: set[UUID]) ->
     for user_id in sorted(user_ids):
         await lock_user_connections(session, user_id)
     statement = delete(SocketConnection).where(SocketConnection.user_id.in_(user_ids))
-    return list(await session.scalars(statement.returning(SocketConnection.sid)))
+    notification = func.pg_notify(REVOCATION_CHANNEL, SocketConnection.sid)
+    return list(await session.scalars(statement.returning(SocketConnection.sid, notification)))
 
 
 async def lock_user_connections(session: AsyncSession, user_id: UUID) -> None:

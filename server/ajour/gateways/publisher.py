@@ -5,7 +5,7 @@ from pydantic import BaseModel
 from redis.asyncio import Redis
 
 # Holds the sockets whose connect handler is running. python-socketio ignores `disconnect` for such a socket, so
-# `disconnect_socket` also takes it out of this room, and the handler then refuses it.
+# disconnecting also takes it out of this room, and the handler then refuses it.
 CONNECTING_ROOM = "connecting"
 
 
@@ -30,7 +30,10 @@ class EventPublisher:
         await self.socket_server.disconnect(sid)
 
     async def disconnect_local_socket(self, sid: str) -> None:
-        await self.socket_server.disconnect(sid, ignore_queue=True)
+        """Disconnect a socket without Redis, unless it belongs to another process."""
+        if self.socket_server.rooms(sid):
+            await self.socket_server.leave_room(sid, CONNECTING_ROOM)
+            await self.socket_server.disconnect(sid, ignore_queue=True)
 
     def list_local_sids(self) -> list[str]:
         return [sid for sid, _ in self.socket_server.manager.get_participants("/", None)]

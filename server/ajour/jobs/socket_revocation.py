@@ -1,17 +1,31 @@
+import asyncio
+
 import structlog
 from sqlalchemy.exc import DBAPIError
 from tenacity import retry, retry_if_exception_type, stop_after_attempt
 
 from ajour.core.services import Services
-from ajour.core.socket_connections import find_revoked_sids
+from ajour.core.socket_connections import REVOCATION_CHANNEL, find_revoked_sids
+from ajour.db.channels import listen_to_channel
 
 DATABASE_ERRORS = (DBAPIError, OSError)
+RECONNECT_DELAY_SECONDS = 1
 
 logger = structlog.get_logger()
 
 
+async def listen_for_revocations(services: Services) -> None:
+    """Close each socket of this process when its revocation commits, in whichever process. Runs until cancelled."""
+    while True:
+        try:
+            await listen_to_channel(services.engine, REVOCATION_CHANNEL, services.publisher.disconnect_local_socket)
+        except Exception as error:
+            logger.warning("revocation_listener_failed", error_type=type(error).__name__)
+        await asyncio.sleep(RECONNECT_DELAY_SECONDS)
+
+
 async def disconnect_revoked_sockets(services: Services) -> None:
-    """Close this process's sockets that have expired, or whose disconnect command was lost in Redis or in a crash."""
+    """Close this process's sockets that have expired, or whose revocation did not reach it."""
     sids = services.publisher.list_local_sids()
     try:
         revoked_sids = await fetch_revoked_sids(services, sids)

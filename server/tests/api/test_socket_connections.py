@@ -11,9 +11,25 @@ from ajour.core.socket_connections import CONNECTION_LIFETIME, delete_user_conne
 from ajour.core.thread import append_message, build_system_message
 from ajour.db.users import AuthSession, SocketConnection
 from ajour.jobs.cleanup import delete_expired_rows
-from ajour.jobs.socket_revocation import disconnect_revoked_sockets
+from ajour.jobs.socket_revocation import disconnect_revoked_sockets, listen_for_revocations
 from tests.support.memberships import get_membership_path
 from tests.support.network import wait_until
+
+LISTENERS = "pg_stat_activity WHERE datname = current_database() AND state = 'idle' AND query LIKE 'LISTEN%'"
+
+
+@pytest.fixture
+async def revocation_listener(services, database):
+    task = asyncio.create_task(listen_for_revocations(services))
+    await database.wait_for_row(f"SELECT 1 FROM {LISTENERS}")
+    yield
+    task.cancel()
+    await asyncio.wait([task])
+
+
+@pytest.fixture
+def drop_disconnect_commands(publisher, monkeypatch):
+    monkeypatch.setattr(publisher, "disconnect_socket", AsyncMock())
 
 
 async def publish_message(services, company, code, *, is_confidential=False):
@@ -83,12 +99,29 @@ async def test_connect_handler_waits_for_an_uncommitted_revocation(connect_socke
         await connection_attempt
 
 
+@pytest.mark.usefixtures("drop_disconnect_commands", "revocation_listener")
+class TestRevocationListener:
+    async def test_only_the_revoked_socket_is_closed(self, connect_socket, api, publisher, owner, accountant):
+        revoked_socket, valid_socket = await connect_socket(owner), await connect_socket(accountant)
+        await api(owner).post("/auth/sign-out")
+        await wait_until(lambda: not revoked_socket.connected)
+        assert publisher.list_local_sids() == [valid_socket.get_sid()]
+
+    async def test_listening_resumes_after_a_lost_connection(self, connect_socket, api, database, publisher, owner):
+        await database.execute_sql(f"SELECT pg_terminate_backend(pid, 5000) FROM {LISTENERS}")
+        await database.wait_for_row(f"SELECT 1 FROM {LISTENERS}")
+        socket = await connect_socket(owner)
+        await api(owner).post("/auth/sign-out")
+        await wait_until(lambda: not socket.connected)
+        assert publisher.list_local_sids() == []
+
+
+@pytest.mark.usefixtures("drop_disconnect_commands")
 async def test_check_closes_only_the_socket_whose_disconnect_command_was_lost(
-    connect_socket, api, services, publisher, monkeypatch, owner, accountant
+    connect_socket, api, services, publisher, owner, accountant
 ):
     await connect_socket(owner)
     valid_socket = await connect_socket(accountant)
-    monkeypatch.setattr(publisher, "disconnect_socket", AsyncMock())
     await api(owner).post("/auth/sign-out")
     await disconnect_revoked_sockets(services)
     assert publisher.list_local_sids() == [valid_socket.get_sid()]

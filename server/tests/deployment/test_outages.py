@@ -6,6 +6,7 @@ import pytest
 from ajour.db.media import Media
 from tests.deployment.support import TcpRelay, post_file
 from tests.support.chat import fetch_messages, list_bodies, send_message
+from tests.support.memberships import get_membership_path
 from tests.support.network import wait_until
 from tests.support.responses import get_status_and_code
 from tests.support.sample_files import build_image
@@ -36,6 +37,18 @@ async def test_sign_out_closes_a_socket_of_the_other_process_without_redis(
     await open_client(servers[0], owner).post("/auth/sign-out")
     await wait_until(lambda: not signed_out_socket.connected)
     assert valid_socket.connected
+
+
+async def test_removed_member_gets_no_later_event_of_their_own_process_without_redis(
+    servers, redis_relay, open_socket, open_client, database, company, owner, client_employee
+):
+    removed_socket = await open_socket(servers[1], client_employee)
+    sender = await open_socket(servers[1], owner)
+    redis_relay.stop_forwarding()
+    await open_client(servers[0], owner).delete(await get_membership_path(database, client_employee))
+    await send_message(sender, company)
+    await wait_until(lambda: not removed_socket.connected)
+    assert removed_socket.received_events == []
 
 
 async def test_redis_outage_loses_no_message_and_events_resume(
