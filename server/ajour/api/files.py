@@ -17,6 +17,7 @@ from starlette.types import Message
 
 from ajour.domain.documents import MAX_FILE_SIZE_BYTES
 from ajour.domain.errors import InvalidInputError, TooLargeError
+from ajour.gateways.media_store import MediaStore
 
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
 BINARY_SCHEMA = {"type": "string", "format": "binary"}
@@ -77,3 +78,16 @@ def build_download_response(content: bytes | AsyncIterable[bytes], *, mime: str,
     if isinstance(content, bytes):
         return Response(content, media_type=mime, headers=headers)
     return StreamingResponse(content, media_type=mime, headers=headers)
+
+
+async def stream_stored_file(media_store: MediaStore, key: str, *, mime: str, file_name: str) -> Response:
+    """Read the first chunk before the response starts, so that a store failure gives 503 and not a truncated 200."""
+    chunks = media_store.read_chunks(key)
+    first_chunk = await anext(chunks, b"")
+
+    async def generate_chunks() -> AsyncIterator[bytes]:
+        yield first_chunk
+        async for chunk in chunks:
+            yield chunk
+
+    return build_download_response(generate_chunks(), mime=mime, file_name=file_name)

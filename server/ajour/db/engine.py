@@ -24,5 +24,5 @@ def create_engine(database_url: str) -> AsyncEngine:
 
 
 async def release_connection(session: AsyncSession) -> None:
-    """End a read-only transaction before an upload or a worker call, so that the wait occupies no connection."""
+    """End a read-only transaction before a file transfer or a worker call, so that the wait holds no connection."""
     await session.commit()

@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query, Request, Response
 
 from ajour.api.dependencies import AppServices, CurrentUser, DatabaseSession
-from ajour.api.files import DOWNLOAD_ROUTE, UPLOAD_BODY, build_download_response, read_upload
+from ajour.api.files import DOWNLOAD_ROUTE, UPLOAD_BODY, read_upload, stream_stored_file
 from ajour.core.access import get_company_access
 from ajour.core.media import enforce_upload_quota, get_media, store_media
 from ajour.db.engine import release_connection
@@ -43,8 +43,10 @@ async def download_media(
     media_id: UUID, user: CurrentUser, session: DatabaseSession, services: AppServices
 ) -> Response:
     media = await get_media(session, media_id, user)
-    chunks = services.media_store.read_chunks(media.content_key)
-    response = build_download_response(chunks, mime=media.mime, file_name=media.file_name)
+    await release_connection(session)
+    response = await stream_stored_file(
+        services.media_store, media.content_key, mime=media.mime, file_name=media.file_name
+    )
     response.headers["Content-Length"] = str(media.size_bytes)
     return response
 
@@ -61,5 +63,7 @@ async def download_thumbnail(
     media = await get_media(session, media_id, user)
     if not media.has_thumbnail:
         raise NotFoundError("not_found", f"media_id={media_id} has no thumbnail")
-    chunks = services.media_store.read_chunks(media.thumbnail_key)
-    return build_download_response(chunks, mime="image/jpeg", file_name="thumbnail.jpg")
+    await release_connection(session)
+    return await stream_stored_file(
+        services.media_store, media.thumbnail_key, mime="image/jpeg", file_name="thumbnail.jpg"
+    )

@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query, Request, Response
 
 from ajour.api.dependencies import AppServices, CurrentAuthSession, CurrentTime, CurrentUser, DatabaseSession
-from ajour.api.files import DOWNLOAD_ROUTE, UPLOAD_BODY, build_download_response, read_upload
+from ajour.api.files import DOWNLOAD_ROUTE, UPLOAD_BODY, read_upload, stream_stored_file
 from ajour.core import auth_sessions
 from ajour.core.accounts import changes, profile, sign_in_codes
 from ajour.core.events import commit_and_publish_events
@@ -91,5 +91,6 @@ async def download_user_photo(
     user_id: UUID, photo_id: UUID, _user: CurrentUser, session: DatabaseSession, services: AppServices
 ) -> Response:
     await profile.require_current_photo(session, user_id, photo_id)
-    chunks = services.media_store.read_chunks(profile.get_photo_key(photo_id))
-    return build_download_response(chunks, mime="image/jpeg", file_name="photo.jpg")
+    await release_connection(session)
+    key = profile.get_photo_key(photo_id)
+    return await stream_stored_file(services.media_store, key, mime="image/jpeg", file_name="photo.jpg")

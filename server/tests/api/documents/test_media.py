@@ -66,6 +66,14 @@ async def test_download_returns_the_uploaded_bytes(api, owner, upload_file):
     assert (response.content, response.headers["Content-Type"]) == (content, "application/pdf")
 
 
+@pytest.mark.parametrize("suffix", ["", "/thumbnail"])
+async def test_download_that_the_store_cannot_read_is_unavailable(api, services, factory, company, owner, suffix):
+    upload = await factory.create_upload(company, owner)
+    for key in (upload.content_key, upload.thumbnail_key):
+        await services.media_store.delete_file(key)
+    assert get_status_and_code(await api(owner).get(f"/media/{upload.id}{suffix}")) == (503, "server_unavailable")
+
+
 async def test_details_have_the_page_count(api, owner, upload_file):
     media = (await upload_file(build_pdf(page_count=3))).json()
     assert (await api(owner).get(f"/media/{media['mediaId']}/details")).json()["pageCount"] == 3
