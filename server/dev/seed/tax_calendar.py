@@ -3,12 +3,10 @@
 from datetime import datetime, timedelta
 from functools import partial
 from io import BytesIO
-from uuid import uuid4
 
 from ajour.core.activity import record_activity
-from ajour.core.media import copy_to_temporary_file
+from ajour.core.media import add_media, inspect_source
 from ajour.core.tax_calendar.deadlines import CalendarEntry, list_calendar_entries
-from ajour.db.media import Media
 from ajour.db.reports import Report
 from ajour.domain.activity import ActivityAction
 from ajour.domain.companies import CompanyState
@@ -16,7 +14,7 @@ from ajour.domain.documents import MediaVisibility
 from ajour.domain.periods import get_period_end
 from ajour.domain.reports import ReportAuthority, ReportForm
 from ajour.domain.tax_calendar.deadlines import DeadlineState
-from ajour.file_formats.inspection import FileProperties, inspect_file
+from ajour.file_formats.inspection import FileProperties
 from ajour.file_formats.pdf_layout import TITLE_STYLE, build_paragraph, render_pdf
 from dev.seed import reports
 from dev.seed.context import SeedContext
@@ -55,8 +53,7 @@ async def file_missing_reports(context: SeedContext, now: datetime) -> None:
     # One receipt serves as every report's file, because rendering dozens would slow the first start.
     paragraphs = [build_paragraph(RECEIPT_TITLE, TITLE_STYLE), build_paragraph("Отчёт принят без замечаний.")]
     receipt = render_pdf(RECEIPT_TITLE, paragraphs)
-    async with copy_to_temporary_file(BytesIO(receipt)) as path:
-        properties = inspect_file(path)
+    properties = await inspect_source(BytesIO(receipt))
     for entry in overdue_entries[:-1] + early_entries[:1]:
         await file_report(context, company_keys[entry.company.id], entry, receipt, properties)
 
@@ -68,20 +65,16 @@ async def file_report(
     form = ReportForm(entry.deadline.obligation)
     days_ago = (context.today - entry.deadline.due_date + FILING_MARGIN).days
     moment = context.get_past_time(min(max(days_ago, 1), ACTIVATION_DAYS_AGO), "15:40")
-    media = Media(
-        id=uuid4(),
+    media = await add_media(
+        context.session,
+        context.services,
+        BytesIO(content),
+        properties,
+        file_name=f"{TITLES[form]}.pdf",
         company_id=access.company.id,
         uploader_id=access.user.id,
-        visibility=MediaVisibility.CONFIDENTIAL,
-        file_name=f"{TITLES[form]}.pdf",
-        mime=properties.mime,
-        size_bytes=len(content),
-        sha256=properties.sha256,
-        page_count=properties.page_count,
-        has_thumbnail=False,
-        created_at=moment,
     )
-    await context.services.media_store.save_file(media.content_key, BytesIO(content))
+    media.visibility = MediaVisibility.CONFIDENTIAL
     report = Report(
         company_id=access.company.id,
         title=TITLES[form],
