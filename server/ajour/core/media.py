@@ -1,17 +1,11 @@
 """Stored files of a company: saving, attaching and access."""
 
 import os
-import shutil
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
 from datetime import datetime
 from io import BytesIO
-from pathlib import Path
-from tempfile import NamedTemporaryFile
 from typing import BinaryIO
 from uuid import UUID, uuid4
 
-import anyio.to_thread
 from sqlalchemy import Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -31,21 +25,7 @@ from ajour.domain.documents import (
 from ajour.domain.errors import ConflictError, InvalidInputError
 from ajour.domain.roles import Permission
 from ajour.file_formats.inspection import FileProperties, inspect_file
-from ajour.gateways.worker_process import run_in_worker
-
-
-@asynccontextmanager
-async def copy_to_temporary_file(source: BinaryIO) -> AsyncIterator[Path]:
-    """Give `source` a path that a worker process can open."""
-    with NamedTemporaryFile() as file:
-        await anyio.to_thread.run_sync(shutil.copyfileobj, source, file)
-        file.flush()
-        yield Path(file.name)
-
-
-async def inspect_source(source: BinaryIO) -> FileProperties:
-    async with copy_to_temporary_file(source) as path:
-        return await run_in_worker(inspect_file, path)
+from ajour.gateways.worker_process import read_in_worker
 
 
 async def enforce_upload_quota(session: AsyncSession, uploader_id: UUID, now: datetime) -> None:
@@ -65,7 +45,7 @@ async def store_media(
     services: Services, source: BinaryIO, *, file_name: str, company_id: UUID, uploader_id: UUID
 ) -> Media:
     """Validate `source` and commit it as an unattached upload, in a transaction of its own."""
-    properties = await inspect_source(source)
+    properties = await read_in_worker(inspect_file, source)
     async with services.open_session() as session:
         await enforce_upload_quota(session, uploader_id, services.get_time())
         await release_connection(session)

@@ -34,8 +34,8 @@ async def fetch_page(
 ) -> RowPage[Item]:
     """Fetch one page of `statement`. The `sort_columns` must be non-null and unique together."""
     if page_query.cursor:
-        position, boundary = tuple_(*sort_columns), tuple_(*decode_cursor(page_query.cursor, sort_columns))
-        statement = statement.where(position < boundary if is_descending else position > boundary)
+        sort_key, cursor_key = tuple_(*sort_columns), tuple_(*decode_cursor(page_query.cursor, sort_columns))
+        statement = statement.where(sort_key < cursor_key if is_descending else sort_key > cursor_key)
     ordering = [column.desc() if is_descending else column.asc() for column in sort_columns]
     result = await session.execute(statement.add_columns(*sort_columns).order_by(*ordering).limit(page_query.limit + 1))
     rows = result.all()

@@ -33,6 +33,6 @@ def build_term_pattern(term: str) -> str:
 
 
 def build_amount_columns(amount_kopecks: SQLColumnExpression[int | None]) -> list[ColumnElement[str]]:
-    """Spell an amount as people search for it: 12,500.50, 12500.50 and 12500,50."""
+    """Format `amount_kopecks` as search queries have it: 12,500.50, 12500.50 and 12500,50."""
     amount = func.to_char(cast(amount_kopecks, Numeric) / KOPECKS_PER_RUBLE, "FM999,999,999,999,999,990.00")
     return [amount, func.replace(amount, ",", ""), func.translate(amount, ".,", ",")]

@@ -1,4 +1,4 @@
-"""Errors that reach the caller. The app words each one from `code` and `values`; `message` is for developers."""
+"""Errors that reach the caller. The app localizes each from `code` and `values`; `message` is for developers."""
 
 import math
 from datetime import timedelta

@@ -2,6 +2,8 @@
 
 from num2words import num2words
 
+from ajour.domain.text import select_plural_form
+
 KOPECKS_PER_RUBLE = 100
 MAX_AMOUNT_KOPECKS = 999_999_999_99
 
@@ -19,11 +21,3 @@ def format_amount_in_words(amount_kopecks: int) -> str:
     ruble_noun = select_plural_form(rubles, one="рубль", few="рубля", many="рублей")
     kopeck_noun = select_plural_form(kopecks, one="копейка", few="копейки", many="копеек")
     return f"{num2words(rubles, lang='ru').capitalize()} {ruble_noun} {kopecks:02d} {kopeck_noun}"
-
-
-def select_plural_form(count: int, *, one: str, few: str, many: str) -> str:
-    if 11 <= count % 100 <= 14:
-        return many
-    if count % 10 == 1:
-        return one
-    return few if 2 <= count % 10 <= 4 else many

@@ -36,7 +36,7 @@ class PayeePayment:
 
 @dataclass(frozen=True)
 class OrderWarning:
-    """The app words a warning from `kind` and `values`."""
+    """The app localizes a warning from `kind` and `values`."""
 
     kind: OrderWarningKind
     values: dict[str, str | int]

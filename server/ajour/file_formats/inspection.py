@@ -1,4 +1,4 @@
-"""Finds the real type of a file, checks that it is whole and renders its thumbnail. Runs in a worker process."""
+"""Detects the MIME type of a file, checks its integrity and renders its thumbnail. Runs in a worker process."""
 
 import hashlib
 from dataclasses import dataclass

@@ -2,13 +2,17 @@
 
 import ctypes
 import resource
+import shutil
 import signal
 import sys
 from collections.abc import Callable
-from typing import TypeVar, TypeVarTuple
+from pathlib import Path
+from tempfile import NamedTemporaryFile
+from typing import BinaryIO, TypeVar, TypeVarTuple
 
 import anyio
 import anyio.to_process
+import anyio.to_thread
 from tenacity import retry, retry_if_exception_type, stop_after_attempt
 
 from ajour.domain.errors import InvalidInputError
@@ -35,6 +39,14 @@ async def run_in_worker(function: Callable[[*Arguments], Result], *arguments: *A
         except (TimeoutError, MemoryError, anyio.BrokenWorkerProcess) as error:
             message = f"{function.__name__} failed with {type(error).__name__}"
             raise InvalidInputError("file_processing_failed", message) from error
+
+
+async def read_in_worker(read_file: Callable[[Path], Result], source: BinaryIO) -> Result:
+    """Call `read_file` on a temporary copy of `source`, because an open file cannot be passed to a worker."""
+    with NamedTemporaryFile() as file:
+        await anyio.to_thread.run_sync(shutil.copyfileobj, source, file)
+        file.flush()
+        return await run_in_worker(read_file, Path(file.name))
 
 
 # Each idle worker may have been killed since its last call.

@@ -1,4 +1,4 @@
-"""Runs queued bot jobs: after each submission, and on a schedule for those that a stopped process left behind.
+"""Runs queued bot jobs: after each submission, and on a schedule for those that a stopped process did not finish.
 
 A process holds a row lock on a job's queue entry until the result commits. PostgreSQL releases the lock when the
 process dies, so the job can be claimed again at once.
@@ -22,7 +22,7 @@ from ajour.db.companies import Company
 from ajour.domain.errors import AppError, UnavailableError
 from ajour.domain.payroll.kinds import BotJobState
 
-# A job that ends its process this many times fails instead of ending another one.
+# A job whose process has crashed this many times fails without another attempt.
 MAX_ATTEMPT_COUNT = 3
 MAX_CONCURRENT_JOB_COUNT = 2
 

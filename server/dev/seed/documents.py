@@ -12,14 +12,16 @@ from reportlab.graphics.shapes import Circle, Drawing, PolyLine, String
 from reportlab.lib.colors import HexColor
 
 from ajour.core.access import CompanyAccess
-from ajour.core.media import add_media, inspect_source
+from ajour.core.media import add_media
 from ajour.db.media import Media
 from ajour.domain.dates import format_date
 from ajour.domain.documents import DocType
 from ajour.domain.money import format_amount, format_amount_in_words
 from ajour.file_formats import pdf_layout
+from ajour.file_formats.inspection import inspect_file
 from ajour.file_formats.pdf_fonts import BOLD_FONT
 from ajour.file_formats.pdf_layout import Column, Field, build_field_line, build_paragraph
+from ajour.gateways.worker_process import read_in_worker
 from dev.seed.context import SeedContext
 
 # The short title, the full title, and the roles of the counterparty and of the company.
@@ -81,7 +83,7 @@ async def upload_file(context: SeedContext, access: CompanyAccess, file_name: st
         context.session,
         context.services,
         BytesIO(content),
-        await inspect_source(BytesIO(content)),
+        await read_in_worker(inspect_file, BytesIO(content)),
         file_name=file_name,
         company_id=access.company.id,
         uploader_id=access.user.id,

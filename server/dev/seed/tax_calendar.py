@@ -5,7 +5,7 @@ from functools import partial
 from io import BytesIO
 
 from ajour.core.activity import record_activity
-from ajour.core.media import add_media, inspect_source
+from ajour.core.media import add_media
 from ajour.core.tax_calendar.deadlines import CalendarEntry, list_calendar_entries
 from ajour.db.reports import Report
 from ajour.domain.activity import ActivityAction
@@ -14,8 +14,9 @@ from ajour.domain.documents import MediaVisibility
 from ajour.domain.periods import get_period_end
 from ajour.domain.reports import ReportAuthority, ReportForm
 from ajour.domain.tax_calendar.deadlines import DeadlineState
-from ajour.file_formats.inspection import FileProperties
+from ajour.file_formats.inspection import FileProperties, inspect_file
 from ajour.file_formats.pdf_layout import TITLE_STYLE, build_paragraph, render_pdf
+from ajour.gateways.worker_process import read_in_worker
 from dev.seed import reports
 from dev.seed.context import SeedContext
 
@@ -53,7 +54,7 @@ async def file_missing_reports(context: SeedContext, now: datetime) -> None:
     # One receipt serves as every report's file, because rendering dozens would slow the first start.
     paragraphs = [build_paragraph(RECEIPT_TITLE, TITLE_STYLE), build_paragraph("Отчёт принят без замечаний.")]
     receipt = render_pdf(RECEIPT_TITLE, paragraphs)
-    properties = await inspect_source(BytesIO(receipt))
+    properties = await read_in_worker(inspect_file, BytesIO(receipt))
     for entry in overdue_entries[:-1] + early_entries[:1]:
         await file_report(context, company_keys[entry.company.id], entry, receipt, properties)
 

@@ -16,13 +16,12 @@ from ajour.api.dependencies import (
 from ajour.api.files import UPLOAD_BODY, read_upload
 from ajour.core.access import reload_company_access
 from ajour.core.events import commit_and_publish_events
-from ajour.core.media import copy_to_temporary_file
 from ajour.core.statements import findings, imports, missing_documents
 from ajour.db.engine import release_connection
 from ajour.domain.documents import normalize_file_name
 from ajour.domain.roles import Permission
 from ajour.file_formats.bank.statement_reader import read_statement
-from ajour.gateways.worker_process import run_in_worker
+from ajour.gateways.worker_process import read_in_worker
 from ajour.schemas.bank_statements import (
     BankPaymentQuery,
     BankPaymentResponse,
@@ -45,9 +44,9 @@ async def upload_bank_statement(
     services: AppServices,
 ) -> BankStatementResponse:
     await release_connection(session)
-    async with read_upload(request) as upload, copy_to_temporary_file(upload.file) as path:
+    async with read_upload(request) as upload:
         file_name = normalize_file_name(upload.filename or "")
-        statement = await run_in_worker(read_statement, path)
+        statement = await read_in_worker(read_statement, upload.file)
     access = await reload_company_access(session, access, Permission.CONFIDENTIAL)
     row = await imports.import_statement(
         session, access, statement, statement_id=statement_id, file_name=file_name, now=services.get_time()

@@ -7,12 +7,13 @@ from uuid import UUID, uuid4
 from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from ajour.core.media import inspect_source
 from ajour.core.services import Services
 from ajour.core.stored_files import discard_file, save_files
 from ajour.db.users import AuthSession, User
 from ajour.domain.documents import PDF_MIME
 from ajour.domain.errors import InvalidInputError, NotFoundError
+from ajour.file_formats.inspection import inspect_file
+from ajour.gateways.worker_process import read_in_worker
 from ajour.schemas.users import ProfileResponse, ProfileUpdate, UserResponse
 
 
@@ -44,7 +45,7 @@ async def require_current_photo(session: AsyncSession, user_id: UUID, photo_id: 
 
 async def store_photo(session: AsyncSession, services: Services, user: User, source: BinaryIO) -> None:
     """Replace the photo of `user` with an upright, downscaled JPEG of `source` without its metadata."""
-    properties = await inspect_source(source)
+    properties = await read_in_worker(inspect_file, source)
     if properties.mime == PDF_MIME or properties.thumbnail is None:
         raise InvalidInputError("photo_not_image", f"file has mime={properties.mime}, expected an image")
     photo_id = uuid4()

@@ -36,7 +36,7 @@ async def send_code(
         await deliver_text(services, identifier, subject=sign_in.CODE_SUBJECTS[language], text=text)
     except AppError as error:
         logger.warning("code_delivery_failed", cause=error.message)
-        # An undelivered code does not count toward the limits, unless it has been guessed at.
+        # An undelivered code does not count toward the limits, unless it has a failed attempt.
         await session.execute(delete(SignInCode).where(SignInCode.id == stored_code.id, SignInCode.attempt_count == 0))
         await session.commit()
         raise

@@ -57,7 +57,7 @@ async def create_staff(session: AsyncSession, request: StaffCreate, *, now: date
 
 
 async def deactivate_staff(session: AsyncSession, user_id: UUID, manager: User, *, now: datetime) -> None:
-    """Hand the user's team roles over, sign them out everywhere and leave them an account without any access."""
+    """Reassign the user's team roles, revoke their sessions and clear their `staff_role`. The account stays."""
     await lock_roles(session)
     await session.refresh(manager)  # Of two managers who deactivate each other, the second is refused.
     require_manager(manager)

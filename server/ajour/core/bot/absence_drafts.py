@@ -66,7 +66,7 @@ def draft_sick_leave(employee: Employee, history: EmployeeHistory, absence: Abse
 def draft_pay(
     employee: Employee, calculate_pay: Callable[[], tuple[Entry, Calculation]], final_entry: Entry | None
 ) -> tuple[BotJobPreview, Entry | None, Calculation | None]:
-    """Return the preview, the entry and the pay page. A `final_entry` wins, and drops a page that contradicts it."""
+    """Return the preview, the entry and the pay page. A `final_entry` overrides the entry and a differing page."""
     try:
         entry, calculation = calculate_pay()
     except MissingDataError as error:

@@ -14,7 +14,7 @@ from ajour.schemas.payroll.previews import BotJobPreview, PayAmounts, PayrollGap
 @dataclass(frozen=True)
 class JobDraft:
     preview: BotJobPreview
-    # Takes the fields of PayrollDocument. It is None if the gaps of `preview` rule the document out.
+    # Takes the fields of PayrollDocument. It is None if the gaps of `preview` prevent the document.
     build_document: Callable[..., PayrollDocument] | None = None
     entries_by_employee_id: Mapping[UUID, Sequence[Entry]] = field(default_factory=dict)
 

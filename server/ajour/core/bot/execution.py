@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from ajour.core.bot.cards import publish_job_update
 from ajour.core.bot.drafting import calculate_draft, load_job_employees
 from ajour.core.locks import lock_company
-from ajour.core.media import add_media, inspect_source
+from ajour.core.media import add_media
 from ajour.core.notifications.cards import notify_about_card
 from ajour.core.payroll.histories import lock_payroll, save_entries
 from ajour.core.services import Services
@@ -27,8 +27,9 @@ from ajour.domain.notifications import NotificationKind
 from ajour.domain.payroll.documents import Employer
 from ajour.domain.payroll.gaps import DataGap
 from ajour.domain.payroll.kinds import BotJobState
+from ajour.file_formats.inspection import inspect_file
 from ajour.file_formats.payroll.rendering import render_document
-from ajour.gateways.worker_process import run_in_worker
+from ajour.gateways.worker_process import read_in_worker, run_in_worker
 from ajour.schemas.payroll.bot_jobs import BotJobRequest
 
 REQUEST_ADAPTER: TypeAdapter[BotJobRequest] = TypeAdapter(BotJobRequest)
@@ -49,7 +50,7 @@ async def complete_job(session: AsyncSession, services: Services, job: BotJob, *
     number = await select_number(session, job)
     document = draft.build_document(number=number, issued_on=today, employer=describe_employer(company))
     file_name, content = await run_in_worker(render_document, document)
-    properties = await inspect_source(BytesIO(content))
+    properties = await read_in_worker(inspect_file, BytesIO(content))
     await save_entries(session, company.id, draft.entries_by_employee_id)
     media = await add_media(
         session,

@@ -104,7 +104,7 @@ async def queue_new_job(session: AsyncSession, access: CompanyAccess, job: BotJo
 
 
 async def retry_job(session: AsyncSession, access: CompanyAccess, job: BotJob, *, now: datetime) -> None:
-    """Queue a failed job again. A job in any other state is left as it is, so a double tap is harmless."""
+    """Queue a failed job again. A job in any other state is left as it is, so the call is idempotent."""
     await lock_company(session, access.company)
     access.require_active_company()
     await session.refresh(job)

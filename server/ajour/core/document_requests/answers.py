@@ -1,4 +1,4 @@
-"""Keeps a document request in step with the files that answer it. A writer holds the company's lock."""
+"""Derives a document request's state from the files that answer it. A writer holds the company's lock."""
 
 from datetime import datetime
 from uuid import UUID

@@ -20,7 +20,7 @@ ENTRY_FIELD_NAMES = [field.name for field in fields(Entry)]
 
 
 async def lock_payroll(session: AsyncSession, company_id: UUID) -> None:
-    """Serialize the company's payroll writers. Take it before `lock_company`; unlike that lock, it leaves chat free."""
+    """Serialize the company's payroll writers. Take it before `lock_company`; it does not block chat writes."""
     await lock_key(session, f"payroll:{company_id}")
 
 

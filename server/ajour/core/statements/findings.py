@@ -1,4 +1,4 @@
-"""What reconciliation leaves for a person to look at."""
+"""The reconciliation results that need review: listing, totals and dismissal."""
 
 from datetime import datetime
 from uuid import UUID

@@ -75,10 +75,6 @@ class Entry:
     is_for_time_worked: bool = True
 
     @property
-    def net_kopecks(self) -> int:
-        return self.gross_kopecks - self.tax_kopecks
-
-    @property
     def income_date(self) -> date:
         """The date that counts for tax. Before 2023, salary counted on the last day of the month that earned it."""
         if self.paid_on.year < FIRST_CASH_BASIS_YEAR and self.payment_type in MONTHLY_PAYMENT_TYPES:

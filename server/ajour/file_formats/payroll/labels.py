@@ -3,9 +3,9 @@
 from datetime import date
 
 from ajour.domain.dates import format_date
-from ajour.domain.money import select_plural_form
 from ajour.domain.payroll.documents import PayrollDocument
 from ajour.domain.payroll.kinds import PaymentType
+from ajour.domain.text import select_plural_form
 from ajour.domain.typed_values import RUSSIAN_MONTH_NAMES
 
 NOT_APPLICABLE = "—"

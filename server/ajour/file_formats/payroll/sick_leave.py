@@ -4,8 +4,9 @@ from collections.abc import Iterable
 
 from reportlab.platypus import Flowable, PageBreak
 
-from ajour.domain.money import format_amount, select_plural_form
+from ajour.domain.money import format_amount
 from ajour.domain.payroll.documents import BenefitCalculation, BenefitPeriod, SickLeaveNotice
+from ajour.domain.text import select_plural_form
 from ajour.file_formats.payroll.labels import format_calendar_days, format_date_range, format_number_and_date
 from ajour.file_formats.payroll.sections import (
     build_accountant_signature,
