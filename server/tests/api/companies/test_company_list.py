@@ -113,6 +113,17 @@ async def test_team_reply_ends_the_wait(api, factory, company, owner, accountant
     assert await list_names(api(accountant), isUnanswered=True) == []
 
 
+async def test_deleted_message_needs_no_answer(api, factory, clock, company, owner, accountant):
+    await factory.create_message(company, owner, deleted_at=clock.now)
+    assert await list_names(api(accountant), isUnanswered=True) == []
+
+
+async def test_system_message_does_not_end_the_wait(api, factory, company, owner, accountant):
+    await factory.create_message(company, owner)
+    await factory.create_message(company, owner, kind=MessageKind.SYSTEM, author_id=None, author_role=None)
+    assert await list_names(api(accountant), isUnanswered=True) == [company.name]
+
+
 async def test_counts_cover_each_filter(api, factory, company, owner, manager):
     await factory.create_message(company, owner)
     await factory.create_member(await factory.create_company(state=CompanyState.PENDING), Role.OWNER)
