@@ -32,6 +32,8 @@ class Attachment(CompanyResource):
     # The first attachment with the same content, among those that this one's audience can see.
     duplicate_of_id: Mapped[UUID | None] = mapped_column(ForeignKey("attachments.id", ondelete="SET NULL"), index=True)
     created_at: Mapped[datetime]
+    # The file name, the counterparty and the message's body, for build_folded_text_filter. Database triggers set it.
+    search_text: Mapped[str] = mapped_column(server_default="", deferred=True)
 
     media: Mapped[Media] = relationship(lazy="joined", innerjoin=True)
     file_name: AssociationProxy[str] = association_proxy("media", "file_name")

@@ -1,7 +1,7 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from ajour.db.base import CompanyResource
@@ -13,7 +13,10 @@ class Report(CompanyResource):
     """A report that the team has filed. A retracted one has no file and remains only as its card in the chat."""
 
     __tablename__ = "reports"
-    __table_args__ = (Index(None, "company_id", "filed_at", "created_at"),)
+    __table_args__ = (
+        Index(None, "company_id", "filed_at", "created_at"),
+        Index(None, "form", "period", "company_id", postgresql_where=text("retracted_at IS NULL")),
+    )
 
     title: Mapped[str]
     period: Mapped[str]

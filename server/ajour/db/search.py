@@ -10,6 +10,7 @@ from ajour.domain.money import KOPECKS_PER_RUBLE
 from ajour.domain.text import fold_case
 
 MIN_STEM_LENGTH = 3
+FOLDED_LETTERS = re.compile("[a-zа-я]")
 
 
 def extract_search_terms(query: str) -> list[str]:
@@ -21,7 +22,17 @@ def extract_search_terms(query: str) -> list[str]:
 def build_search_filter(query: str, *columns: SQLColumnExpression[str | None]) -> ColumnElement[bool]:
     """Match the rows in which every word of `query` occurs in one of `columns`. An empty `query` matches all."""
     text = func.concat_ws(" ", *columns)
-    return and_(true(), *(text.regexp_match(build_term_pattern(term)) for term in extract_search_terms(query)))
+    return and_(true(), *(build_term_filter(term, text) for term in extract_search_terms(query)))
+
+
+def build_term_filter(term: str, text: SQLColumnExpression[str]) -> ColumnElement[bool]:
+    return text.regexp_match(build_term_pattern(term))
+
+
+def build_folded_text_filter(term: str, text: SQLColumnExpression[str]) -> ColumnElement[bool]:
+    """Like build_term_filter but faster, for a `text` with ASCII and Russian letters in lower case and ё as е."""
+    has_other_letters = any(map(str.isalpha, FOLDED_LETTERS.sub("", term)))
+    return build_term_filter(term, text) if has_other_letters else func.strpos(text, term) > 0
 
 
 def build_term_pattern(term: str) -> str:

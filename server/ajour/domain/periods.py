@@ -28,6 +28,12 @@ def normalize_period(period: str) -> str:
     return period.removesuffix("-Q4")
 
 
+def list_period_aliases(period: str) -> list[str]:
+    """List the periods that normalize to the same one as `period`."""
+    normalized_period = normalize_period(period)
+    return [normalized_period, f"{normalized_period}-Q4"] if is_year_period(normalized_period) else [period]
+
+
 def list_contained_periods(period: str) -> list[str]:
     """List `period` itself, and the quarters and months inside it."""
     year, _, part = period.partition("-")

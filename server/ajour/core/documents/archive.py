@@ -1,8 +1,9 @@
 """Lists of attachments: a company's archive, and the team's review queue across companies."""
 
+import re
 from collections.abc import Sequence
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, case, func, select
+from sqlalchemy import ColumnElement, Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
@@ -12,7 +13,7 @@ from ajour.db.attachments import Attachment
 from ajour.db.companies import Company
 from ajour.db.media import Media
 from ajour.db.messages import Message
-from ajour.db.search import build_amount_columns, build_search_filter
+from ajour.db.search import build_amount_columns, build_folded_text_filter, build_term_filter, extract_search_terms
 from ajour.db.users import User
 from ajour.domain.documents import DocType, MediaVisibility, ReviewState
 from ajour.domain.roles import Permission
@@ -27,10 +28,10 @@ DOC_TYPE_KEYWORDS = {
     DocType.CONTRACT: "договор contract",
     DocType.BANK: "банк bank",
 }
-NUMBER_COLUMNS = [
-    func.to_char(Attachment.document_date, "DD.MM.YYYY"),
-    *build_amount_columns(Attachment.amount_kopecks),
-]
+NUMBER_TEXT = func.concat_ws(
+    " ", func.to_char(Attachment.document_date, "DD.MM.YYYY"), *build_amount_columns(Attachment.amount_kopecks)
+)
+NUMBER_TERM = re.compile("[0-9.,]+")
 
 
 async def list_attachments(
@@ -56,8 +57,7 @@ async def list_attachments(
 
 async def list_review_queue(session: AsyncSession, user: User, query: AttachmentSearchQuery) -> Page[AttachmentDetails]:
     """List the unreviewed attachments of the staff member's companies, oldest first."""
-    company_name = select(Company.name).where(Company.id == Attachment.company_id).scalar_subquery()
-    statement = select_matching_attachments(query.query, company_name).where(build_queue_filter(user))
+    statement = select_matching_attachments(query.query, is_company_name_searched=True).where(build_queue_filter(user))
     sort_columns = (Attachment.created_at, Attachment.position, Attachment.id)
     page = await fetch_page(session, statement, query, sort_columns=sort_columns, is_descending=False)
     return Page(items=await load_details(session, page.items), next_cursor=page.next_cursor)
@@ -72,27 +72,18 @@ def build_queue_filter(user: User) -> ColumnElement[bool]:
     return (Attachment.review_state == ReviewState.RECEIVED) & build_access_filter(user, Attachment.company_id)
 
 
-def select_matching_attachments(search_query: str, *extra_columns: SQLColumnExpression[str]) -> Select[Attachment]:
-    doc_type_keywords = case(DOC_TYPE_KEYWORDS, value=Attachment.doc_type)
-    number_columns = NUMBER_COLUMNS if any(map(str.isdigit, search_query)) else []
-    search_filter = build_search_filter(
-        search_query,
-        Media.file_name,
-        Attachment.counterparty,
-        Message.body,
-        doc_type_keywords,
-        *number_columns,
-        *extra_columns,
-    )
-    return (
-        select(Attachment)
-        .join(Attachment.media)
-        .join(Message, Message.id == Attachment.message_id)
-        .options(contains_eager(Attachment.media))
-        # PostgreSQL expects LIKE to match almost nothing, and would test every row before it sorts. coalesce() hides
-        # that estimate, so it reads the index in order and stops when the page is full.
-        .where(func.coalesce(search_filter, False))
-    )
+def select_matching_attachments(search_query: str, *, is_company_name_searched: bool = False) -> Select[Attachment]:
+    statement = select(Attachment).join(Attachment.media).options(contains_eager(Attachment.media))
+    for term in extract_search_terms(search_query):
+        is_match = build_folded_text_filter(term, Attachment.search_text)
+        if doc_types := [doc_type for doc_type, keywords in DOC_TYPE_KEYWORDS.items() if term in keywords]:
+            is_match |= Attachment.doc_type.in_(doc_types)
+        if NUMBER_TERM.fullmatch(term) and any(map(str.isdigit, search_query)):
+            is_match |= build_term_filter(term, NUMBER_TEXT)
+        if is_company_name_searched:
+            is_match |= Attachment.company_id.in_(select(Company.id).where(build_term_filter(term, Company.name)))
+        statement = statement.where(is_match)
+    return statement
 
 
 async def load_details(session: AsyncSession, attachments: Sequence[Attachment]) -> list[AttachmentDetails]:

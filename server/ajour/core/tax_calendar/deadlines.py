@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ajour.core.tax_calendar.profiles import load_tax_profiles
@@ -62,17 +62,14 @@ async def load_report_media_ids(
     session: AsyncSession, company_ids: list[UUID], now: datetime
 ) -> dict[tuple[UUID, Obligation, str], UUID]:
     """Map a company, a form and a normalized period to the media id of the latest such report."""
+    # A deadline falls in its period's year or in the next one.
+    first_year = (now - OVERDUE_LOOKBACK).year - 1
     reports = await session.execute(
         select(Report.company_id, Report.form, Report.period, Report.media_id)
-        .where(Report.company_id.in_(company_ids), build_filed_report_filter(now))
+        .where(Report.company_id.in_(company_ids), Report.period >= str(first_year), Report.retracted_at.is_(None))
         .order_by(Report.created_at)
     )
     return {(row.company_id, row.form, normalize_period(row.period)): row.media_id for row in reports}
-
-
-def build_filed_report_filter(now: datetime) -> ColumnElement[bool]:
-    """Match the reports that can meet a listed deadline, which falls in its period's year or in the next one."""
-    return (Report.period >= str((now - OVERDUE_LOOKBACK).year - 1)) & Report.retracted_at.is_(None)
 
 
 async def build_deadline_responses(session: AsyncSession, entries: list[CalendarEntry]) -> list[DeadlineResponse]:

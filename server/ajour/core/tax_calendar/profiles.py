@@ -1,68 +1,70 @@
 """Derives from a company's record and history which rules of the tax calendar apply to it, and since when."""
 
-from collections import defaultdict
 from collections.abc import Sequence
-from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, func, literal, select
+from sqlalchemy import ARRAY, ColumnElement, RowMapping, Uuid, any_, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ajour.db.activity import ActivityEntry
 from ajour.db.companies import Company
 from ajour.db.employees import Employee
 from ajour.domain.activity import ActivityAction
-from ajour.domain.companies import TaxRegime
+from ajour.domain.companies import LegalForm, TaxRegime
 from ajour.domain.dates import get_local_date
 from ajour.domain.tax_calendar.deadlines import TaxProfile
 from ajour.domain.tax_calendar.rules import TaxStatus
 
-REGIME_STATUSES = {
-    TaxRegime.GENERAL: TaxStatus.GENERAL,
-    TaxRegime.SIMPLIFIED_INCOME: TaxStatus.SIMPLIFIED,
-    TaxRegime.SIMPLIFIED_PROFIT: TaxStatus.SIMPLIFIED,
-    TaxRegime.PATENT: TaxStatus.PATENT,
+FIRST_HIRE_DATE = (
+    select(func.min(Employee.hire_date))
+    .where(Employee.company_id == Company.id, ~Employee.archived, Employee.dismissal_date.is_(None))
+    .scalar_subquery()
+)
+IS_LLC = Company.legal_form == LegalForm.LLC
+IS_EMPLOYER = (Company.employee_count > 0) | FIRST_HIRE_DATE.is_not(None)
+# For each status, matches the companies that have it now.
+STATUS_FILTERS: dict[TaxStatus, ColumnElement[bool]] = {
+    TaxStatus.LLC: IS_LLC,
+    TaxStatus.SOLE: Company.legal_form == LegalForm.SOLE,
+    TaxStatus.GENERAL: Company.tax_regime == TaxRegime.GENERAL,
+    TaxStatus.SIMPLIFIED: Company.tax_regime.in_([TaxRegime.SIMPLIFIED_INCOME, TaxRegime.SIMPLIFIED_PROFIT]),
+    TaxStatus.PATENT: Company.tax_regime == TaxRegime.PATENT,
+    TaxStatus.EMPLOYER: IS_EMPLOYER,
+    TaxStatus.CONTRIBUTOR: IS_LLC | IS_EMPLOYER,
 }
+STATUS_COLUMNS = [condition.label(status.value) for status, condition in STATUS_FILTERS.items()]
 PROFILE_ACTIONS = (ActivityAction.COMPANY_ACTIVATED, ActivityAction.TAX_REGIME_CHANGED, ActivityAction.BECAME_EMPLOYER)
+CHANGE_TIME_COLUMNS = [
+    select(func.max(ActivityEntry.created_at))
+    .where(ActivityEntry.company_id == Company.id, ActivityEntry.action == action)
+    .label(action.value)
+    for action in PROFILE_ACTIONS
+]
+PROFILE_STATEMENT = select(
+    Company.id, FIRST_HIRE_DATE.label("first_hire_date"), *STATUS_COLUMNS, *CHANGE_TIME_COLUMNS
+).where(Company.id == any_(bindparam("company_ids", type_=ARRAY(Uuid))))
 
 
 async def load_tax_profiles(session: AsyncSession, companies: Sequence[Company]) -> dict[UUID, TaxProfile]:
-    company_ids = any_(literal([company.id for company in companies], ARRAY(Uuid)))
-    changes = await session.execute(
-        select(ActivityEntry.company_id, ActivityEntry.action, func.max(ActivityEntry.created_at))
-        .where(ActivityEntry.company_id == company_ids, ActivityEntry.action.in_(PROFILE_ACTIONS))
-        .group_by(ActivityEntry.company_id, ActivityEntry.action)
-    )
-    change_times: defaultdict[UUID, dict[ActivityAction, datetime]] = defaultdict(dict)
-    for company_id, action, changed_at in changes:
-        change_times[company_id][action] = changed_at
-    hires = await session.execute(
-        select(Employee.company_id, func.min(Employee.hire_date).label("hire_date"))
-        .where(Employee.company_id == company_ids, ~Employee.archived, Employee.dismissal_date.is_(None))
-        .group_by(Employee.company_id)
-    )
-    hire_dates = {row.company_id: row.hire_date for row in hires}
-    return {
-        company.id: build_tax_profile(company, change_times[company.id], hire_dates.get(company.id))
-        for company in companies
-    }
+    companies_by_id = {company.id: company for company in companies}
+    result = await session.execute(PROFILE_STATEMENT, {"company_ids": list(companies_by_id)})
+    return {row["id"]: build_tax_profile(companies_by_id[row["id"]], row) for row in result.mappings()}
 
 
-def build_tax_profile(
-    company: Company, change_times: dict[ActivityAction, datetime], first_hire_date: date | None
-) -> TaxProfile:
-    change_dates = {
-        action: get_local_date(change_times.get(action, company.created_at), company.time_zone)
-        for action in PROFILE_ACTIONS
+def build_tax_profile(company: Company, row: RowMapping) -> TaxProfile:
+    """`row` is the result of PROFILE_STATEMENT for `company`."""
+    client_since, regime_since, employer_since = (
+        get_local_date(row[action] or company.created_at, company.time_zone) for action in PROFILE_ACTIONS
+    )
+    if company.employee_count == 0:
+        employer_since = row["first_hire_date"]
+    start_dates = {
+        TaxStatus.LLC: client_since,
+        TaxStatus.SOLE: client_since,
+        TaxStatus.GENERAL: regime_since,
+        TaxStatus.SIMPLIFIED: regime_since,
+        TaxStatus.PATENT: regime_since,
+        TaxStatus.EMPLOYER: employer_since,
+        TaxStatus.CONTRIBUTOR: client_since if row[TaxStatus.LLC] else employer_since,
     }
-    client_since = change_dates[ActivityAction.COMPANY_ACTIVATED]
-    start_dates = {TaxStatus(company.legal_form): client_since}
-    if company.tax_regime is not None:
-        start_dates[REGIME_STATUSES[company.tax_regime]] = change_dates[ActivityAction.TAX_REGIME_CHANGED]
-    if company.employee_count > 0:
-        start_dates[TaxStatus.EMPLOYER] = change_dates[ActivityAction.BECAME_EMPLOYER]
-    elif first_hire_date is not None:
-        start_dates[TaxStatus.EMPLOYER] = first_hire_date
-    if contributor_since := start_dates.get(TaxStatus.LLC) or start_dates.get(TaxStatus.EMPLOYER):
-        start_dates[TaxStatus.CONTRIBUTOR] = contributor_since
-    return {status: max(start_date, client_since) for status, start_date in start_dates.items()}
+    return {status: max(start_date, client_since) for status, start_date in start_dates.items() if row[status]}

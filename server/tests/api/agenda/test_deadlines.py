@@ -2,7 +2,7 @@ from datetime import UTC, datetime
 
 import pytest
 
-from ajour.domain.companies import CompanyState, LegalForm
+from ajour.domain.companies import CompanyState, LegalForm, TaxRegime
 from ajour.domain.roles import TEAM_ROLES, Role
 from tests.support.notices import post_report
 
@@ -24,6 +24,10 @@ async def list_overdue_forms(client, company):
 
 async def list_staff_deadlines(client, **params):
     return (await client.get("/deadlines", params=params)).json()["items"]
+
+
+def get_overdue_ids(deadlines):
+    return [item["id"] for item in deadlines if item["state"] == "overdue"]
 
 
 async def patch_company(client, company, **fields):
@@ -116,6 +120,31 @@ async def test_next_cursor_continues_the_staff_list(api, accountant):
     first_page = (await api(accountant).get("/deadlines", params={"limit": 2})).json()
     remaining_items = await list_staff_deadlines(api(accountant), cursor=first_page["nextCursor"])
     assert first_page["items"] + remaining_items == await list_staff_deadlines(api(accountant))
+
+
+@pytest.mark.parametrize("tax_regime", [None, *TaxRegime])
+@pytest.mark.parametrize("employee_count", [0, 5])
+@pytest.mark.parametrize("legal_form", LegalForm)
+async def test_staff_list_has_the_overdue_reports_of_the_calendar(
+    api, clock, factory, manager, legal_form, employee_count, tax_regime
+):
+    company = await factory.create_company(legal_form=legal_form, employee_count=employee_count, tax_regime=tax_regime)
+    clock.advance_time(days=150)
+    expected = get_overdue_ids(await list_calendar(api(manager), company))
+    assert get_overdue_ids(await list_staff_deadlines(api(manager))) == sorted(expected)
+
+
+async def test_staff_page_is_filled_past_the_deadlines_before_a_new_tax_regime(api, clock, factory, manager):
+    company = await factory.create_company(legal_form=LegalForm.SOLE, inn="780123456789", employee_count=0)
+    clock.advance_time(days=150)
+    await patch_company(api(manager), company, taxRegime="general")
+    [item] = await list_staff_deadlines(api(manager), limit=1)
+    assert (item["period"], item["state"]) == ("2027-Q2", "planned")
+
+
+async def test_staff_list_has_a_retracted_report_again(api, accountant, file_report):
+    await api(accountant).delete(f"/reports/{(await file_report('2026'))['id']}")
+    assert "contributions_report" in {item["form"] for item in await list_staff_deadlines(api(accountant))}
 
 
 async def test_owner_cannot_read_the_staff_list(api, owner):

@@ -1,8 +1,11 @@
+import asyncio
 from datetime import date
 
 import pytest
+from alembic import command
 
 from ajour.domain.documents import ReviewState
+from dev.databases import build_alembic_config
 
 
 @pytest.fixture
@@ -47,6 +50,46 @@ async def test_files_of_one_message_keep_their_order_across_pages(
 )
 async def test_search_finds_a_document(list_names, waybill, query):
     assert await list_names(query=query) == [waybill.file_name]
+
+
+@pytest.mark.parametrize(
+    ("body", "query"),
+    [
+        ("АБВГДЕЁЖЗИЙКЛМНОПРСТУФХЦЧШЩЪЫЬЭЮЯ1", "абвгдеежзийклмнопрстуфхцчшщъыьэюя1"),
+        ("DELIVERY", "delivery"),
+        ("CAFÉ", "café"),
+        ("ҚАЗАҚ", "қазақ"),
+    ],
+)
+async def test_search_ignores_case_in_any_alphabet(list_names, send_file, body, query):
+    await send_file(body=body)
+    assert await list_names(query=query) == ["scan.jpg"]
+
+
+async def test_search_requires_every_word(list_names, waybill):
+    assert await list_names(query="накладная арабика 126400") == [waybill.file_name]
+    assert await list_names(query="договор арабика 126400") == []
+
+
+async def test_search_omits_the_text_of_a_deleted_message(api, list_names, send_file, owner):
+    attachment = await send_file(body="Аренда")
+    (await api(owner).delete(f"/messages/{attachment.message_id}")).raise_for_status()
+    assert (await list_names(query="аренда"), await list_names(query="scan")) == ([], ["scan.jpg"])
+
+
+async def test_search_finds_a_renamed_file(list_names, waybill, database):
+    await database.update_row(waybill.media, file_name="Аренда.jpg")
+    assert await list_names(query="аренда") == ["Аренда.jpg"]
+
+
+async def test_search_finds_a_document_stored_before_the_search_text_migration(
+    list_names, waybill, services, database_url
+):
+    config = build_alembic_config(database_url)
+    await asyncio.to_thread(command.downgrade, config, "0005")
+    await asyncio.to_thread(command.upgrade, config, "head")
+    await services.engine.dispose()  # Discards the statements that were prepared for the dropped column.
+    assert await list_names(query="скан зерен арабика") == [waybill.file_name]
 
 
 @pytest.mark.parametrize(
