@@ -4,7 +4,6 @@ import logging
 
 import httpx
 import pytest
-from sqlalchemy import text
 
 from ajour.logs import build_formatter
 from tests.support.network import TIMEOUT_SECONDS, RecordingSocket
@@ -16,7 +15,9 @@ SURNAME = "Belova"
 GATEWAY_KEY = "gateway-key"
 
 
-async def test_process_logs_failures_as_json_without_private_values(services, gateway, database_url, tmp_path):
+async def test_process_logs_failures_as_json_without_private_values(
+    services, database, gateway, database_url, tmp_path
+):
     async with serve_sms_gateway(gateway) as gateway_url:
         settings = {
             "DATABASE_URL": database_url,
@@ -31,16 +32,15 @@ async def test_process_logs_failures_as_json_without_private_values(services, ga
             await client.get(f"/articles/{SURNAME}")
             await client.get(f"/{SURNAME}")
             await connect_and_disconnect(f"{server.url}?name={SURNAME}", token)
-            await violate_constraint(client, services)
+            await violate_constraint(client, database)
             await server.stop_gracefully()
             log, entries = server.read_log(), server.list_log_entries()
 
     private_values = [PHONE[2:], SURNAME, GATEWAY_KEY, token, gateway.find_latest_code(PHONE), "127.0.0.1"]
     assert [value for value in private_values if value in log] == []
     [failure] = [entry for entry in entries if entry["event"] == "request_failed"]
-    assert {"type": "CheckViolationError", "constraint_name": "rejects_name"}.items() <= failure["exception"][
-        -1
-    ].items()
+    root_cause = failure["exception"][-1]
+    assert (root_cause["type"], root_cause["constraint_name"]) == ("CheckViolationError", "rejects_name")
     [request] = [entry for entry in entries if entry.get("request_id") == failure["request_id"] and "route" in entry]
     assert (request["method"], request["route"], request["status_code"]) == ("PATCH", "/me", 503)
 
@@ -59,12 +59,10 @@ async def connect_and_disconnect(url, token):
     await socket.disconnect()
 
 
-async def violate_constraint(client, services):
+async def violate_constraint(client, database):
     """PostgreSQL quotes the whole failing row in its error message."""
-    async with services.engine.begin() as connection:
-        await connection.execute(text("ALTER TABLE users ADD CONSTRAINT rejects_name CHECK (display_name = '')"))
+    await database.execute_sql("ALTER TABLE users ADD CONSTRAINT rejects_name CHECK (display_name = '')")
     try:
         await client.patch("/me", json={"displayName": SURNAME})
     finally:
-        async with services.engine.begin() as connection:
-            await connection.execute(text("ALTER TABLE users DROP CONSTRAINT rejects_name"))
+        await database.execute_sql("ALTER TABLE users DROP CONSTRAINT rejects_name")

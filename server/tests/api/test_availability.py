@@ -18,7 +18,7 @@ from tests.support.responses import get_status_and_code
 
 @asynccontextmanager
 async def suspend_database(database_url):
-    """Cut the connections to the database of `database_url`, and refuse new ones inside the block."""
+    """Terminate the connections to the database of `database_url`, and refuse new ones inside the block."""
     name = make_url(database_url).database
     connection = await asyncpg.connect(get_database_url("postgres"))
     try:
@@ -57,7 +57,7 @@ async def test_requests_fail_during_an_outage_and_succeed_after_it(api, database
     assert (await api(owner).get("/me")).status_code == 200
 
 
-async def test_socket_stays_usable_after_cut_connections(connect_socket, services, database_url, company, owner):
+async def test_socket_stays_usable_after_terminated_connections(connect_socket, services, database_url, company, owner):
     socket = await connect_socket(owner)
     async with suspend_database(database_url):
         pass

@@ -76,7 +76,7 @@ class TestJsonBody:
         for name, body in (MALFORMED_JSON_VALUES | {"invalid UTF-8": b'"\xff"'}).items():
             assert (await send_body(operation_id, body)).status_code in (400, 422), name
 
-    async def test_endless_body_is_not_read_past_the_limit(self, send_body, operation_id):
+    async def test_unbounded_body_is_not_read_past_the_limit(self, send_body, operation_id):
         response = await send_body(operation_id, stream_body(b'"', MAX_JSON_BODY_BYTES))
         assert response.status_code == 413
 
@@ -93,7 +93,7 @@ class TestUpload:
     async def test_malformed_body_is_refused(self, send_body, operation_id, body, content_type):
         assert (await send_body(operation_id, body, content_type)).status_code in (400, 422)
 
-    async def test_endless_body_is_not_read_past_the_limit(self, send_body, operation_id):
+    async def test_unbounded_body_is_not_read_past_the_limit(self, send_body, operation_id):
         response = await send_body(operation_id, stream_body(self.PART_HEADER, MAX_FILE_SIZE_BYTES), self.CONTENT_TYPE)
         assert response.status_code == 413
 

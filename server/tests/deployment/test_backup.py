@@ -93,9 +93,8 @@ def test_restore_refuses_a_database_that_has_tables(settings, tmp_path):
 
 
 def test_restore_refuses_a_backup_that_failed(settings, empty_database_url, tmp_path):
-    assert run_script(
-        "backup", tmp_path / "backup", replace_s3_with_directory(settings, tmp_path / "absent")
-    ).returncode
+    broken_settings = replace_s3_with_directory(settings, tmp_path / "absent")
+    assert run_script("backup", tmp_path / "backup", broken_settings).returncode != 0
     result = run_script("restore", tmp_path / "backup", settings | {"DATABASE_URL": empty_database_url})
     assert result.returncode == 1
     assert "not a complete backup" in result.stderr

@@ -10,6 +10,7 @@ from ajour.gateways.integrations.addresses import IntegrationAddresses
 from ajour.gateways.integrations.gateway import IntegrationGateway
 from ajour.jobs.integration_sync import sync_due_integrations
 from ajour.main import build_integration_gateway
+from tests.support.responses import get_status_and_code
 
 UNCONFIGURED_GATEWAY = IntegrationGateway(IntegrationAddresses(None, ()))
 
@@ -36,7 +37,7 @@ async def test_address_outside_prefix_is_rejected_without_request(erp, external_
         allowed=external_server.url.removeprefix("http://"), unlisted=unlisted_server.url.removeprefix("http://")
     )
     response = await erp.submit_credentials(infobaseUrl=url)
-    assert (response.status_code, response.json()["code"]) == (422, "infobase_url_not_allowed")
+    assert get_status_and_code(response) == (422, "infobase_url_not_allowed")
     assert external_server.requests == unlisted_server.requests == []
 
 

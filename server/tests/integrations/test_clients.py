@@ -120,7 +120,7 @@ async def test_warehouse_date_is_in_company_time_zone(warehouse, database, compa
     assert await warehouse.list_values("documentDate") == ["2026-01-01"]
 
 
-async def test_warehouse_document_types(warehouse):
+async def test_warehouse_copies_every_goods_document_type(warehouse):
     warehouse.set_one_document_per_type()
     await warehouse.submit_credentials()
     assert set(await warehouse.list_values("type")) == GOODS_TYPES

@@ -12,7 +12,7 @@ async def test_connect_answers_before_validation(integration):
     assert (response.status_code, response.json()["state"]) == (202, "connecting")
 
 
-async def test_secret_is_not_stored_returned_or_logged_in_clear(integration, database, caplog, capsys):
+async def test_secret_is_not_stored_returned_or_logged_in_plaintext(integration, database, caplog, capsys):
     caplog.set_level(logging.DEBUG)
     secret = "a-rejected-secret"
     response = await integration.submit_credentials(secret)

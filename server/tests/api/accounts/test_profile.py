@@ -85,13 +85,13 @@ async def test_identifier_of_another_account_is_refused(api, gateway, factory, o
     assert get_status_and_code(await confirm_phone(api(owner), gateway)) == (409, "identifier_taken")
 
 
-async def test_second_identifier_brings_its_invitation(api, gateway, company, owner, non_member):
+async def test_second_identifier_transfers_its_invitation(api, gateway, company, owner, non_member):
     await post_membership(api(owner), company, "employee", identifier=PHONE)
     await confirm_phone(api(non_member), gateway)
     assert (await api(non_member).get(f"/companies/{company.id}")).json()["role"] == "employee"
 
 
-async def test_merged_invitation_keeps_the_stronger_role(api, gateway, database, company, owner):
+async def test_merged_invitation_does_not_demote_an_owner(api, gateway, database, company, owner):
     await post_membership(api(owner), company, "employee", identifier=PHONE)
     await confirm_phone(api(owner), gateway)
     assert await list_holder_ids(database, company, Role.OWNER) == [owner.id]

@@ -90,7 +90,7 @@ async def test_code_expires_after_ten_minutes(api, gateway, clock):
     assert get_status_and_code(await verify_code(api, code)) == (401, "code_expired")
 
 
-async def test_five_wrong_attempts_end_the_code(api, gateway):
+async def test_five_wrong_attempts_invalidate_the_code(api, gateway):
     code = await request_code(api(), gateway, PHONE)
     await asyncio.gather(*(verify_code(api, WRONG_CODE) for _ in range(5)))
     response = await verify_code(api, code)
@@ -137,10 +137,14 @@ async def test_session_expires(api, owner, clock):
     assert get_status_and_code(await api(owner).get("/me")) == (401, "session_invalid")
 
 
-async def test_sign_out_revokes_the_session_and_its_push_token(api, database, owner):
-    await api(owner).patch("/me", json={"pushToken": "device-1"})
+async def test_sign_out_revokes_the_session(api, owner):
     await api(owner).post("/auth/sign-out")
     assert (await api(owner).get("/me")).status_code == 401
+
+
+async def test_sign_out_deletes_the_push_token(api, database, owner):
+    await api(owner).patch("/me", json={"pushToken": "device-1"})
+    await api(owner).post("/auth/sign-out")
     assert await database.list_rows(AuthSession, AuthSession.push_token == "device-1") == []
 
 

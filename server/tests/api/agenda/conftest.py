@@ -1,7 +1,6 @@
-from uuid import uuid4
-
 import pytest
 
+from tests.support.chat import send_message
 from tests.support.notices import post_request
 
 
@@ -17,13 +16,13 @@ def create_request(api, company, accountant):
 def send_files(connect_socket, factory, company, owner):
     """Send a message with one file for each of `contents`, and return the acknowledgement."""
 
-    async def send_message(sender=owner, contents=(None,), file_name="Акт.pdf", **fields):
+    async def upload_and_send(sender=owner, contents=(None,), file_name="Акт.pdf", **fields):
         uploads = [await factory.create_upload(company, sender, content, file_name) for content in contents]
         attachments = [{"mediaId": str(upload.id)} for upload in uploads]
-        payload = {"companyId": str(company.id), "clientTempId": str(uuid4()), "attachments": attachments}
-        return await (await connect_socket(sender)).call("message:send", payload | fields)
+        payload = {"body": "", "attachments": attachments} | fields
+        return await send_message(await connect_socket(sender), company, **payload)
 
-    return send_message
+    return upload_and_send
 
 
 @pytest.fixture

@@ -3,6 +3,7 @@ import pytest
 from ajour.db.document_requests import DocumentRequest
 from ajour.domain.companies import CompanyState
 from tests.support.notices import REQUEST_FIELDS, post_demand
+from tests.support.responses import get_status_and_code
 
 
 async def post_fields(client, company, headers=None, **fields):
@@ -31,7 +32,7 @@ async def test_owner_cannot_create_a_request(api, company, owner):
 
 async def test_past_due_date_is_refused(api, company, accountant):
     response = await post_fields(api(accountant), company, dueDate="2027-01-10")
-    assert (response.status_code, response.json()["code"]) == (422, "request_due_date_passed")
+    assert get_status_and_code(response) == (422, "request_due_date_passed")
 
 
 async def test_suspended_company_gets_no_request(api, database, company, accountant):
@@ -94,4 +95,4 @@ async def test_closed_request_cannot_be_cancelled(api, accountant, create_reques
     request_id = await create_request()
     await review_document(await send_document(documentRequestId=request_id))
     response = await api(accountant).post(f"/document-requests/{request_id}/cancellation")
-    assert (response.status_code, response.json()["code"]) == (409, "request_closed")
+    assert get_status_and_code(response) == (409, "request_closed")

@@ -76,7 +76,7 @@ async def test_year_has_its_reports_that_were_filed_later_and_no_later_documents
     assert archive.namelist() == [INDEX_PATH, read_first_index_row(archive, "Отчёты")["Файл"].value]
 
 
-async def test_removed_and_retracted_files_are_left_out(api, company, accountant, report, send_document):
+async def test_removed_and_retracted_files_are_omitted(api, company, accountant, report, send_document):
     await api(accountant).delete(f"/attachments/{(await send_document())['id']}")
     await api(accountant).delete(f"/reports/{report['id']}")
     assert (await open_export(api(accountant), company)).namelist() == [INDEX_PATH]

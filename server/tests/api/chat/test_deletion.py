@@ -4,6 +4,7 @@ from ajour.db.messages import Message
 from ajour.domain.companies import CompanyState
 from ajour.domain.messages import MessageKind
 from tests.support.chat import fetch_messages, send_message
+from tests.support.responses import get_status_and_code
 
 
 @pytest.fixture
@@ -15,7 +16,7 @@ async def message(factory, company, owner):
 def assert_rejection(api, database):
     async def request_deletion(user, message, expected_status, expected_code):
         response = await api(user).delete(f"/messages/{message.id}")
-        assert (response.status_code, response.json()["code"]) == (expected_status, expected_code)
+        assert get_status_and_code(response) == (expected_status, expected_code)
         assert (await database.get_row(Message, message.id)).body == message.body
 
     return request_deletion

@@ -2,6 +2,7 @@ import pytest
 
 from ajour.core.chat.history import CONTEXT_NEIGHBOR_COUNT
 from tests.support.chat import fetch_messages, list_bodies, send_message
+from tests.support.notices import post_order
 
 
 @pytest.fixture
@@ -50,14 +51,7 @@ async def test_catch_up_returns_messages_of_the_same_instant_once_each(api, comp
 async def test_catch_up_returns_a_deletion_a_decision_and_a_closed_task(
     api, company, owner, accountant, manager, factory
 ):
-    order_fields = {
-        "payee": "Арабика",
-        "payeeInn": "7810123455",
-        "amountKopecks": 100,
-        "purpose": "Кофе",
-        "dueDate": "2027-01-20",
-    }
-    order = (await api(accountant).post(f"/companies/{company.id}/orders", json=order_fields)).json()
+    order = (await post_order(api(accountant), company)).json()
     task = await factory.create_message(company, owner, task_state="open", assignee_role="manager")
     mistake = await factory.create_message(company, owner)
     cursor = (await fetch_messages(api(accountant), company))["syncCursor"]

@@ -27,7 +27,7 @@ async def test_open_tasks_are_ordered_by_due_date_with_undated_ones_last(api, cr
     assert await list_bodies(api(accountant)) == ["Sooner", "Later", "Undated"]
 
 
-async def test_my_tasks_are_those_of_every_role_that_i_hold(api, factory, create_task, company, accountant):
+async def test_is_mine_filter_covers_every_role_of_the_user(api, factory, create_task, company, accountant):
     await factory.add_membership(company, accountant, Role.TAX)
     for role in StaffRole:
         await create_task(body=role, assignee_role=role)
@@ -56,13 +56,13 @@ async def test_team_member_closes_a_task_of_another_role(api, create_task, accou
     assert (closed_task["taskState"], closed_task["taskClosedBy"]["id"]) == ("done", str(accountant.id))
 
 
-async def test_closing_again_keeps_the_first_closer(api, create_task, accountant, manager):
+async def test_closing_again_keeps_task_closed_by(api, create_task, accountant, manager):
     task = await create_task(task_state=TaskState.DONE, task_closed_by_id=accountant.id)
     response = await api(manager).patch(f"/tasks/{task.id}", json={"state": "done"})
     assert response.json()["taskClosedBy"]["id"] == str(accountant.id)
 
 
-async def test_reopening_clears_the_closer(api, create_task, accountant):
+async def test_reopening_clears_task_closed_by(api, create_task, accountant):
     task = await create_task(task_state=TaskState.DONE, task_closed_by_id=accountant.id)
     reopened_task = (await api(accountant).patch(f"/tasks/{task.id}", json={"state": "open"})).json()
     assert (reopened_task["taskState"], reopened_task["taskClosedBy"]) == ("open", None)

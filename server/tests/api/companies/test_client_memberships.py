@@ -145,7 +145,7 @@ async def test_owner_of_another_company_cannot_remove_a_member(api, database, cl
 
 
 @pytest.mark.parametrize("method", ["PATCH", "DELETE"])
-async def test_last_owner_stays(api, database, company, owner, method):
+async def test_last_owner_cannot_be_removed_or_demoted(api, database, company, owner, method):
     response = await api(owner).request(method, await get_membership_path(database, owner), json={"role": "employee"})
     assert get_status_and_code(response) == (409, "last_owner")
     assert await list_holder_ids(database, company, Role.OWNER) == [owner.id]

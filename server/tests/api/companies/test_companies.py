@@ -88,7 +88,7 @@ async def test_pending_companies_per_user_are_limited(api, owner):
     assert get_status_and_code(await post_company(api(owner))) == (409, "too_many_pending_companies")
 
 
-async def test_manager_is_told_of_a_new_application(api, connect_socket, owner, manager):
+async def test_manager_is_notified_of_a_new_application(api, connect_socket, owner, manager):
     socket = await connect_socket(manager)
     company_id = (await post_company(api(owner))).json()["id"]
     assert await socket.wait_for_event("company:update") == {"companyId": company_id}

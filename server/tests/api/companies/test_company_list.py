@@ -6,6 +6,7 @@ from ajour.domain.companies import CompanyState
 from ajour.domain.messages import MAX_UNREAD_COUNT, MessageKind, TaskState
 from ajour.domain.roles import Role, StaffRole
 from dev.seed.accounts import build_sample_company
+from tests.support.responses import get_status_and_code
 
 
 async def list_companies(client, **params):
@@ -64,7 +65,7 @@ async def test_next_cursor_continues_the_list(api, factory, manager):
 @pytest.mark.parametrize("params", [{"cursor": "garbage"}, {"query": "a\x00"}, {"limit": 251}])
 async def test_malformed_query_is_refused(api, manager, params):
     response = await api(manager).get("/companies", params=params)
-    assert (response.status_code, response.json()["code"]) == (422, "invalid_input")
+    assert get_status_and_code(response) == (422, "invalid_input")
 
 
 @pytest.mark.parametrize("query", ["елочка", "ЁЛОЧКУ", "100%", "0012345"])
@@ -93,7 +94,9 @@ async def test_own_message_is_not_unread(api, factory, company, owner):
     assert item["unreadCount"] == 0
 
 
-async def test_client_employee_sees_no_trace_of_a_confidential_task(api, factory, company, owner, client_employee):
+async def test_client_employee_gets_no_count_or_preview_of_a_confidential_task(
+    api, factory, company, owner, client_employee
+):
     await factory.create_message(company, owner, is_confidential=True, task_state=TaskState.OPEN)
     [item] = await list_companies(api(client_employee))
     assert (item["unreadCount"], item["openTaskCount"], item["lastMessage"]) == (0, 0, None)
@@ -107,7 +110,7 @@ async def test_client_waits_since_the_first_unanswered_message(api, factory, clo
     assert item["waitingSince"] == "2027-01-11T09:02:00Z"
 
 
-async def test_team_reply_ends_the_wait(api, factory, company, owner, accountant):
+async def test_answered_company_is_omitted_from_the_unanswered_filter(api, factory, company, owner, accountant):
     await factory.create_message(company, owner)
     await factory.create_message(company, accountant)
     assert await list_names(api(accountant), isUnanswered=True) == []

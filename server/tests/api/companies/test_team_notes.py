@@ -3,6 +3,7 @@ import asyncio
 import pytest
 
 from ajour.db.team_notes import TeamNote
+from tests.support.responses import get_status_and_code
 
 
 @pytest.fixture
@@ -37,11 +38,11 @@ async def test_edit_names_the_last_editor(api, note, manager):
 async def test_stale_edit_does_not_overwrite_a_colleagues_edit(api, database, note, accountant, manager):
     await edit_note(api(manager), note, "First edit")
     response = await edit_note(api(accountant), note, "Second edit")
-    assert (response.status_code, response.json()["code"]) == (409, "note_changed")
+    assert get_status_and_code(response) == (409, "note_changed")
     assert [row.body for row in await database.list_rows(TeamNote)] == ["First edit"]
 
 
-async def test_deleted_note_is_gone(api, database, note, accountant):
+async def test_team_member_deletes_a_note(api, database, note, accountant):
     await api(accountant).delete(f"/team-notes/{note['id']}")
     assert await database.list_rows(TeamNote) == []
 

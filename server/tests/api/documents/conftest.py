@@ -34,3 +34,10 @@ def send_file(factory, send_uploads, company, owner):
         return attachment
 
     return upload_and_send
+
+
+@pytest.fixture
+async def photos(factory, company, owner):
+    landscape = await factory.create_upload(company, owner, build_image("JPEG", (400, 300)), "Акт.jpg")
+    portrait = await factory.create_upload(company, owner, build_image("HEIF", (300, 400)), "page 2.heic")
+    return [landscape, portrait]

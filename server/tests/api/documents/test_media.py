@@ -126,7 +126,7 @@ async def test_file_name_is_stored_in_composed_form(api, owner, upload_file, nor
 
 
 @pytest.mark.parametrize("file_name", ["../../act.pdf", quote("C:\\Scans\\act.pdf")])
-async def test_file_name_loses_its_directory(upload_file, file_name):
+async def test_directory_is_stripped_from_the_file_name(upload_file, file_name):
     assert (await upload_file(build_pdf(), file_name)).json()["fileName"] == "act.pdf"
 
 
@@ -228,11 +228,11 @@ class TestMediaAccess:
         upload = await factory.create_upload(company, owner)
         assert (await api(accountant).get(f"/media/{upload.id}{suffix}")).status_code == 404
 
-    async def test_sent_file_is_open_to_an_employee(self, api, send_file, client_employee, suffix):
+    async def test_sent_file_is_readable_by_an_employee(self, api, send_file, client_employee, suffix):
         attachment = await send_file()
         assert (await api(client_employee).get(f"/media/{attachment.media_id}{suffix}")).status_code == 200
 
-    async def test_confidential_file_is_closed_to_an_employee(self, api, send_file, client_employee, suffix):
+    async def test_confidential_file_is_forbidden_to_an_employee(self, api, send_file, client_employee, suffix):
         attachment = await send_file(is_confidential=True)
         assert (await api(client_employee).get(f"/media/{attachment.media_id}{suffix}")).status_code == 403
 

@@ -7,6 +7,7 @@ from ajour.db.attachments import Attachment
 from ajour.db.messages import Message
 from ajour.domain.documents import ReviewState
 from ajour.domain.roles import Role
+from tests.support.responses import get_status_and_code
 from tests.support.sample_files import build_pdf
 
 ACCEPTANCE = {"reviewState": "accepted", "expectedReviewState": "received"}
@@ -51,7 +52,7 @@ class TestQueue:
         await send_file("act.jpg")
         assert await list_queue_names(api(manager), query="строймастер") == ["cement.jpg"]
 
-    async def test_reviewed_document_leaves(self, api, send_file, patch_attachment, accountant):
+    async def test_reviewed_document_is_omitted(self, api, send_file, patch_attachment, accountant):
         await patch_attachment(await send_file(), ACCEPTANCE)
         assert await list_queue_names(api(accountant)) == []
 
@@ -79,7 +80,7 @@ async def test_review_updates_the_message_in_the_chat(send_file, patch_attachmen
 
 
 @pytest.mark.parametrize("is_confidential", [False, True])
-async def test_return_tells_the_audience_of_the_document(send_file, patch_attachment, database, is_confidential):
+async def test_return_message_has_the_audience_of_the_document(send_file, patch_attachment, database, is_confidential):
     await patch_attachment(await send_file("act.jpg", is_confidential=is_confidential), RETURN)
     [message] = await list_return_messages(database)
     assert message.system_values == {"fileName": "act.jpg", "reason": "No stamp"}
@@ -97,7 +98,7 @@ async def test_outdated_review_does_not_override_a_colleague(send_file, patch_at
     attachment = await send_file()
     await patch_attachment(attachment, RETURN)
     response = await patch_attachment(attachment, ACCEPTANCE, manager)
-    assert (response.status_code, response.json()["code"]) == (409, "review_outdated")
+    assert get_status_and_code(response) == (409, "review_outdated")
     assert (await database.get_row(Attachment, attachment.id)).review_state is ReviewState.RETURNED
 
 
@@ -143,7 +144,7 @@ async def test_owner_cannot_remove_a_file(api, send_file, database, owner):
     assert await database.get_row(Attachment, attachment.id) is not None
 
 
-async def test_removed_file_is_gone_from_the_chat_and_the_store(api, send_file, publisher, owner, accountant):
+async def test_removed_file_is_unreachable(api, send_file, publisher, owner, accountant):
     attachment = await send_file()
     await api(accountant).delete(f"/attachments/{attachment.id}")
     assert publisher.list_events("message:update")[-1].payload["attachments"] == []

@@ -63,7 +63,7 @@ async def test_upgrade_updates_unedited_article(api, owner, services):
     assert await list_titles(api(owner)) == ["Новая редакция"]
 
 
-async def test_upgrade_removes_article_whose_files_are_gone(api, owner, services):
+async def test_upgrade_removes_article_whose_files_are_deleted(api, owner, services):
     await install_article(services)
     await install_article(services, uuid4(), title="Другая")
     assert await list_titles(api(owner)) == ["Другая"]

@@ -6,6 +6,7 @@ from ajour.db.activity import ActivityEntry
 from ajour.db.demands import Demand
 from ajour.domain.production_calendar import MOVED_DAYS
 from tests.support.notices import post_demand, post_request
+from tests.support.responses import get_status_and_code
 
 
 @pytest.fixture
@@ -47,7 +48,7 @@ async def test_owner_cannot_record_a_demand(api, company, owner):
     assert (await post_demand(api(owner), company)).status_code == 403
 
 
-async def test_double_tap_creates_one_demand(api, database, company, accountant):
+async def test_repeated_idempotency_key_creates_one_demand(api, database, company, accountant):
     await asyncio.gather(*(post_demand(api(accountant), company, {"Idempotency-Key": "key"}) for _ in range(2)))
     assert len(await database.list_rows(Demand)) == 1
 
@@ -62,7 +63,7 @@ async def test_double_tap_creates_one_demand(api, database, company, accountant)
 )
 async def test_invalid_demand_is_refused(api, company, accountant, fields, expected_code):
     response = await post_demand(api(accountant), company, **fields)
-    assert (response.status_code, response.json()["code"]) == (422, expected_code)
+    assert get_status_and_code(response) == (422, expected_code)
 
 
 async def test_state_change_updates_the_card(api, publisher, accountant, demand):

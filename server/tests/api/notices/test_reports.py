@@ -6,6 +6,7 @@ from ajour.db.activity import ActivityEntry
 from ajour.db.reports import Report
 from ajour.domain.companies import CompanyState
 from tests.support.notices import list_notifications, post_report
+from tests.support.responses import get_status_and_code
 
 
 @pytest.fixture
@@ -52,10 +53,10 @@ async def test_report_is_unknown_to_a_non_member(api, non_member, report):
 
 async def test_owner_cannot_upload_a_report(api, factory, company, owner):
     response = await post_report(api(owner), await factory.create_upload(company, owner))
-    assert (response.status_code, response.json()["code"]) == (403, "team_required")
+    assert get_status_and_code(response) == (403, "team_required")
 
 
-async def test_double_tap_creates_one_report(api, database, accountant, upload):
+async def test_repeated_idempotency_key_creates_one_report(api, database, accountant, upload):
     headers = {"Idempotency-Key": "key"}
     responses = await asyncio.gather(*(post_report(api(accountant), upload, headers) for _ in range(2)))
     [stored_report] = await database.list_rows(Report)
@@ -79,7 +80,7 @@ async def test_file_of_another_company_is_refused(api, factory, accountant, uplo
     assert response.json()["code"] == "upload_not_found"
 
 
-async def test_suspended_company_takes_no_report(api, database, company, accountant, upload):
+async def test_suspended_company_rejects_a_report(api, database, company, accountant, upload):
     await database.update_row(company, state=CompanyState.SUSPENDED)
     assert (await post_report(api(accountant), upload)).json()["code"] == "company_suspended"
 

@@ -40,13 +40,15 @@ async def test_repeated_idempotency_key_creates_one_order_and_one_card(orders, d
     assert len(await database.list_rows(Message)) == 1
 
 
-async def test_maximum_amount_is_stored_and_summed_exactly(orders):
+async def test_maximum_amount_is_stored_exactly(orders):
     order = await orders.create_order(amountKopecks=999_999_999_99)
-    await orders.create_order(amountKopecks=999_999_999_99)
-
-    total = await orders.owner.get(f"{orders.path}/awaiting-order-total")
-
     assert (await orders.get_order(order))["amountKopecks"] == 999_999_999_99
+
+
+async def test_maximum_amounts_are_summed_exactly(orders):
+    for _ in range(2):
+        await orders.create_order(amountKopecks=999_999_999_99)
+    total = await orders.owner.get(f"{orders.path}/awaiting-order-total")
     assert total.json() == {"count": 2, "totalKopecks": 1_999_999_999_98}
 
 
@@ -81,7 +83,7 @@ async def test_single_tax_preset_makes_a_valid_order_without_warnings(orders):
     assert (order["bankAccount"], order["warnings"]) == ("03100643000000018500", [])
 
 
-async def test_suspended_company_takes_no_new_orders(orders, database, company):
+async def test_suspended_company_rejects_a_new_order(orders, database, company):
     await database.update_row(company, state=CompanyState.SUSPENDED)
     assert (await orders.post_order()).json()["code"] == "company_suspended"
 

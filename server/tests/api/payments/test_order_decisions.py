@@ -7,6 +7,7 @@ from ajour.db.activity import ActivityEntry
 from ajour.db.messages import Message
 from ajour.domain.companies import CompanyState
 from ajour.jobs.order_expiry import expire_orders
+from tests.support.responses import get_status_and_code
 
 # The due date of the sample order, 15 January, ends in Vladivostok at this time.
 VLADIVOSTOK_MIDNIGHT = datetime(2027, 1, 15, 14, 0, tzinfo=UTC)
@@ -61,7 +62,7 @@ async def test_repeated_decision_returns_the_stored_one(orders, clock):
 
 async def test_conflicting_decision_names_the_stored_state(orders):
     response = await orders.post_decision(await orders.create_approved_order(), "rejected", "Mistake")
-    assert (response.status_code, response.json()["code"]) == (409, "order_approved")
+    assert get_status_and_code(response) == (409, "order_approved")
 
 
 async def test_twenty_concurrent_decisions_give_one_decision_and_one_system_message(orders, database):

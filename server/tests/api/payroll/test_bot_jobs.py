@@ -22,10 +22,14 @@ async def test_vacation_order_needs_only_the_required_fields(payroll, employee_i
     assert "ПРИКАЗ" in order
 
 
-async def test_job_publishes_each_state_to_the_confidential_room(payroll, publisher, company, employee_id):
+async def test_job_publishes_each_state(payroll, publisher, employee_id):
     await payroll.run_job(build_vacation(employee_id))
     events = publisher.list_events("botjob:update")
     assert [event.payload["state"] for event in events] == ["queued", "running", "done"]
+
+
+async def test_job_publishes_nothing_to_client_employees(payroll, publisher, company, employee_id):
+    await payroll.run_job(build_vacation(employee_id))
     assert not any(f"company:{company.id}" in event.rooms for event in publisher.events)
 
 
@@ -39,7 +43,7 @@ async def test_author_is_notified_of_the_result(payroll, database, owner, employ
     assert [notification.user_id for notification in await database.list_rows(Notification)] == [owner.id]
 
 
-async def test_double_tap_creates_one_job(payroll, database, employee_id):
+async def test_repeated_idempotency_key_creates_one_job(payroll, database, employee_id):
     requests = [payroll.post_job(build_vacation(employee_id), headers={"Idempotency-Key": "key"}) for _ in range(2)]
     assert len({read_json(response)["id"] for response in await asyncio.gather(*requests)}) == 1
     assert len(await database.list_rows(Message)) == 1
@@ -68,10 +72,15 @@ async def test_vacation_of_28_days_is_accepted(payroll, employee_id):
     assert (await payroll.run_job(build_vacation(employee_id, endDate="2027-02-14")))["state"] == "done"
 
 
-async def test_overlapping_vacation_is_refused_until_the_first_is_cancelled(payroll, employee_id):
-    job = await payroll.run_job(build_vacation(employee_id))
+async def test_overlapping_vacation_is_refused(payroll, employee_id):
+    await payroll.run_job(build_vacation(employee_id))
     request = build_vacation(employee_id, startDate="2027-01-31", endDate="2027-02-02")
     assert get_status_and_code(await payroll.post_job(request)) == (409, "absence_overlaps")
+
+
+async def test_dates_of_a_cancelled_vacation_can_be_used_again(payroll, employee_id):
+    request = build_vacation(employee_id)
+    job = await payroll.run_job(request)
     await payroll.http.delete(f"/absences/{job['absenceId']}")
     assert (await payroll.run_job(request))["number"] == 2
 

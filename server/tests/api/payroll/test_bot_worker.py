@@ -49,7 +49,7 @@ async def test_concurrent_workers_run_each_job_once_and_in_order(services, datab
     assert [(job.state, job.attempt_count, job.number) for job in finished_jobs] == [("done", 1, 1), ("done", 1, 2)]
 
 
-async def test_job_that_keeps_ending_its_process_fails(services, database, queue_job):
+async def test_job_past_its_attempt_limit_fails(services, database, queue_job):
     job = await database.update_row(await queue_job(), attempt_count=MAX_ATTEMPT_COUNT)
     await run_queued_bot_jobs(services)
     assert (await database.get_row(BotJob, job.id)).error == "bot_job_failed"

@@ -59,7 +59,7 @@ async def test_correction_cannot_duplicate_another_entry(payroll, salaried_id):
     )
 
 
-async def test_deleted_entry_leaves_the_list(payroll, employee_id):
+async def test_deleted_entry_is_not_listed(payroll, employee_id):
     entry = read_json(await payroll.post_entry(employee_id))
     await payroll.http.delete(f"/payroll-entries/{entry['id']}")
     assert await payroll.list_entries(employee_id) == []

@@ -87,7 +87,7 @@ def test_second_payment_of_a_month_gets_no_deduction_or_reverses_it(salary_kopec
         ({"children": (CHILD,), "prior_earnings_by_year": {2026: 440_000_00}}, 0),
     ],
 )
-def test_monthly_deduction(values, expected_rubles):
+def test_monthly_deduction_follows_the_children_and_prior_income(values, expected_rubles):
     assert list_deductions(add_payment(build_history(**values), JANUARY, 50_000_00)) == [expected_rubles * 100]
 
 

@@ -68,7 +68,7 @@ def test_advance_after_the_salary_is_refused():
         calculate_july(add_payment(HISTORY, JULY, 50_000_00), PaymentType.ADVANCE)
 
 
-def test_entered_salary_wins_over_the_calculated_one():
+def test_entered_salary_overrides_the_calculated_one():
     assert calculate_july(add_payment(HISTORY, JULY, 7_00, source=EntrySource.ENTERED)).gross_kopecks == 7_00
 
 

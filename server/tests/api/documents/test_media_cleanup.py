@@ -7,6 +7,7 @@ from sqlalchemy.exc import DBAPIError
 
 from ajour.core.stored_files import COMMIT_TIMEOUT, save_files
 from ajour.db.media import Media
+from ajour.domain.errors import AppError
 from ajour.gateways.media_store import DirectoryMediaStore
 from ajour.jobs.bot_worker import run_queued_bot_jobs
 from ajour.jobs.media_cleanup import delete_unused_media
@@ -33,6 +34,38 @@ def run_cleanup(services, clock):
 
 def count_files(services):
     return sum(path.is_file() for path in services.media_store.directory.rglob("*"))
+
+
+def list_stored_files(services, media):
+    return list(services.media_store.directory.glob(f"{media.content_key}*"))
+
+
+async def test_cleanup_deletes_an_upload_that_stayed_unattached(services, clock, send_uploads, photos):
+    clock.advance_time(hours=25)
+    await delete_unused_media(services)
+    assert list_stored_files(services, photos[0]) == []
+    with pytest.raises(AppError, match="upload_not_found"):
+        await send_uploads(photos)
+
+
+async def test_cleanup_keeps_a_recent_upload(services, clock, send_uploads, photos):
+    clock.advance_time(hours=23)
+    await delete_unused_media(services)
+    assert len(await send_uploads(photos)) == 2
+
+
+async def test_cleanup_keeps_a_merged_pdf_and_deletes_its_photos(services, clock, send_uploads, photos):
+    [attachment] = await send_uploads(photos, merge_photos=True)
+    clock.advance_time(days=30)
+    await delete_unused_media(services)
+    assert [len(list_stored_files(services, media)) for media in (attachment.media, *photos)] == [2, 0, 0]
+
+
+async def test_cleanup_deletes_a_file_that_the_team_removed(api, services, send_file, accountant):
+    attachment = await send_file()
+    await api(accountant).delete(f"/attachments/{attachment.id}")
+    await delete_unused_media(services)
+    assert list_stored_files(services, attachment.media) == []
 
 
 @pytest.mark.parametrize(("path", "table_name", "file_count"), [("/media", "media", 2), ("/me/photo", "users", 1)])
