@@ -1,9 +1,11 @@
 import asyncio
+from datetime import date
 
 import pytest
 from sqlalchemy import text
 
 from ajour.db.bot_jobs import BotJob
+from ajour.db.employees import PayrollEntry
 from ajour.db.media import Media
 from ajour.gateways.media_store import DirectoryMediaStore
 from ajour.jobs.bot_worker import MAX_ATTEMPT_COUNT, run_queued_bot_jobs
@@ -19,9 +21,7 @@ def queue_job(services, company, owner, salaried_id):
     return queue_payments
 
 
-async def test_killed_server_finishes_the_job_once_after_restart(
-    services, database, database_url, tmp_path, payroll, salaried_id, queue_job
-):
+async def test_killed_server_finishes_the_job_once_after_restart(services, database, database_url, tmp_path, queue_job):
     settings = {"DATABASE_URL": database_url, "SECRET_KEY": services.secret_key, "MEDIA_DIRECTORY": str(tmp_path)}
     job = await queue_job()
     async with services.engine.begin() as connection:
@@ -31,14 +31,14 @@ async def test_killed_server_finishes_the_job_once_after_restart(
             await database.wait_for_row(
                 "SELECT 1 FROM pg_locks WHERE relation = 'payroll_entries'::regclass AND mode = 'RowExclusiveLock'",
             )
-    assert (await payroll.get_job(job.id))["state"] == "running"
+    assert (await database.get_row(BotJob, job.id)).state == "running"
 
     async with run_server_process(settings):
         await database.wait_for_row("SELECT 1 FROM bot_jobs WHERE state = 'done'")
 
     finished_job = await database.get_row(BotJob, job.id)
     assert (finished_job.attempt_count, finished_job.number) == (2, 1)
-    assert len(await payroll.list_entries(salaried_id, year=2027)) == 1
+    assert len(await database.list_rows(PayrollEntry, PayrollEntry.accrual_month == date(2027, 1, 1))) == 1
     assert len(await database.list_rows(Media)) == 1
 
 
