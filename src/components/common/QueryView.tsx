@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { getErrorCode, isAccessError } from '@/domain/errors';
 import { getErrorText } from '@/i18n/errors';
-import { ListSkeleton } from '@/ui/ListSkeleton';
 import { ScreenNotice } from '@/ui/ScreenNotice';
+import { ListSkeleton } from '@/ui/ScreenSkeletons';
 
 interface QueryViewProps<Data> {
   query: { data: Data | undefined; error: Error | null; refetch: () => unknown };

@@ -7,7 +7,7 @@ import { getErrorText } from '@/i18n/errors';
 import { type FeeFactors, useFeeQuote } from '@/state/companyChanges';
 import { Card, Divider } from '@/ui/Card';
 import { TextField } from '@/ui/form/TextField';
-import { SkeletonBlock } from '@/ui/ListSkeleton';
+import { SkeletonBlock } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
 
 import { planSchema } from './companySchemas';

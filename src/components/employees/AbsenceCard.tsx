@@ -14,6 +14,7 @@ import { RowCard } from '@/ui/Card';
 import { ConfirmSheet } from '@/ui/ConfirmSheet';
 import { IconBox } from '@/ui/IconBox';
 import { Row } from '@/ui/Row';
+import { CardSkeleton } from '@/ui/ScreenSkeletons';
 import { useSheet } from '@/ui/useSheet';
 
 import { JOB_TYPE_ICONS } from '../bot/jobTypes';
@@ -25,7 +26,7 @@ export function AbsenceCard({ employee }: EmployeeProps) {
   const { t } = useTranslation();
   const query = useAbsences(employee.id);
   return (
-    <QueryView query={query}>
+    <QueryView query={query} skeleton={<CardSkeleton />}>
       {(absences) => (
         <RowCard title={t('employees.absences.title')}>
           {absences.length === 0 && (

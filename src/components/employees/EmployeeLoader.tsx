@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ComponentType } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ComponentType, ReactNode } from 'react';
 
 import type { EmployeeResponse } from '@/generated';
 import { useEmployee } from '@/state/payroll/employees';
@@ -11,13 +10,19 @@ export interface EmployeeProps {
   employee: EmployeeResponse;
 }
 
+interface EmployeeLoaderProps {
+  /** Heads the loading and failure states. */
+  title: string;
+  skeleton?: ReactNode;
+  Content: ComponentType<EmployeeProps>;
+}
+
 /** Shows `Content`, a whole screen, once the route's employee is loaded. */
-export function EmployeeLoader({ Content }: { Content: ComponentType<EmployeeProps> }) {
-  const { t } = useTranslation();
+export function EmployeeLoader({ Content, ...screenProps }: EmployeeLoaderProps) {
   const { employeeId } = useLocalSearchParams<{ employeeId: string }>();
   const query = useEmployee(employeeId);
   return (
-    <QueryScreen title={t('employees.employee')} query={query}>
+    <QueryScreen {...screenProps} query={query}>
       {(employee) => <Content employee={employee} />}
     </QueryScreen>
   );

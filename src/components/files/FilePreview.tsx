@@ -1,7 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { getMediaPath, isImage } from '@/domain/files';
 import type { MediaResponse } from '@/generated';
@@ -9,10 +7,9 @@ import { formatFileSize } from '@/i18n/format';
 import { useCachedDownload } from '@/state/files';
 import { useShareMedia } from '@/state/sharing';
 import { ScreenNotice } from '@/ui/ScreenNotice';
-import { Text } from '@/ui/Text';
-import { spacing } from '@/ui/theme';
 
 import { ErrorNotice } from '../common/QueryView';
+import { FileSpinner } from './FileSpinner';
 import { PdfDocument } from './PdfDocument';
 import { ZoomableImage } from './ZoomableImage';
 
@@ -32,14 +29,8 @@ export function FilePreview({ media }: { media: MediaResponse }) {
 
   if (error) return <ErrorNotice error={error} onRetry={() => void refetch()} />;
   if (!uri || !isFetchedAfterMount) {
-    return (
-      <View style={styles.loading}>
-        <ActivityIndicator aria-label={t('common.loading')} size="large" />
-        <Text variant="caption" color="textSecondary">
-          {t('files.downloading', { received: formatFileSize(receivedBytes), total: formatFileSize(media.sizeBytes) })}
-        </Text>
-      </View>
-    );
+    const sizes = { received: formatFileSize(receivedBytes), total: formatFileSize(media.sizeBytes) };
+    return <FileSpinner progressText={t('files.downloading', sizes)} />;
   }
   if (isUnreadable) {
     return (
@@ -55,7 +46,3 @@ export function FilePreview({ media }: { media: MediaResponse }) {
   if (isImage(media.mime)) return <ZoomableImage uri={uri} label={media.fileName} onError={markUnreadable} />;
   return <PdfDocument uri={uri} onError={markUnreadable} />;
 }
-
-const styles = StyleSheet.create({
-  loading: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md },
-});

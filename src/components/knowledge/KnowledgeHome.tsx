@@ -9,6 +9,7 @@ import { useArticles } from '@/state/articles';
 import { RowCard } from '@/ui/Card';
 import { CardList } from '@/ui/CardList';
 import { ScreenNotice } from '@/ui/ScreenNotice';
+import { TileSkeleton } from '@/ui/ScreenSkeletons';
 import { ScrollContent } from '@/ui/ScrollContent';
 import { SearchField } from '@/ui/SearchField';
 import { Tile, TileGrid } from '@/ui/Tile';
@@ -49,7 +50,9 @@ export function KnowledgeHome({ chatCompanyId }: ChatTargetProps) {
       <Toolbar>
         <SearchField placeholder={t('knowledge.search')} onSearch={setSearchQuery} />
       </Toolbar>
-      <QueryView query={articlesQuery}>{renderArticles}</QueryView>
+      <QueryView query={articlesQuery} skeleton={<TileSkeleton />}>
+        {renderArticles}
+      </QueryView>
     </>
   );
 }

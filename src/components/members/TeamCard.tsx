@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { listTeamMembers } from '@/domain/memberships';
+import { listTeamMembers, TEAM_ROLES } from '@/domain/memberships';
 import { getFirstName } from '@/domain/names';
 import { hasPermission } from '@/domain/permissions';
 import type { MembershipResponse } from '@/generated';
@@ -10,7 +10,7 @@ import { useCurrentCompany } from '@/state/companies';
 import { useMemberships } from '@/state/memberships';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
-import { SkeletonBlock } from '@/ui/ListSkeleton';
+import { Skeleton, SkeletonBlock } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
 import { radius, spacing } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
@@ -20,6 +20,8 @@ import { useSheet } from '@/ui/useSheet';
 import { UserAvatar } from '../common/UserAvatar';
 import { ContactSheet } from './ContactSheet';
 import { describeMemberRole, formatMemberRole } from './memberRoles';
+
+const AVATAR_SIZE = 56;
 
 export function TeamCard() {
   const { t } = useTranslation();
@@ -42,7 +44,7 @@ function TeamGrid({ companyId }: { companyId: string }) {
       </>
     );
   }
-  if (!memberships) return <SkeletonBlock width="100%" height={104} />;
+  if (!memberships) return <TeamSkeleton />;
   const team = listTeamMembers(memberships);
   if (team.length === 0) return <Text color="textSecondary">{t('members.team.empty')}</Text>;
   return (
@@ -54,19 +56,38 @@ function TeamGrid({ companyId }: { companyId: string }) {
   );
 }
 
+function useTileWidth() {
+  return useIsNarrow() ? '50%' : '25%';
+}
+
+function TeamSkeleton() {
+  const width = useTileWidth();
+  return (
+    <Skeleton style={styles.grid}>
+      {TEAM_ROLES.map((role) => (
+        <View key={role} style={[styles.tile, { width, gap: spacing.sm }]}>
+          <SkeletonBlock width={AVATAR_SIZE} height={AVATAR_SIZE} shape="pill" />
+          <SkeletonBlock width={48} height={14} />
+          <SkeletonBlock width={64} height={14} />
+        </View>
+      ))}
+    </Skeleton>
+  );
+}
+
 function TeamMemberTile({ member }: { member: MembershipResponse }) {
   const { t } = useTranslation();
   const sheet = useSheet();
-  const isNarrow = useIsNarrow();
+  const width = useTileWidth();
   const { user, role, isSubstitute } = member;
   return (
-    <View style={{ width: isNarrow ? '50%' : '25%' }}>
+    <View style={{ width }}>
       <Touchable
         aria-label={`${user.displayName}, ${formatMemberRole(member)}`}
         onPress={sheet.open}
         style={styles.tile}
       >
-        <UserAvatar user={user} role={role} size={56} />
+        <UserAvatar user={user} role={role} size={AVATAR_SIZE} />
         <Text variant="label" numberOfLines={1} style={styles.name}>
           {getFirstName(user.displayName)}
         </Text>

@@ -7,13 +7,14 @@ import { useReconciliation } from '@/state/bankStatements';
 import { RowCard } from '@/ui/Card';
 import { IconBox } from '@/ui/IconBox';
 import { Row } from '@/ui/Row';
+import { CardSkeleton } from '@/ui/ScreenSkeletons';
 
 import { FINDINGS, getStatementsPath } from './findings';
 
 export function FindingsCard({ companyId }: { companyId: string }) {
   const { t } = useTranslation();
   return (
-    <QueryView query={useReconciliation(companyId)}>
+    <QueryView query={useReconciliation(companyId)} skeleton={<CardSkeleton />}>
       {(totals) => {
         const findings = FINDINGS.filter(({ totalName }) => totals[totalName].count > 0);
         return (

@@ -5,6 +5,7 @@ import { getVisibleData, QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
 import { describeFile } from '@/components/files/describeFile';
 import { FilePreview } from '@/components/files/FilePreview';
+import { FileSpinner } from '@/components/files/FileSpinner';
 import { ShareButton } from '@/components/files/ShareButton';
 import { useMedia } from '@/state/files';
 
@@ -19,7 +20,9 @@ export default function FileScreen() {
       subtitle={media && describeFile(media)}
       actions={media && <ShareButton media={media} />}
     >
-      <QueryView query={mediaQuery}>{(loadedMedia) => <FilePreview media={loadedMedia} />}</QueryView>
+      <QueryView query={mediaQuery} skeleton={<FileSpinner />}>
+        {(loadedMedia) => <FilePreview media={loadedMedia} />}
+      </QueryView>
     </Screen>
   );
 }

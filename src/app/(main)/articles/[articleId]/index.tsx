@@ -7,6 +7,7 @@ import { ArticleCard } from '@/components/knowledge/ArticleCard';
 import { AskInChatBar } from '@/components/knowledge/AskInChatBar';
 import { ArticleActions } from '@/components/knowledge/ManagerActions';
 import { useArticle } from '@/state/articles';
+import { ArticleSkeleton } from '@/ui/ScreenSkeletons';
 import { ScrollContent } from '@/ui/ScrollContent';
 
 export default function ArticleScreen() {
@@ -18,7 +19,7 @@ export default function ArticleScreen() {
       title={t(query.data ? `knowledge.categories.${query.data.category}` : 'common.tabs.knowledge')}
       actions={query.data && <ArticleActions article={query.data} />}
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<ArticleSkeleton />}>
         {(article) => (
           <>
             <ScrollContent onRefresh={query.refetch}>

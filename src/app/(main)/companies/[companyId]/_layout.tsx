@@ -9,7 +9,7 @@ import { CompanyContext, useCompany } from '@/state/companies';
 import { useRememberCompany } from '@/state/lastCompany';
 import { ActionBar } from '@/ui/ActionBar';
 import { Button } from '@/ui/Button';
-import { ListSkeleton } from '@/ui/ListSkeleton';
+import { ListSkeleton } from '@/ui/ScreenSkeletons';
 
 export default function CompanyLayout() {
   const { t } = useTranslation();

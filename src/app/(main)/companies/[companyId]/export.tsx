@@ -11,7 +11,7 @@ import { getToday } from '@/domain/dates';
 import { getCalendarPeriod } from '@/domain/periods';
 import { useExportSummary } from '@/state/archiveExport';
 import { useCurrentCompany } from '@/state/companies';
-import { SkeletonCard } from '@/ui/ListSkeleton';
+import { CardSkeleton } from '@/ui/ScreenSkeletons';
 import { ScrollContent } from '@/ui/ScrollContent';
 
 export default function ExportScreen() {
@@ -29,7 +29,7 @@ export default function ExportScreen() {
         <ScrollContent>
           <ExportPeriodCard form={form} period={period} today={today} />
           {dateFrom <= dateTo && (
-            <QueryView query={summaryQuery} skeleton={<SkeletonCard />}>
+            <QueryView query={summaryQuery} skeleton={<CardSkeleton />}>
               {(summary) => <ExportContents summary={summary} />}
             </QueryView>
           )}

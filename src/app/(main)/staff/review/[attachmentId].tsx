@@ -8,6 +8,7 @@ import { DocumentMenu } from '@/components/archive/DocumentMenu';
 import { getVisibleData, QueryView } from '@/components/common/QueryView';
 import { goBack, Screen } from '@/components/common/Screen';
 import { FilePreview } from '@/components/files/FilePreview';
+import { FileSpinner } from '@/components/files/FileSpinner';
 import { ReviewBanners } from '@/components/review/ReviewBanners';
 import { ReviewForm } from '@/components/review/ReviewForm';
 import { type ReviewParams, useOpenReview } from '@/components/review/useOpenReview';
@@ -41,7 +42,7 @@ export default function ReviewScreen() {
       subtitle={attachment?.fileName}
       actions={actions}
     >
-      <QueryView query={attachmentQuery}>
+      <QueryView query={attachmentQuery} skeleton={<FileSpinner />}>
         {(loadedAttachment) => (
           <KeyboardAvoidingView
             key={attachmentId}

@@ -13,6 +13,7 @@ import { hasPermission } from '@/domain/permissions';
 import { useCurrentCompany } from '@/state/companies';
 import { invalidatePayments, useOrders } from '@/state/orders';
 import { HeaderButton } from '@/ui/Header';
+import { ListSkeleton } from '@/ui/ScreenSkeletons';
 
 export default function ApprovalsScreen() {
   const { t } = useTranslation();
@@ -36,7 +37,7 @@ export default function ApprovalsScreen() {
       title={t('common.tabs.approvals')}
       actions={createAction && <HeaderButton icon="add" {...createAction} />}
     >
-      <QueryView query={awaitingQuery}>
+      <QueryView query={awaitingQuery} skeleton={<ListSkeleton hasAmount />}>
         {() => (
           <PagedList
             query={historyQuery}

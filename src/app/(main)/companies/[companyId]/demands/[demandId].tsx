@@ -8,6 +8,7 @@ import { DemandDetails } from '@/components/demands/DemandDetails';
 import { hasPermission } from '@/domain/permissions';
 import { useCurrentCompany } from '@/state/companies';
 import { useDemand } from '@/state/demands';
+import { DetailsSkeleton } from '@/ui/ScreenSkeletons';
 import { ScrollContent } from '@/ui/ScrollContent';
 
 export default function DemandScreen() {
@@ -18,7 +19,7 @@ export default function DemandScreen() {
   const isTeam = hasPermission(company, 'team');
   return (
     <Screen title={t('demands.title')} subtitle={company.name}>
-      <QueryView query={demandQuery}>
+      <QueryView query={demandQuery} skeleton={<DetailsSkeleton />}>
         {(demand) => (
           <>
             <ScrollContent onRefresh={demandQuery.refetch}>

@@ -7,6 +7,7 @@ import { getVisibleData, QueryView } from '@/components/common/QueryView';
 import { goBack, Screen } from '@/components/common/Screen';
 import { describeFile } from '@/components/files/describeFile';
 import { FilePreview } from '@/components/files/FilePreview';
+import { FileSpinner } from '@/components/files/FileSpinner';
 import { ShareButton } from '@/components/files/ShareButton';
 import { useCurrentCompany } from '@/state/companies';
 import { useAttachment } from '@/state/documents';
@@ -29,7 +30,7 @@ export default function DocumentScreen() {
       subtitle={attachment && describeFile(attachment)}
       actions={actions}
     >
-      <QueryView query={attachmentQuery}>
+      <QueryView query={attachmentQuery} skeleton={<FileSpinner />}>
         {(loadedAttachment) => (
           <>
             <FilePreview media={loadedAttachment} />

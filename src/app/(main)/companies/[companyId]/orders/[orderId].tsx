@@ -6,6 +6,7 @@ import { Screen } from '@/components/common/Screen';
 import { OrderView } from '@/components/orders/OrderView';
 import { useCurrentCompany } from '@/state/companies';
 import { useListedOrder, useOrder } from '@/state/orders';
+import { DetailsSkeleton } from '@/ui/ScreenSkeletons';
 
 export default function OrderScreen() {
   const { t } = useTranslation();
@@ -19,7 +20,7 @@ export default function OrderScreen() {
       title={data ? t('orders.headerTitle', { number: data.number }) : t('orders.untitled')}
       subtitle={company.name}
     >
-      <QueryView query={{ data, error: query.error, refetch: query.refetch }}>
+      <QueryView query={{ data, error: query.error, refetch: query.refetch }} skeleton={<DetailsSkeleton isCentered />}>
         {(order) => <OrderView order={order} query={query} />}
       </QueryView>
     </Screen>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { getVisibleData, QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
 import { FilePreview } from '@/components/files/FilePreview';
+import { FileSpinner } from '@/components/files/FileSpinner';
 import { ShareButton } from '@/components/files/ShareButton';
 import { RetractButton } from '@/components/reports/RetractButton';
 import { hasPermission } from '@/domain/permissions';
@@ -34,7 +35,9 @@ export default function ReportScreen() {
       subtitle={joinParts(report && formatReportPeriod(report.period), company.name)}
       actions={actions}
     >
-      <QueryView query={reportQuery}>{(loadedReport) => <ReportContent report={loadedReport} />}</QueryView>
+      <QueryView query={reportQuery} skeleton={<FileSpinner />}>
+        {(loadedReport) => <ReportContent report={loadedReport} />}
+      </QueryView>
     </Screen>
   );
 }

@@ -5,13 +5,14 @@ import { QueryScreen } from '@/components/common/QueryScreen';
 import { RequestDetails } from '@/components/requests/RequestDetails';
 import { useCurrentCompany } from '@/state/companies';
 import { useDocumentRequest } from '@/state/documentRequests';
+import { DetailsSkeleton } from '@/ui/ScreenSkeletons';
 
 export default function RequestScreen() {
   const { t } = useTranslation();
   const { requestId } = useLocalSearchParams<{ requestId: string }>();
   const query = useDocumentRequest(useCurrentCompany().id, requestId);
   return (
-    <QueryScreen title={t('requests.request')} query={query}>
+    <QueryScreen title={t('requests.request')} query={query} skeleton={<DetailsSkeleton />}>
       {(request) => <RequestDetails request={request} onRefresh={query.refetch} />}
     </QueryScreen>
   );

@@ -18,7 +18,8 @@ const ABSENCE_KINDS = [...VACATION_TYPES, 'sick'] as const;
 const absenceSchema = buildDateRangeSchema().safeExtend({ kind: z.enum(ABSENCE_KINDS) });
 
 export default function NewAbsenceScreen() {
-  return <EmployeeLoader Content={AbsenceForm} />;
+  const { t } = useTranslation();
+  return <EmployeeLoader title={t('employees.absences.add')} Content={AbsenceForm} />;
 }
 
 function AbsenceForm({ employee }: EmployeeProps) {

@@ -1,6 +1,9 @@
+import { useTranslation } from 'react-i18next';
+
 import { EmployeeForm } from '@/components/employees/EmployeeForm';
 import { EmployeeLoader } from '@/components/employees/EmployeeLoader';
 
 export default function EditEmployeeScreen() {
-  return <EmployeeLoader Content={EmployeeForm} />;
+  const { t } = useTranslation();
+  return <EmployeeLoader title={t('employees.edit')} Content={EmployeeForm} />;
 }

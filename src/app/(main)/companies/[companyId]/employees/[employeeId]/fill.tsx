@@ -13,9 +13,11 @@ import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { CardList } from '@/ui/CardList';
 import { ScreenNotice } from '@/ui/ScreenNotice';
+import { ListSkeleton } from '@/ui/ScreenSkeletons';
 
 export default function SalaryFillScreen() {
-  return <EmployeeLoader Content={SalaryFill} />;
+  const { t } = useTranslation();
+  return <EmployeeLoader title={t('bot.missingData.fill')} skeleton={<ListSkeleton />} Content={SalaryFill} />;
 }
 
 function SalaryFill({ employee }: EmployeeProps) {

@@ -10,13 +10,14 @@ import { useImportEntries } from '@/state/payroll/entries';
 import { useShareDownload } from '@/state/sharing';
 import { ActionBar } from '@/ui/ActionBar';
 import { Button } from '@/ui/Button';
-import { ListSkeleton } from '@/ui/ListSkeleton';
 import { ScreenNotice } from '@/ui/ScreenNotice';
+import { ListSkeleton } from '@/ui/ScreenSkeletons';
 
 const XLSX_MIME = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
 export default function ImportScreen() {
-  return <EmployeeLoader Content={WorkbookImport} />;
+  const { t } = useTranslation();
+  return <EmployeeLoader title={t('employees.import.title')} skeleton={<ListSkeleton />} Content={WorkbookImport} />;
 }
 
 function WorkbookImport({ employee }: EmployeeProps) {

@@ -15,10 +15,12 @@ import { Button } from '@/ui/Button';
 import { ChipRow } from '@/ui/Chip';
 import { RadioChips } from '@/ui/ChipGroup';
 import { HeaderButton } from '@/ui/Header';
+import { ListSkeleton } from '@/ui/ScreenSkeletons';
 import { Toolbar } from '@/ui/Toolbar';
 
 export default function IncomeScreen() {
-  return <EmployeeLoader Content={Income} />;
+  const { t } = useTranslation();
+  return <EmployeeLoader title={t('employees.income.title')} skeleton={<ListSkeleton hasAmount />} Content={Income} />;
 }
 
 function Income({ employee }: EmployeeProps) {
@@ -48,7 +50,7 @@ function Income({ employee }: EmployeeProps) {
           />
         </ChipRow>
       </Toolbar>
-      <QueryView query={incomeQuery}>
+      <QueryView query={incomeQuery} skeleton={<ListSkeleton hasAmount />}>
         {(income) => <IncomeList key={year} employee={employee} year={year} income={income} today={today} />}
       </QueryView>
       <ActionBar>

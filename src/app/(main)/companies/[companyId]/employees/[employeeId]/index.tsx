@@ -12,11 +12,19 @@ import { useArchiveEmployee, useRestoreEmployee } from '@/state/payroll/employee
 import { RowCard } from '@/ui/Card';
 import { ConfirmSheet } from '@/ui/ConfirmSheet';
 import { Row } from '@/ui/Row';
+import { DetailsSkeleton } from '@/ui/ScreenSkeletons';
 import { ScrollContent } from '@/ui/ScrollContent';
 import { useSheet } from '@/ui/useSheet';
 
 export default function EmployeeScreen() {
-  return <EmployeeLoader Content={EmployeeDetails} />;
+  const { t } = useTranslation();
+  return (
+    <EmployeeLoader
+      title={t('employees.employee')}
+      skeleton={<DetailsSkeleton isCentered />}
+      Content={EmployeeDetails}
+    />
+  );
 }
 
 function EmployeeDetails({ employee }: EmployeeProps) {

@@ -7,7 +7,8 @@ import { EntryForm } from '@/components/employees/EntryForm';
 import { usePayrollEntry } from '@/state/payroll/entries';
 
 export default function EntryScreen() {
-  return <EmployeeLoader Content={EntryLoader} />;
+  const { t } = useTranslation();
+  return <EmployeeLoader title={t('employees.income.edit')} Content={EntryLoader} />;
 }
 
 function EntryLoader({ employee }: EmployeeProps) {
