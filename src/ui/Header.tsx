@@ -9,6 +9,9 @@ import { Text } from './Text';
 import { MIN_TARGET_SIZE, radius, spacing, useColors } from './theme';
 import { Touchable } from './Touchable';
 
+// The header does not scroll, so larger text in it would leave little of the screen to the content.
+const MAX_FONT_SCALE = 1.15;
+
 export interface HeaderProps {
   title: string;
   subtitle?: string;
@@ -35,6 +38,7 @@ export function Header({ title, subtitle, isLarge, onBack, onTitlePress, leading
             variant={isLarge ? 'tabTitle' : 'section'}
             color="onPrimary"
             numberOfLines={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             style={styles.title}
           >
             {title}
@@ -42,7 +46,7 @@ export function Header({ title, subtitle, isLarge, onBack, onTitlePress, leading
           {onTitlePress && <Icon name="expand" size={18} color="onPrimary" />}
         </View>
         {subtitle ? (
-          <Text variant="caption" color="onHeaderSecondary" numberOfLines={1}>
+          <Text variant="caption" color="onHeaderSecondary" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {subtitle}
           </Text>
         ) : null}
@@ -52,7 +56,7 @@ export function Header({ title, subtitle, isLarge, onBack, onTitlePress, leading
 
   return (
     <View style={{ backgroundColor: colors.header, paddingTop: insets.top }}>
-      <View style={[styles.bar, !onBack && styles.barWithoutBack]}>
+      <View style={[styles.bar, !onBack && styles.barWithoutBack, !actions && styles.barWithoutActions]}>
         {onBack && <HeaderButton icon="back" label={t('common.back')} onPress={onBack} />}
         {onTitlePress ? (
           <Touchable onPress={onTitlePress} style={styles.titles}>
@@ -81,6 +85,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   barWithoutBack: { paddingLeft: spacing.md },
+  barWithoutActions: { paddingRight: spacing.md },
   titles: {
     flex: 1,
     minHeight: MIN_TARGET_SIZE,

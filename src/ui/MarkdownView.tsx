@@ -1,5 +1,5 @@
-import { useMemo } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type PropsWithChildren, useMemo } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Markdown, { type RenderFunction, type RenderRules } from 'react-native-markdown-display';
 
 import { openUrl } from './systemActions';
@@ -15,14 +15,20 @@ const renderHeading: RenderFunction = (node, children) => (
 );
 
 /** A table with more columns than fit the screen scrolls sideways. */
-const renderTable: RenderFunction = (node, children) => {
-  const columnCount = node.children[0]?.children[0]?.children.length ?? 1;
+function Table({ columnCount, children }: PropsWithChildren<{ columnCount: number }>) {
+  const { fontScale } = useWindowDimensions();
   return (
-    <ScrollView key={node.key} horizontal style={styles.tableFrame} contentContainerStyle={styles.table}>
-      <View style={[styles.table, { width: columnCount * MIN_COLUMN_WIDTH }]}>{children}</View>
+    <ScrollView horizontal style={styles.tableFrame} contentContainerStyle={styles.table}>
+      <View style={[styles.table, { width: columnCount * MIN_COLUMN_WIDTH * fontScale }]}>{children}</View>
     </ScrollView>
   );
-};
+}
+
+const renderTable: RenderFunction = (node, children) => (
+  <Table key={node.key} columnCount={node.children[0]?.children[0]?.children.length ?? 1}>
+    {children}
+  </Table>
+);
 
 const RULES: RenderRules = {
   heading1: renderHeading,

@@ -7,6 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { fontFamilies, radius, spacing, useColors } from './theme';
 import { Touchable } from './Touchable';
+import { useIsSingleColumn } from './useIsNarrow';
 
 /** Without the bottom safe area. */
 const TAB_BAR_HEIGHT = 58;
@@ -44,6 +45,7 @@ export function TabBar({ tabs, activeName, onSelect, centerButton }: TabBarProps
 
 function TabButton({ tab, isActive, onPress }: { tab: Tab; isActive: boolean; onPress: () => void }) {
   const { label, icon, badgeCount = 0 } = tab;
+  const maxFontScale = useIsSingleColumn() ? 1 : 1.1;
   const color = isActive ? 'info' : 'textSecondary';
   return (
     <Touchable
@@ -53,7 +55,7 @@ function TabButton({ tab, isActive, onPress }: { tab: Tab; isActive: boolean; on
       style={styles.tab}
     >
       <Icon name={icon} size={24} color={color} isFilled={isActive} />
-      <Text variant="small" color={color} maxFontSizeMultiplier={1.1} style={isActive && styles.activeLabel}>
+      <Text variant="small" color={color} maxFontSizeMultiplier={maxFontScale} style={isActive && styles.activeLabel}>
         {label}
       </Text>
       <View style={styles.badge}>

@@ -7,7 +7,7 @@ import { joinParts } from '@/i18n/format';
 import { formatReportPeriod } from '@/i18n/reportPeriods';
 import { useProfile } from '@/state/profile';
 import { Badge } from '@/ui/Badge';
-import { Row } from '@/ui/Row';
+import { StatusRow } from '@/ui/StatusRow';
 import type { Tone } from '@/ui/theme';
 
 import { DateBox } from './DateBox';
@@ -35,7 +35,7 @@ export function DeadlineRow({ deadline, hasCompanyName }: DeadlineRowProps) {
     <Badge tone={STATE_TONES[state]} label={t(`agenda.calendar.states.${state}`)} />
   );
   return (
-    <Row
+    <StatusRow
       leading={<DateBox date={deadline.dueDate} isOverdue={state === 'overdue'} />}
       title={joinParts(form && t(`reportForms.${form}`), payment && t(`agenda.calendar.payments.${payment}`))}
       subtitle={joinParts(
@@ -44,7 +44,7 @@ export function DeadlineRow({ deadline, hasCompanyName }: DeadlineRowProps) {
         deadline.isConditional && state !== 'filed' && t('agenda.calendar.conditional'),
         deadline.isProvisional && t('agenda.calendar.provisional'),
       )}
-      trailing={!hasCompanyName && badge}
+      badge={!hasCompanyName && badge}
       hasChevron={hasCompanyName}
       onPress={reportMedia || (staff && form) ? openReport : undefined}
     />

@@ -7,7 +7,7 @@ import type { AgendaResponse, DemandResponse } from '@/generated';
 import { useCurrentCompany } from '@/state/companies';
 import { RowCard } from '@/ui/Card';
 import { IconBox } from '@/ui/IconBox';
-import { Row } from '@/ui/Row';
+import { StatusRow } from '@/ui/StatusRow';
 
 import { DateBox } from './DateBox';
 import { DeadlineRow } from './DeadlineRow';
@@ -34,13 +34,13 @@ function DemandDeadlineRow({ demand }: { demand: DemandResponse }) {
   const openDemand = useOpenDemand(demand);
   const dueDate = demand.responseDueDate;
   return (
-    <Row
+    <StatusRow
       leading={
         dueDate ? <DateBox date={dueDate} isOverdue={dueDate < today} /> : <IconBox icon="demand" tone="warning" />
       }
       title={t('agenda.demandReply')}
       subtitle={demand.authority}
-      trailing={<DemandBadge state={demand.state} />}
+      badge={<DemandBadge state={demand.state} />}
       onPress={openDemand}
     />
   );

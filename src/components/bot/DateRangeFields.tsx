@@ -1,11 +1,12 @@
 import { useEffect } from 'react';
 import { type FieldPath, useController, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { CalendarDate } from '@/domain/dates';
 import { ErrorText } from '@/ui/ErrorText';
 import { DateField } from '@/ui/form/DateField';
+import { FieldPair } from '@/ui/form/FieldPair';
 import { spacing } from '@/ui/theme';
 
 type DateRange = Record<'startDate' | 'endDate', CalendarDate>;
@@ -31,29 +32,18 @@ export function DateRangeFields<Values extends DateRange, Output>({
   }, [trigger, endName, startDate, endDate]);
 
   return (
-    <View style={styles.range}>
-      <View style={styles.fields}>
-        <View style={styles.field}>
-          <DateField form={form} name={startName} label={t('bot.fields.startDate')} />
-        </View>
-        <View style={styles.field}>
-          <DateField
-            form={form}
-            name={endName}
-            label={t('bot.fields.endDate')}
-            minDate={startDate || undefined}
-            isErrorHidden
-          />
-        </View>
-      </View>
+    <View style={{ gap: spacing.xs }}>
+      <FieldPair>
+        <DateField form={form} name={startName} label={t('bot.fields.startDate')} />
+        <DateField
+          form={form}
+          name={endName}
+          label={t('bot.fields.endDate')}
+          minDate={startDate || undefined}
+          isErrorHidden
+        />
+      </FieldPair>
       {error && <ErrorText>{error.message}</ErrorText>}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  range: { gap: spacing.xs },
-  fields: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.lg },
-  // A narrower box would wrap the date, so on a small phone each field takes its own line.
-  field: { flexGrow: 1, flexBasis: 150 },
-});

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 
-import { Row, type RowProps } from '@/ui/Row';
+import { StatusRow, type StatusRowProps } from '@/ui/StatusRow';
 
 /** A menu row that opens the screen at `href`. */
-export function LinkRow({ href, ...rowProps }: Omit<RowProps, 'onPress'> & { href: string }) {
-  return <Row hasChevron {...rowProps} onPress={() => router.navigate(href)} />;
+export function LinkRow({ href, ...rowProps }: Omit<StatusRowProps, 'onPress'> & { href: string }) {
+  return <StatusRow hasChevron {...rowProps} onPress={() => router.navigate(href)} />;
 }

@@ -60,7 +60,7 @@ export function CompanyMenu() {
       <LinkRow
         icon="integration"
         title={t('company.menu.integrations')}
-        trailing={<IntegrationsBadge />}
+        badge={<IntegrationsBadge />}
         href={`${path}/integrations`}
       />
       <LinkRow

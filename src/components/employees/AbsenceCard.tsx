@@ -15,6 +15,7 @@ import { ConfirmSheet } from '@/ui/ConfirmSheet';
 import { IconBox } from '@/ui/IconBox';
 import { Row } from '@/ui/Row';
 import { CardSkeleton } from '@/ui/ScreenSkeletons';
+import { StatusRow } from '@/ui/StatusRow';
 import { useSheet } from '@/ui/useSheet';
 
 import { JOB_TYPE_ICONS } from '../bot/jobTypes';
@@ -58,7 +59,12 @@ function AbsenceRow({ employee, absence }: EmployeeProps & { absence: AbsenceRes
 
   if (absence.cancelledAt) {
     return (
-      <Row leading={icon} title={title} subtitle={subtitle} trailing={<Badge label={t('bot.statuses.cancelled')} />} />
+      <StatusRow
+        leading={icon}
+        title={title}
+        subtitle={subtitle}
+        badge={<Badge label={t('bot.statuses.cancelled')} />}
+      />
     );
   }
   return (

@@ -1,6 +1,5 @@
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import type { CalendarDate } from '@/domain/dates';
 import { getCalendarPeriod, type Period } from '@/domain/periods';
@@ -9,7 +8,7 @@ import { Card } from '@/ui/Card';
 import { Chip } from '@/ui/Chip';
 import { ChipGroup } from '@/ui/ChipGroup';
 import { DateField } from '@/ui/form/DateField';
-import { spacing } from '@/ui/theme';
+import { FieldPair } from '@/ui/form/FieldPair';
 
 const PRESETS = [
   { name: 'lastMonth', unit: 'month', offset: -1 },
@@ -42,20 +41,11 @@ export function ExportPeriodCard({ form, period, today }: ExportPeriodCardProps)
           );
         })}
       </ChipGroup>
-      <View style={styles.fields}>
-        <View style={styles.field}>
-          <DateField form={form} name="dateFrom" label={t('documents.period.from')} />
-        </View>
-        <View style={styles.field}>
-          <DateField form={form} name="dateTo" label={t('documents.period.to')} />
-        </View>
-      </View>
+      <FieldPair>
+        <DateField form={form} name="dateFrom" label={t('documents.period.from')} />
+        <DateField form={form} name="dateTo" label={t('documents.period.to')} />
+      </FieldPair>
       {period.dateFrom > period.dateTo && <Banner tone="error" text={t('documents.period.reversed')} />}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  fields: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.md },
-  field: { flexGrow: 1, flexBasis: 156 },
-});

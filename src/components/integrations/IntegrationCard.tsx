@@ -16,6 +16,7 @@ import { RowCard } from '@/ui/Card';
 import { ConfirmSheet } from '@/ui/ConfirmSheet';
 import { IconBox } from '@/ui/IconBox';
 import { Row } from '@/ui/Row';
+import { StatusRow } from '@/ui/StatusRow';
 import { spacing } from '@/ui/theme';
 import { useSheet } from '@/ui/useSheet';
 
@@ -33,11 +34,11 @@ export function IntegrationCard({ integration }: { integration: IntegrationRespo
   return (
     <RowCard>
       <View>
-        <Row
+        <StatusRow
           title={t(`integrations.systems.${system}`)}
           subtitle={describeStatus(integration, t)}
           leading={<IconBox {...SYSTEM_STYLES[system]} {...(!isAvailable && { tone: 'neutral' })} />}
-          trailing={<IntegrationStateBadge state={state} />}
+          badge={state !== 'off' && <IntegrationStateBadge state={state} />}
         />
         {(errorCode || canConnect) && (
           <View style={styles.notice}>

@@ -6,20 +6,20 @@ import { useSession } from '@/state/session';
 import { useDeactivateStaff } from '@/state/staffMembers';
 import { ConfirmSheet } from '@/ui/ConfirmSheet';
 import { Icon } from '@/ui/Icon';
-import { Row, type RowProps } from '@/ui/Row';
+import { StatusRow, type StatusRowProps } from '@/ui/StatusRow';
 import { useSheet } from '@/ui/useSheet';
 
 import { UserAvatar } from '../common/UserAvatar';
 import { ContactSheet } from './ContactSheet';
 
-interface StaffRowProps extends Pick<RowProps, 'onPress' | 'disabled' | 'trailing'> {
+interface StaffRowProps extends Pick<StatusRowProps, 'onPress' | 'disabled' | 'trailing' | 'badge'> {
   member: StaffResponse;
 }
 
 export function StaffRow({ member, ...rowProps }: StaffRowProps) {
   const { t } = useTranslation();
   return (
-    <Row
+    <StatusRow
       {...rowProps}
       leading={<UserAvatar user={member} role={member.staffRole} />}
       title={member.displayName}

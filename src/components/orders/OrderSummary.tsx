@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { OrderDetails, OrderWarningResponse } from '@/generated';
-import { joinParts } from '@/i18n/format';
+import { joinParts, NO_BREAK_SPACE } from '@/i18n/format';
 import { Amount } from '@/ui/Amount';
 import { Banner } from '@/ui/Banner';
 import { Text } from '@/ui/Text';
@@ -27,8 +27,8 @@ export function OrderSummary({ order }: { order: OrderDetails }) {
       </Text>
       <Text variant="caption" color="textSecondary" align="center" selectable>
         {joinParts(
-          `${t('orders.fields.payeeInn')} ${order.payeeInn}`,
-          order.payeeKpp && `${t('orders.fields.payeeKpp')} ${order.payeeKpp}`,
+          `${t('orders.fields.payeeInn')}${NO_BREAK_SPACE}${order.payeeInn}`,
+          order.payeeKpp && `${t('orders.fields.payeeKpp')}${NO_BREAK_SPACE}${order.payeeKpp}`,
         )}
       </Text>
     </View>

@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import { FormScreen } from '@/components/common/FormScreen';
@@ -27,9 +26,9 @@ import { Card } from '@/ui/Card';
 import { showSuccess } from '@/ui/feedback';
 import { ChoiceField, SelectField } from '@/ui/form/ChoiceField';
 import { DateField } from '@/ui/form/DateField';
+import { FieldPair } from '@/ui/form/FieldPair';
 import { buildTextSchema, choiceSchema, dateSchema } from '@/ui/form/schemas';
 import { TextField } from '@/ui/form/TextField';
-import { spacing } from '@/ui/theme';
 
 import { listAuthorityOptions } from './AuthorityBadge';
 
@@ -123,23 +122,13 @@ export function ReportForm({ initialForm, initialPeriod }: { initialForm?: strin
           label={t('reports.fields.authority')}
           options={listAuthorityOptions()}
         />
-        <View style={styles.period}>
-          <View style={styles.suffix}>
-            <SelectField form={form} name="suffix" label={t('reports.fields.period')} options={suffixOptions} />
-          </View>
-          <View style={styles.year}>
-            <SelectField form={form} name="year" label={t('reports.fields.year')} options={yearOptions} />
-          </View>
-        </View>
+        <FieldPair>
+          <SelectField form={form} name="suffix" label={t('reports.fields.period')} options={suffixOptions} />
+          <SelectField form={form} name="year" label={t('reports.fields.year')} options={yearOptions} />
+        </FieldPair>
         <DateField form={form} name="filedAt" label={t('reports.fields.filedAt')} maxDate={today} />
         <FileField form={form} name="file" label={t('reports.fields.file')} progress={upload.progress} />
       </Card>
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  period: { flexDirection: 'row', gap: spacing.sm },
-  suffix: { flex: 4 },
-  year: { flex: 3 },
-});

@@ -4,7 +4,7 @@ import { MediaThumbnail } from '@/components/files/MediaThumbnail';
 import type { ReportResponse } from '@/generated';
 import { formatDayAndMonth, joinParts } from '@/i18n/format';
 import { formatReportPeriod } from '@/i18n/reportPeriods';
-import { Row } from '@/ui/Row';
+import { StatusRow } from '@/ui/StatusRow';
 
 import { AuthorityBadge } from './AuthorityBadge';
 import { useOpenReport } from './useOpenReport';
@@ -13,14 +13,14 @@ export function ReportRow({ report }: { report: ReportResponse }) {
   const { t } = useTranslation();
   const openReport = useOpenReport(report);
   return (
-    <Row
+    <StatusRow
       leading={report.media && <MediaThumbnail media={report.media} />}
       title={report.title}
       subtitle={joinParts(
         formatReportPeriod(report.period),
         t('reports.filedOnDay', { day: formatDayAndMonth(report.filedAt) }),
       )}
-      trailing={<AuthorityBadge authority={report.authority} />}
+      badge={<AuthorityBadge authority={report.authority} />}
       onPress={openReport}
     />
   );

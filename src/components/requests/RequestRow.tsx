@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { DocumentRequestResponse } from '@/generated';
 import { joinParts } from '@/i18n/format';
 import { IconButton } from '@/ui/IconButton';
-import { Row } from '@/ui/Row';
+import { StatusRow } from '@/ui/StatusRow';
 import { MIN_TARGET_SIZE } from '@/ui/theme';
 
 import { describeRequest, describeReturn } from './describeRequest';
@@ -20,11 +20,12 @@ export function RequestRow({ request }: { request: DocumentRequestResponse }) {
   const subtitle = joinParts(describeRequest(request), isOverdue && canAnswer && t('requests.statuses.overdue'));
   return (
     <View style={styles.container}>
-      <Row
+      <StatusRow
         title={request.title}
         subtitle={status === 'returned' ? describeReturn(request.returnReason) : subtitle}
         subtitleColor={status === 'returned' || isOverdue ? 'error' : undefined}
-        trailing={canAnswer ? <View style={styles.cameraSpacer} /> : <RequestBadge status={status} />}
+        trailing={canAnswer && <View style={styles.cameraSpacer} />}
+        badge={!canAnswer && <RequestBadge status={status} />}
         onPress={openRequest}
       />
       {/* Beside the row, because a screen reader cannot reach a button inside another. */}

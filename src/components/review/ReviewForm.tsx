@@ -17,6 +17,7 @@ import { ChipRow } from '@/ui/Chip';
 import { RadioChips } from '@/ui/ChipGroup';
 import { showSuccess } from '@/ui/feedback';
 import { DateField } from '@/ui/form/DateField';
+import { FieldPair } from '@/ui/form/FieldPair';
 import { buildOptionalTextSchema, convertEmptyToNull, dateSchema, optionalAmountSchema } from '@/ui/form/schemas';
 import { useSubmit } from '@/ui/form/SubmitButton';
 import { TextField } from '@/ui/form/TextField';
@@ -87,14 +88,10 @@ export function ReviewForm({ attachment, onDone }: { attachment: AttachmentRespo
           nextName="amountKopecks"
           label={t('documents.fields.counterparty')}
         />
-        <View style={styles.line}>
-          <View style={styles.half}>
-            <TextField form={form} name="amountKopecks" inputMode="decimal" label={t('documents.fields.amount')} />
-          </View>
-          <View style={styles.half}>
-            <DateField form={form} name="documentDate" label={t('documents.fields.documentDate')} />
-          </View>
-        </View>
+        <FieldPair minFieldWidth={136}>
+          <TextField form={form} name="amountKopecks" inputMode="decimal" label={t('documents.fields.amount')} />
+          <DateField form={form} name="documentDate" label={t('documents.fields.documentDate')} />
+        </FieldPair>
       </ScrollView>
       <ActionBar>
         {errors.root?.message ? <Banner tone="error" text={errors.root.message} /> : null}

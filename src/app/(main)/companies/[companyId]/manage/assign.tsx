@@ -30,7 +30,7 @@ export default function AssignRoleScreen() {
           <StaffRow
             member={member}
             disabled={isPending || member.id === holderId}
-            trailing={member.id === holderId && <Badge label={t('members.team.current')} />}
+            badge={member.id === holderId && <Badge label={t('members.team.current')} />}
             onPress={() =>
               createMembership({ userId: member.id, role, isSubstitute }, { onSuccess: goBack, onError: showError })
             }
