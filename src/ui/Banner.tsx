@@ -45,6 +45,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   fullWidth: { paddingVertical: spacing.sm, borderRadius: 0 },
-  content: { flex: 1, gap: spacing.xs },
+  content: { flex: 1, justifyContent: 'center', gap: spacing.xs },
   title: { fontFamily: fontFamilies.bold },
 });

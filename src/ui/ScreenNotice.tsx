@@ -18,7 +18,7 @@ export interface ScreenNoticeProps {
 export function ScreenNotice({ icon, tone, title, hint, action }: ScreenNoticeProps) {
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.notice}>
-      <IconBox icon={icon} tone={tone} size={88} />
+      <IconBox icon={icon} tone={tone} size={88} background="surface" />
       <Text role="heading" variant="sheetTitle" align="center">
         {title}
       </Text>

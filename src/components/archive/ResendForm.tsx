@@ -9,8 +9,10 @@ import { getResendPath } from '@/domain/paths';
 import type { AttachmentResponse } from '@/generated';
 import { useSendMessage } from '@/state/chat/hooks';
 import { Banner } from '@/ui/Banner';
-import { Card } from '@/ui/Card';
+import { Card, RowCard } from '@/ui/Card';
 import { playTapHaptic } from '@/ui/feedback';
+
+import { FileRow } from '../files/FileRow';
 
 /** Collects the pages that replace a returned document. Several photos become one PDF. */
 export function ResendForm({ attachment }: { attachment: AttachmentResponse }) {
@@ -29,13 +31,15 @@ export function ResendForm({ attachment }: { attachment: AttachmentResponse }) {
   return (
     <FormScreen
       title={t('documents.resend.title')}
-      subtitle={attachment.fileName}
       offlineText={t('requests.answer.offline')}
       form={form}
       submitLabel={t('documents.resend.submit')}
       isSubmitDisabled={files.length === 0}
       onSubmit={sendFiles}
     >
+      <RowCard>
+        <FileRow media={attachment} />
+      </RowCard>
       {returnReason !== null && (
         <Banner tone="error" text={t('documents.returnedWithReason', { reason: returnReason })} />
       )}

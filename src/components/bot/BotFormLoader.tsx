@@ -26,7 +26,7 @@ export function BotFormLoader({ type, Form }: { type: BotJobType; Form: Componen
 
   if (company.state !== 'active') {
     return (
-      <Screen title={title}>
+      <Screen title={title} subtitle={company.name}>
         <ScreenNotice
           icon="bot"
           tone="neutral"
@@ -38,7 +38,7 @@ export function BotFormLoader({ type, Form }: { type: BotJobType; Form: Componen
   }
   if (query.data?.length === 0) {
     return (
-      <Screen title={title}>
+      <Screen title={title} subtitle={company.name}>
         <ScreenNotice
           icon="addPerson"
           title={t('bot.noEmployees.title')}
@@ -49,7 +49,7 @@ export function BotFormLoader({ type, Form }: { type: BotJobType; Form: Componen
     );
   }
   return (
-    <QueryScreen title={title} query={query}>
+    <QueryScreen title={title} subtitle={company.name} query={query}>
       {(employees) => (
         <Form
           employees={employees}

@@ -54,6 +54,7 @@ export function BotJobForm<Values extends FieldValues>({ type, form, schema, chi
   return (
     <FormScreen
       title={t(`bot.types.${type}.title`)}
+      subtitle={company.name}
       form={form}
       onSubmit={submitJob}
       submitLabel={t('bot.submit')}

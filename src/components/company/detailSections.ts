@@ -1,3 +1,4 @@
+import { formatAccount } from '@/domain/bankDetails';
 import type { CompanyResponse } from '@/generated';
 import { i18n } from '@/i18n';
 
@@ -16,6 +17,8 @@ export function listDetailSections(company: CompanyResponse): DetailSection[] {
     industry: i18n.t(`company.industries.${company.industry}`),
     taxRegime: company.taxRegime && i18n.t(`company.taxRegimes.${company.taxRegime}`),
     timeZone: formatTimeZone(company.timeZone),
+    bankAccount: company.bankAccount && formatAccount(company.bankAccount),
+    bankCorrespondentAccount: company.bankCorrespondentAccount && formatAccount(company.bankCorrespondentAccount),
   };
   const buildSection = (title: string, names: (keyof DetailsValues)[]): DetailSection => ({
     title,

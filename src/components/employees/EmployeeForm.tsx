@@ -25,7 +25,8 @@ import { PriorWorkSection } from './PriorWorkSection';
 /** Edits `employee`, or adds a new one. */
 export function EmployeeForm({ employee }: { employee?: EmployeeResponse }) {
   const { t } = useTranslation();
-  const today = getToday(useCurrentCompany().timeZone);
+  const company = useCurrentCompany();
+  const today = getToday(company.timeZone);
   const saving = useSaveEmployee(employee?.id);
   const [arePayrollDetailsShown, setArePayrollDetailsShown] = useState(employee !== undefined);
   const form = useForm({
@@ -44,6 +45,7 @@ export function EmployeeForm({ employee }: { employee?: EmployeeResponse }) {
   return (
     <FormScreen
       title={t(employee ? 'employees.edit' : 'employees.newTitle')}
+      subtitle={company.name}
       form={form}
       onSubmit={saveEmployee}
       submitLabel={t('common.save')}

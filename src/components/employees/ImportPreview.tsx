@@ -23,9 +23,11 @@ export function ImportPreview({ result: { rows, errors } }: { result: PayrollImp
       />
     );
   }
+  const hasBonus = rows.some(({ entry }) => entry.paymentType === 'bonus');
   const items = rows.map((row) => ({ ...row, id: String(row.rowNumber) }));
   return (
     <CardList
+      header={hasBonus && <Banner text={t('employees.import.bonusHint')} />}
       items={items.sort((first, second) => first.entry.accrualMonth.localeCompare(second.entry.accrualMonth))}
       getSectionTitle={({ entry }) => formatMonth(entry.accrualMonth)}
       renderItem={({ entry, isReplacement }) => (

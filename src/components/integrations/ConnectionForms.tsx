@@ -14,7 +14,10 @@ import { Banner } from '@/ui/Banner';
 import { Card } from '@/ui/Card';
 import { buildTextSchema } from '@/ui/form/schemas';
 import { TextField } from '@/ui/form/TextField';
+import { IconBox } from '@/ui/IconBox';
 import { Text } from '@/ui/Text';
+
+import { SYSTEM_STYLES } from './systems';
 
 const VERBATIM_INPUT = { autoCapitalize: 'none', autoCorrect: false, autoComplete: 'off' } as const;
 
@@ -97,6 +100,7 @@ function ConnectionScreen<Values extends FieldValues, Output extends ConnectionR
       }}
     >
       <Card>
+        <IconBox {...SYSTEM_STYLES[system]} size={56} />
         <Text>{t(`integrations.form.instructions.${system}`, { inn: company.inn })}</Text>
         {children}
       </Card>

@@ -11,13 +11,22 @@ export interface ChatTargetProps {
   chatCompanyId?: string;
 }
 
-export function ArticleRow({ article, chatCompanyId }: ChatTargetProps & { article: ArticleResponse }) {
+interface ArticleRowProps extends ChatTargetProps {
+  article: ArticleResponse;
+  /** Shows the date of the last update instead of the category, which the screen already names. */
+  isInCategory?: boolean;
+}
+
+export function ArticleRow({ article, isInCategory, chatCompanyId }: ArticleRowProps) {
   const { t } = useTranslation();
+  const caption = isInCategory
+    ? t('knowledge.updated', { updatedAt: article.updatedAt })
+    : t(`knowledge.categories.${article.category}`);
   const readingTime = t('knowledge.readingTime', { minutes: estimateReadingMinutes(article) });
   return (
     <Row
       title={article.title}
-      subtitle={joinParts(t(`knowledge.categories.${article.category}`), readingTime)}
+      subtitle={joinParts(caption, readingTime)}
       hasChevron
       onPress={() => router.push({ pathname: `/articles/${article.id}`, params: { chatCompanyId } })}
     />

@@ -1,15 +1,18 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import { useProfile, useUpdateProfile } from '@/state/profile';
 import { Card } from '@/ui/Card';
 import { buildTextSchema } from '@/ui/form/schemas';
 import { TextField } from '@/ui/form/TextField';
+import { spacing } from '@/ui/theme';
 
 import { FormScreen } from '../common/FormScreen';
 import type { ScreenProps } from '../common/Screen';
+import { UserAvatar } from '../common/UserAvatar';
 
 const schema = z.object({ displayName: buildTextSchema() });
 
@@ -20,12 +23,16 @@ interface NameFormProps extends ScreenProps {
 
 export function NameForm({ onSaved, ...screenProps }: NameFormProps) {
   const { t } = useTranslation();
-  const { displayName } = useProfile();
+  const profile = useProfile();
   const { mutateAsync: updateProfile } = useUpdateProfile();
-  const form = useForm({ resolver: zodResolver(schema), defaultValues: { displayName } });
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: { displayName: profile.displayName } });
+  const typedName = useWatch({ control: form.control, name: 'displayName' });
   return (
     <FormScreen {...screenProps} form={form} onSubmit={(values) => updateProfile(values).then(onSaved)}>
       <Card>
+        <View style={styles.avatar}>
+          <UserAvatar user={{ ...profile, displayName: typedName }} tone="info" size={88} />
+        </View>
         <TextField
           form={form}
           name="displayName"
@@ -39,3 +46,5 @@ export function NameForm({ onSaved, ...screenProps }: NameFormProps) {
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({ avatar: { alignItems: 'center', paddingTop: spacing.sm } });

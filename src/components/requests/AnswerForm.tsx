@@ -11,6 +11,7 @@ import { getRequestPath } from '@/domain/paths';
 import type { DocumentRequestDetails } from '@/generated';
 import { useIsOnline } from '@/net/connectivity';
 import { useSendMessage } from '@/state/chat/hooks';
+import { useCurrentCompany } from '@/state/companies';
 import { Card } from '@/ui/Card';
 import { showSuccess } from '@/ui/feedback';
 import { buildOptionalTextSchema } from '@/ui/form/schemas';
@@ -31,6 +32,7 @@ const answerSchema = z.object({
 export function AnswerForm({ request }: { request: DocumentRequestDetails }) {
   const { t } = useTranslation();
   const { source } = useLocalSearchParams<{ source?: FileSource }>();
+  const company = useCurrentCompany();
   const isOnline = useIsOnline();
   const sendMessage = useSendMessage();
   const form = useForm({
@@ -49,6 +51,7 @@ export function AnswerForm({ request }: { request: DocumentRequestDetails }) {
   return (
     <FormScreen
       title={t('requests.request')}
+      subtitle={company.name}
       offlineText={t('requests.answer.offline')}
       form={form}
       submitLabel={t('requests.answer.submit')}

@@ -26,7 +26,8 @@ interface RequestDetailsProps {
 /** The screen of a loaded request: the answer form while this user has to answer, otherwise its state and files. */
 export function RequestDetails({ request, onRefresh }: RequestDetailsProps) {
   const { t } = useTranslation();
-  const isTeam = hasPermission(useCurrentCompany(), 'team');
+  const company = useCurrentCompany();
+  const isTeam = hasPermission(company, 'team');
   const { status, canAnswer } = useRequestStatus(request);
   // The form stays once shown, so that a change of the request does not discard the photos in it.
   const [hasForm, setHasForm] = useState(canAnswer);
@@ -34,7 +35,7 @@ export function RequestDetails({ request, onRefresh }: RequestDetailsProps) {
 
   if (hasForm) return <AnswerForm request={request} />;
   return (
-    <Screen title={t('requests.request')}>
+    <Screen title={t('requests.request')} subtitle={company.name}>
       <ScrollContent onRefresh={onRefresh}>
         <RequestSummary request={request} />
         {status === 'queued' && <Banner icon="clock" text={t('requests.queuedHint')} />}

@@ -18,11 +18,13 @@ export function RequestRow({ request }: { request: DocumentRequestResponse }) {
   const openRequest = useOpenRequest(request);
   const isOverdue = status === 'overdue';
   const subtitle = joinParts(describeRequest(request), isOverdue && canAnswer && t('requests.statuses.overdue'));
+  // A row with a badge already says that the document was returned.
+  const returnText = canAnswer ? describeReturn(request.returnReason) : (request.returnReason ?? '');
   return (
     <View style={styles.container}>
       <StatusRow
         title={request.title}
-        subtitle={status === 'returned' ? describeReturn(request.returnReason) : subtitle}
+        subtitle={status === 'returned' ? returnText : subtitle}
         subtitleColor={status === 'returned' || isOverdue ? 'error' : undefined}
         trailing={canAnswer && <View style={styles.cameraSpacer} />}
         badge={!canAnswer && <RequestBadge status={status} />}

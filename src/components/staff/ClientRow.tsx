@@ -32,12 +32,22 @@ export function ClientRow({ company }: { company: CompanyListItem }) {
     >
       <Avatar name={company.name} />
       <View style={styles.texts}>
-        <Text variant="row" numberOfLines={2}>
-          {company.name}
-        </Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={1}>
-          {getPreview(company, user.id)}
-        </Text>
+        <View style={styles.summary}>
+          <View style={styles.texts}>
+            <Text variant="row" numberOfLines={2}>
+              {company.name}
+            </Text>
+            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+              {getPreview(company, user.id)}
+            </Text>
+          </View>
+          <View style={styles.status}>
+            <Text variant="caption" color="textSecondary">
+              {dayjs().isSame(activityTime, 'day') ? formatTime(activityTime) : formatDay(activityTime)}
+            </Text>
+            <CountBadge count={company.unreadCount} />
+          </View>
+        </View>
         <BadgeRow>
           {needsTeam && <Badge tone="violet" label={t('staff.clients.needsTeam')} />}
           {company.state === 'suspended' && <Badge label={t('staff.clients.suspended')} />}
@@ -47,12 +57,6 @@ export function ClientRow({ company }: { company: CompanyListItem }) {
             <Badge tone="info" label={t('staff.clients.tasks', { count: company.openTaskCount })} />
           )}
         </BadgeRow>
-      </View>
-      <View style={styles.status}>
-        <Text variant="caption" color="textSecondary">
-          {dayjs().isSame(activityTime, 'day') ? formatTime(activityTime) : formatDay(activityTime)}
-        </Text>
-        <CountBadge count={company.unreadCount} />
       </View>
     </Touchable>
   );
@@ -80,5 +84,6 @@ const styles = StyleSheet.create({
     paddingVertical: 14,
   },
   texts: { flex: 1, gap: spacing.xxs },
-  status: { alignItems: 'flex-end', gap: spacing.xs },
+  summary: { flexDirection: 'row', gap: spacing.sm },
+  status: { alignItems: 'flex-end', gap: spacing.xxs },
 });

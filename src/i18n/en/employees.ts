@@ -118,7 +118,8 @@ export const employees = {
     title: 'Import from Excel',
     startTitle: 'Choose an XLSX file',
     startHint:
-      'One row for each payment of this employee: month, type, payment date and gross amount. You will check the rows before they are saved. Bonuses are imported as monthly and for the time worked; open one afterwards to change that.',
+      'One row for each payment of this employee: month, type, payment date and gross amount. You will check the rows before they are saved.',
+    bonusHint: 'Bonuses are imported as monthly and for the time worked; open one afterwards to change that.',
     choose: 'Choose a file',
     chooseAnother: 'Choose another file',
     template: 'Get the template',

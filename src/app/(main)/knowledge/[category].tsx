@@ -25,7 +25,7 @@ export default function CategoryScreen() {
     return (
       <CardList
         items={items}
-        renderItem={(article) => <ArticleRow article={article} chatCompanyId={chatCompanyId} />}
+        renderItem={(article) => <ArticleRow article={article} isInCategory chatCompanyId={chatCompanyId} />}
         onRefresh={articlesQuery.refetch}
       />
     );

@@ -8,9 +8,10 @@ import { NOTIFICATION_KINDS, STAFF_NOTIFICATION_KINDS } from '@/domain/notificat
 import { usePushPermission } from '@/state/notifications/permission';
 import { useNotificationSettings } from '@/state/notifications/settings';
 import { useProfile } from '@/state/profile';
-import { Banner } from '@/ui/Banner';
 import { RowCard } from '@/ui/Card';
 import { ScrollContent } from '@/ui/ScrollContent';
+import { Text } from '@/ui/Text';
+import { spacing } from '@/ui/theme';
 
 export default function NotificationSettingsScreen() {
   const { t } = useTranslation();
@@ -28,7 +29,9 @@ export default function NotificationSettingsScreen() {
                 <NotificationSwitch key={kind} kind={kind} isEnabled={!mutedKinds.includes(kind)} />
               ))}
             </RowCard>
-            <Banner text={t(staff ? 'notifications.staffDeliveryHint' : 'notifications.clientDeliveryHint')} />
+            <Text variant="caption" color="textSecondary" style={{ paddingHorizontal: spacing.lg }}>
+              {t(staff ? 'notifications.staffDeliveryHint' : 'notifications.clientDeliveryHint')}
+            </Text>
           </ScrollContent>
         )}
       </QueryView>

@@ -25,7 +25,7 @@ export default function IdentifierScreen() {
     : t('profile.addIdentifierHint');
 
   return (
-    <Screen title={t(`signIn.kinds.${kind}`)}>
+    <Screen title={t(`signIn.kinds.${kind}`)} offlineText={t('common.offlineForm')}>
       <KeyboardAwareScrollView
         bottomOffset={KEYBOARD_OFFSET}
         keyboardShouldPersistTaps="handled"

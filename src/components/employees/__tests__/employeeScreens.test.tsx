@@ -131,6 +131,12 @@ test('imports a workbook after its preview is confirmed', async () => {
   expect(httpMock.history.post.map(({ url }) => url?.split('?')[1])).toEqual(['isPreview=true', 'isPreview=false']);
 });
 
+test('explains how a bonus is imported when the workbook has one', async () => {
+  const entry = buildPayrollEntry({ paymentType: 'bonus' });
+  await chooseWorkbook({ rows: [{ rowNumber: 2, entry, isReplacement: false }] });
+  expect(await screen.findByText(/Bonuses are imported as monthly/)).toBeOnTheScreen();
+});
+
 test('names the wrong row of a workbook and offers no import', async () => {
   await chooseWorkbook({ errors: [{ rowNumber: 7, code: 'value_missing', values: { column: 'D' } }] });
   expect(await screen.findByText('Row 7')).toBeOnTheScreen();

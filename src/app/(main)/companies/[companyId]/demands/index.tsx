@@ -14,20 +14,26 @@ export default function DemandsScreen() {
   const { t } = useTranslation();
   const company = useCurrentCompany();
   const demandsQuery = useDemands(company.id);
-  const openForm = () => router.push(getCreatePath(company.id, 'demands'));
+  const createAction = hasPermission(company, 'team')
+    ? { label: t('demands.newTitle'), onPress: () => router.push(getCreatePath(company.id, 'demands')) }
+    : undefined;
   return (
     <Screen
       title={t('demands.listTitle')}
       subtitle={company.name}
-      actions={
-        hasPermission(company, 'team') && <HeaderButton icon="add" label={t('demands.newTitle')} onPress={openForm} />
-      }
+      actions={createAction && <HeaderButton icon="add" {...createAction} />}
     >
       <PagedList
         query={demandsQuery}
         renderItem={(demand) => <DemandCard isListRow demand={demand} />}
         getSectionTitle={({ state }) => t(state === 'closed' ? 'demands.closedSection' : 'demands.openSection')}
-        empty={{ icon: 'demand', tone: 'success', title: t('demands.emptyTitle'), hint: t('demands.emptyHint') }}
+        empty={{
+          icon: 'demand',
+          tone: 'success',
+          title: t('demands.emptyTitle'),
+          hint: t('demands.emptyHint'),
+          action: createAction,
+        }}
       />
     </Screen>
   );

@@ -26,16 +26,19 @@ export default function AssignRoleScreen() {
       subtitle={company.name}
     >
       <StaffList
-        renderItem={(member) => (
-          <StaffRow
-            member={member}
-            disabled={isPending || member.id === holderId}
-            badge={member.id === holderId && <Badge label={t('members.team.current')} />}
-            onPress={() =>
-              createMembership({ userId: member.id, role, isSubstitute }, { onSuccess: goBack, onError: showError })
-            }
-          />
-        )}
+        renderItem={(member) =>
+          member.id === holderId ? (
+            <StaffRow member={member} badge={<Badge tone="success" label={t('members.team.current')} />} />
+          ) : (
+            <StaffRow
+              member={member}
+              disabled={isPending}
+              onPress={() =>
+                createMembership({ userId: member.id, role, isSubstitute }, { onSuccess: goBack, onError: showError })
+              }
+            />
+          )
+        }
       />
     </Screen>
   );

@@ -10,9 +10,10 @@ import { DetailsSkeleton } from '@/ui/ScreenSkeletons';
 export default function RequestScreen() {
   const { t } = useTranslation();
   const { requestId } = useLocalSearchParams<{ requestId: string }>();
-  const query = useDocumentRequest(useCurrentCompany().id, requestId);
+  const company = useCurrentCompany();
+  const query = useDocumentRequest(company.id, requestId);
   return (
-    <QueryScreen title={t('requests.request')} query={query} skeleton={<DetailsSkeleton />}>
+    <QueryScreen title={t('requests.request')} subtitle={company.name} query={query} skeleton={<DetailsSkeleton />}>
       {(request) => <RequestDetails request={request} onRefresh={query.refetch} />}
     </QueryScreen>
   );

@@ -29,7 +29,7 @@ function WorkbookImport({ employee }: EmployeeProps) {
   const rowCount = preview.data?.rows.length ?? 0;
 
   const templateAction = {
-    variant: 'secondary',
+    variant: 'plain',
     icon: 'download',
     label: t('employees.import.template'),
     isLoading: template.isPending,

@@ -7,6 +7,7 @@ import { AbsenceCard } from '@/components/employees/AbsenceCard';
 import { EmployeeLoader, type EmployeeProps } from '@/components/employees/EmployeeLoader';
 import { EmployeeSummary } from '@/components/employees/EmployeeSummary';
 import { getEmployeePath } from '@/domain/payroll';
+import { useCurrentCompany } from '@/state/companies';
 import { useRefreshPayroll } from '@/state/payroll/cache';
 import { useArchiveEmployee, useRestoreEmployee } from '@/state/payroll/employees';
 import { RowCard } from '@/ui/Card';
@@ -29,6 +30,7 @@ export default function EmployeeScreen() {
 
 function EmployeeDetails({ employee }: EmployeeProps) {
   const { t } = useTranslation();
+  const company = useCurrentCompany();
   const botSheet = useSheet();
   const deleteSheet = useSheet();
   const archiving = useArchiveEmployee();
@@ -37,7 +39,7 @@ function EmployeeDetails({ employee }: EmployeeProps) {
   const path = getEmployeePath(employee);
 
   return (
-    <Screen title={t('employees.employee')}>
+    <Screen title={t('employees.employee')} subtitle={company.name}>
       <ScrollContent onRefresh={refreshPayroll}>
         <EmployeeSummary employee={employee} />
         <RowCard>
