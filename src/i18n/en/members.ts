@@ -23,7 +23,7 @@ export const members = {
   removeTitle: 'Remove access?',
   removeHint: '{{name}} loses this role at once. Their messages and documents stay.',
   removeSelfHint: 'You lose this role in the company at once.',
-  signInHint: 'Ask the person to install Ajour and sign in with it.',
+  signInHint: 'Ask the person to install Ajour and sign in with these details.',
   users: {
     title: 'Users with access',
     rights: 'Who can do what',

@@ -25,7 +25,7 @@ export const profile = {
   },
   devices: {
     title: 'Devices',
-    hint: 'You are signed in on these devices. Sign out any that is lost or not yours.',
+    hint: 'You are signed in on these devices. Sign out of any that are lost or not yours.',
     unknown: 'Unknown device',
     current: 'This device',
     signedIn: 'Signed in {{date}}, {{time}}',

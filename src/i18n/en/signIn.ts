@@ -1,7 +1,7 @@
 export const signIn = {
   slogan: 'Your books,\nall in order',
   features: {
-    documents: { title: 'Snap a document', hint: 'Your accountant has it at once' },
+    documents: { title: 'Snap a document', hint: 'We receive it at once' },
     payments: { title: 'Approve a payment', hint: 'We have prepared it for you' },
     reports: { title: 'Leave the rest to us', hint: 'Reports, payroll and taxes' },
   },

@@ -1,6 +1,6 @@
 export const files = {
   attachTitle: 'Прикрепить документ',
-  limits: 'JPEG, PNG, HEIC или PDF, каждый до 20 МБ',
+  limits: 'JPEG, PNG, HEIC или PDF, каждый до\u00a020\u00a0МБ',
   sources: { camera: 'Камера', gallery: 'Галерея', files: 'Файлы' },
   chooseFile: 'Выбрать файл',
   remove: 'Убрать файл',

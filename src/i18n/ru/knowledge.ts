@@ -28,7 +28,7 @@ export const knowledge = {
       section: 'На русском',
       title: 'Заголовок',
       body: 'Текст',
-      hint: 'Markdown: ## заголовок, **жирный**, -\u00a0список, | таблица |',
+      hint: 'Markdown: ## заголовок, **жирный**,\n- список, | таблица |',
     },
     english: {
       section: 'На английском',

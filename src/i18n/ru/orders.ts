@@ -115,7 +115,7 @@ export const orders = {
     payee: 'Получатель',
     payment: 'Платёж',
     optional: 'Необязательно',
-    earlierPayees: 'Уже платили',
+    earlierPayees: 'Кому платили',
     searchPayees: 'Название или ИНН',
     noPayees: 'Получатель появится здесь после первого согласованного платежа.',
     singleTax: 'Налоги (ЕНП)',

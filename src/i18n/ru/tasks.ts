@@ -4,7 +4,7 @@ export const tasks = {
   allClients: 'Все ваши клиенты',
   deadlines: 'Сроки',
   filters: { mine: 'Мои', all: 'Все', open: 'В работе', done: 'Выполнены' },
-  urgency: { overdue: 'Просрочены', today: 'Сегодня', upcoming: 'Впереди', undated: 'Без срока', done: 'Выполнены' },
+  urgency: { overdue: 'Просрочены', today: 'Сегодня', upcoming: 'Предстоят', undated: 'Без срока', done: 'Выполнены' },
   due: 'До {{date}}',
   closedBy: 'Закрыта: {{name}}',
   assignee: 'Кому поручена',
