@@ -6,19 +6,27 @@ import { replaceWithExtreme } from './sampleData';
 /** The requests of the layouts, which must succeed before any screen renders. */
 const LAYOUT_PATH = /^\/(health|me|me\/access|companies\/[^/]+)$/;
 
+// A downloaded image is stored before it is shown, with no request and no change in the DOM meanwhile.
+const DOWNLOAD_STORAGE_MS = 300;
+
 /** Controls the API responses that one page receives, and counts the requests in flight. */
 export class ApiInterceptor {
   private readonly openRequests = new Set<Request>();
   private heldRoutes: Route[] = [];
   private isFailing = false;
+  private lastImageTime = 0;
 
   constructor(private readonly page: Page) {
     page.on('request', (request) => this.openRequests.add(request));
     page.on('requestfinished', (request) => this.openRequests.delete(request));
+    page.on('response', (response) => {
+      if (response.headers()['content-type']?.startsWith('image/')) this.lastImageTime = Date.now();
+    });
     page.on('requestfailed', (request) => this.openRequests.delete(request));
   }
 
   get isIdle(): boolean {
+    if (Date.now() - this.lastImageTime < DOWNLOAD_STORAGE_MS) return false;
     return [...this.openRequests].every((request) => !request.url().startsWith(API_URL));
   }
 

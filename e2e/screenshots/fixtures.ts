@@ -30,7 +30,6 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures, { workerPage: Page; emptyCompany: EmptyCompany }>({
-  // One company per test would fill the manager's lists.
   emptyCompany: [
     async ({ workerPage }, provide) => {
       const response = await workerPage.request.post(`${API_URL}/dev/companies`, { failOnStatusCode: true });
@@ -68,7 +67,7 @@ export const test = base.extend<Fixtures, { workerPage: Page; emptyCompany: Empt
       return { page, recorder: new ScreenRecorder(page, `screenshots/${project.name}/${fileName}`), loadScreen };
     });
     await page.unrouteAll({ behavior: 'ignoreErrors' });
-    for (const event of ['request', 'requestfinished', 'requestfailed']) page.removeAllListeners(event);
+    for (const event of ['request', 'response', 'requestfinished', 'requestfailed']) page.removeAllListeners(event);
     await page.context().setOffline(false);
     await page.goto(STATIC_PATH);
   },

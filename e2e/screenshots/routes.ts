@@ -161,3 +161,44 @@ export const ROUTES: RouteEntry[] = [
   { route: '/staff/members', login: 'manager', ...QUERY },
   { route: '/staff/members/new', login: 'manager', ...FORM },
 ];
+
+/** For each role, routes that show it the not-permitted state. */
+export const FORBIDDEN_ROUTES: { login: Role; routes: string[] }[] = [
+  {
+    login: 'employee',
+    routes: [
+      `${COMPANY}/activity`,
+      `${COMPANY}/bot/vacation`,
+      `${COMPANY}/calendar`,
+      `${COMPANY}/demands`,
+      `${COMPANY}/details/edit`,
+      `${COMPANY}/employees`,
+      `${COMPANY}/export`,
+      `${COMPANY}/integrations`,
+      `${COMPANY}/integrations/[system]/documents`,
+      `${COMPANY}/statements`,
+      `${COMPANY}/users`,
+      `${COMPANY}/users/invite`,
+    ],
+  },
+  {
+    login: 'owner',
+    routes: [
+      `${COMPANY}/demands/new`,
+      `${COMPANY}/notes`,
+      `${COMPANY}/orders/new`,
+      `${COMPANY}/reports/new`,
+      `${COMPANY}/requests/new`,
+    ],
+  },
+  {
+    login: 'primary',
+    routes: [
+      '/articles/new',
+      '/articles/[articleId]/edit',
+      `${COMPANY}/manage`,
+      `${COMPANY}/manage/plan`,
+      '/staff/members',
+    ],
+  },
+];

@@ -7,7 +7,7 @@ import * as en from '@/i18n/en';
 import * as ru from '@/i18n/ru';
 
 import { test } from './fixtures';
-import { ROUTES } from './routes';
+import { FORBIDDEN_ROUTES, ROUTES } from './routes';
 import type { ScreenRecorder } from './ScreenRecorder';
 
 function getTexts(): typeof en {
@@ -69,7 +69,8 @@ for (const entry of ROUTES) {
   });
 
   if (empty) {
-    test(`${route} without data`, async ({ prepareScreen, emptyCompany }) => {
+    const tag = empty === 'newCompany' ? ['@newCompany'] : [];
+    test(`${route} without data`, { tag }, async ({ prepareScreen, emptyCompany }) => {
       const newAccount = { identifier: emptyCompany.identifiers[entry.login as Role], companyId: emptyCompany.id };
       const { recorder, loadScreen } = await prepareScreen(entry, empty === 'newCompany' ? newAccount : undefined);
       if (empty !== 'newCompany') await recorder.api.serveEmptyPages(empty);
@@ -87,3 +88,21 @@ for (const entry of ROUTES) {
     });
   }
 }
+
+for (const { login, routes } of FORBIDDEN_ROUTES) {
+  for (const route of routes) {
+    test(`${route} without permission`, async ({ prepareScreen }) => {
+      const { page, recorder, loadScreen } = await prepareScreen({ route, login });
+      await loadScreen();
+      await expect(page.getByRole('heading', { name: getTexts().common.noAccess })).toBeVisible();
+      await captureLoadedState(recorder, 'forbidden');
+    });
+  }
+}
+
+test('/staff/clients redirects a client to their chat', async ({ prepareScreen }) => {
+  const { page, recorder, loadScreen } = await prepareScreen({ route: '/staff/clients', login: 'employee' });
+  await loadScreen();
+  await expect(page).toHaveURL(/\/chat$/);
+  await captureLoadedState(recorder, 'forbidden');
+});

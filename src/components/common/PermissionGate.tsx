@@ -12,7 +12,7 @@ interface PermissionGateProps {
   permission: Exclude<Permission, 'member'>;
 }
 
-/** Replaces a whole screen with the not-permitted state, for a form that has no query which would fail with 403. */
+/** Replaces a whole screen with the not-permitted state, where a 403 response would leave its controls visible. */
 export function PermissionGate({ permission, children }: PropsWithChildren<PermissionGateProps>): ReactNode {
   const { t } = useTranslation();
   const company = useCurrentCompany();

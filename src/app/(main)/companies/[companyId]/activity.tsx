@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActivityRow } from '@/components/activity/ActivityRow';
 import { PagedList } from '@/components/common/PagedList';
+import { PermissionGate } from '@/components/common/PermissionGate';
 import { Screen } from '@/components/common/Screen';
 import type { ActivityCategory } from '@/generated';
 import { formatDay } from '@/i18n/format';
@@ -22,24 +23,26 @@ export default function ActivityScreen() {
   const query = useActivity(useCurrentCompany().id, { category: selectedCategory, query: searchQuery || undefined });
 
   return (
-    <Screen title={t('activity.title')} subtitle={t('activity.subtitle')}>
-      <Toolbar>
-        <SearchField placeholder={t('activity.search')} onSearch={setSearchQuery} />
-        <ChipRow>
-          <RadioChips
-            options={CATEGORIES.map((value) => ({ value, label: t(`activity.categories.${value ?? 'all'}`) }))}
-            value={selectedCategory}
-            onChange={setSelectedCategory}
-          />
-        </ChipRow>
-      </Toolbar>
-      <PagedList
-        query={query}
-        getSectionTitle={(entry) => formatDay(entry.createdAt)}
-        renderItem={(entry) => <ActivityRow entry={entry} />}
-        isFiltered={searchQuery !== '' || selectedCategory !== undefined}
-        empty={{ icon: 'clock', title: t('activity.emptyTitle'), hint: t('activity.emptyHint') }}
-      />
-    </Screen>
+    <PermissionGate permission="confidential">
+      <Screen title={t('activity.title')} subtitle={t('activity.subtitle')}>
+        <Toolbar>
+          <SearchField placeholder={t('activity.search')} onSearch={setSearchQuery} />
+          <ChipRow>
+            <RadioChips
+              options={CATEGORIES.map((value) => ({ value, label: t(`activity.categories.${value ?? 'all'}`) }))}
+              value={selectedCategory}
+              onChange={setSelectedCategory}
+            />
+          </ChipRow>
+        </Toolbar>
+        <PagedList
+          query={query}
+          getSectionTitle={(entry) => formatDay(entry.createdAt)}
+          renderItem={(entry) => <ActivityRow entry={entry} />}
+          isFiltered={searchQuery !== '' || selectedCategory !== undefined}
+          empty={{ icon: 'clock', title: t('activity.emptyTitle'), hint: t('activity.emptyHint') }}
+        />
+      </Screen>
+    </PermissionGate>
   );
 }

@@ -1,6 +1,7 @@
 import { Redirect } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { PermissionGate } from '@/components/common/PermissionGate';
 import { Screen } from '@/components/common/Screen';
 import { SyncedDocumentList } from '@/components/integrations/SyncedDocumentList';
 import { useRouteSystem } from '@/components/integrations/systems';
@@ -13,11 +14,13 @@ export default function SyncedDocumentsScreen() {
   const system = useRouteSystem();
   if (!system) return <Redirect href="/" />;
   return (
-    <Screen
-      title={t('integrations.documents.title')}
-      subtitle={joinParts(t(`integrations.systems.${system}`), company.name)}
-    >
-      <SyncedDocumentList system={system} />
-    </Screen>
+    <PermissionGate permission="confidential">
+      <Screen
+        title={t('integrations.documents.title')}
+        subtitle={joinParts(t(`integrations.systems.${system}`), company.name)}
+      >
+        <SyncedDocumentList system={system} />
+      </Screen>
+    </PermissionGate>
   );
 }
