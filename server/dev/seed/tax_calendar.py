@@ -15,7 +15,13 @@ from ajour.domain.periods import get_period_end
 from ajour.domain.reports import ReportAuthority, ReportForm
 from ajour.domain.tax_calendar.deadlines import DeadlineState
 from ajour.file_formats.inspection import FileProperties, inspect_file
-from ajour.file_formats.pdf_layout import TITLE_STYLE, build_paragraph, render_pdf
+from ajour.file_formats.pdf_layout import (
+    TITLE_STYLE,
+    build_paragraph,
+    build_signature_line,
+    build_value_table,
+    render_pdf,
+)
 from ajour.gateways.worker_process import read_in_worker
 from dev.seed import reports
 from dev.seed.context import SeedContext
@@ -23,6 +29,12 @@ from dev.seed.context import SeedContext
 ACTIVATION_DAYS_AGO = 125
 FILING_MARGIN = timedelta(days=3)
 RECEIPT_TITLE = "Квитанция о приёме"
+RECEIPT_CHECKS = [
+    ("Электронная подпись отправителя", "Действительна"),
+    ("Доверенность представителя", "Действительна"),
+    ("Формат файла", "Без ошибок"),
+    ("Контрольные соотношения", "Выполнены"),
+]
 TITLES = reports.TITLES | {
     ReportForm.FINANCIAL_STATEMENTS: "Бухгалтерская отчётность",
     ReportForm.PAYROLL_TAX_NOTICE: "Уведомление по НДФЛ и взносам",
@@ -52,11 +64,20 @@ async def file_missing_reports(context: SeedContext, now: datetime) -> None:
         and get_period_end(entry.deadline.period) < context.today
     ]
     # One receipt serves as every report's file, because rendering dozens would slow the first start.
-    paragraphs = [build_paragraph(RECEIPT_TITLE, TITLE_STYLE), build_paragraph("Отчёт принят без замечаний.")]
-    receipt = render_pdf(RECEIPT_TITLE, paragraphs)
+    receipt = render_receipt()
     properties = await read_in_worker(inspect_file, BytesIO(receipt))
     for entry in overdue_entries[:-1] + early_entries[:1]:
         await file_report(context, company_keys[entry.company.id], entry, receipt, properties)
+
+
+def render_receipt() -> bytes:
+    flowables = [
+        build_paragraph(RECEIPT_TITLE, TITLE_STYLE),
+        build_paragraph("Отчёт передан по телекоммуникационным каналам связи и принят без замечаний."),
+        build_value_table(RECEIPT_CHECKS, total_row=("Результат", "Принят")),
+        build_signature_line("Должностное лицо"),
+    ]
+    return render_pdf(RECEIPT_TITLE, flowables)
 
 
 async def file_report(
