@@ -12,7 +12,7 @@ import { FeeBreakdown } from './FeeBreakdown';
 export function PlanCard({ children }: PropsWithChildren) {
   const { t } = useTranslation();
   const { monthlyFeeKopecks, ...company } = useCurrentCompany();
-  if (monthlyFeeKopecks === null) return <Card>{children}</Card>;
+  if (monthlyFeeKopecks === null) return children;
   return (
     <Card title={t('company.plan')} style={styles.card}>
       <FeeBreakdown quote={{ ...company, monthlyFeeKopecks }} />

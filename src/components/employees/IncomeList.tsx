@@ -31,6 +31,8 @@ export function IncomeList({ employee, year, income, today }: IncomeListProps) {
       hint={t('employees.income.emptyHint')}
     />
   );
+  if (entries.length + months.length === 0) return emptyNotice;
+
   return (
     <CardList
       items={entries}

@@ -37,7 +37,7 @@ export function UnexpectedPayments({ finding }: { finding: PaymentFinding }) {
       <FindingList
         finding={finding}
         query={query}
-        renderItem={(payment) => <BankPaymentRow payment={payment} onPress={() => openPayment(payment)} />}
+        renderItem={(payment) => <BankPaymentRow payment={payment} hasChevron onPress={() => openPayment(payment)} />}
       />
       {isOwner && paymentIds.length > 1 && (
         <ActionBar>

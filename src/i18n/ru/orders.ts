@@ -1,7 +1,7 @@
 export const orders = {
-  title: 'Платёжное поручение № {{number}}',
-  headerTitle: 'Платёж № {{number}}',
-  shortTitle: 'Платёж № {{number}}',
+  title: 'Платёжное поручение №\u00a0{{number}}',
+  headerTitle: 'Платёж №\u00a0{{number}}',
+  shortTitle: 'Платёж №\u00a0{{number}}',
   untitled: 'Платёж',
   history: 'История',
   awaitingYou_one: '{{count}} платёж ждёт вашего решения',
@@ -66,7 +66,7 @@ export const orders = {
     },
     duplicate: {
       title: 'Похоже на повтор.',
-      text: 'В платеже № {{number}} от {{date, date}} те же получатель и сумма.',
+      text: 'В платеже №\u00a0{{number}} от {{date, date}} те же получатель и сумма.',
     },
     other_details: {
       title: 'Оплачен с расхождением.',
