@@ -12,7 +12,7 @@ export const employees = {
   emptyArchiveHint: 'A deleted employee moves here and can still get a 2-NDFL certificate.',
   hiredOn: 'Hired {{hireDate, date}}',
   dismissedOn: 'Last day {{dismissalDate, date}}',
-  perMonth: 'a month',
+  perMonth: 'a\u00a0month',
   addSalary: 'Add the salary',
   prepareDocument: 'Prepare a document',
   delete: 'Delete employee',

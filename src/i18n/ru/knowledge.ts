@@ -6,7 +6,7 @@ export const knowledge = {
   articleCount_one: '{{count}} статья',
   articleCount_few: '{{count}} статьи',
   articleCount_many: '{{count}} статей',
-  readingTime: '{{minutes}} мин',
+  readingTime: '{{minutes}}\u00a0мин',
   updated: 'Обновлено {{updatedAt, date}}',
   askInChat: 'Спросить в чате',
   question: 'Вопрос по статье «{{title}}»: ',
