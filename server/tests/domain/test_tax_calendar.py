@@ -3,12 +3,12 @@ from datetime import date
 import pytest
 
 from ajour.domain.reports import ReportForm
-from ajour.domain.tax_calendar.deadlines import list_deadlines, shift_due_date
+from ajour.domain.tax_calendar.deadlines import StatusInterval, build_permanent_profile, list_deadlines, shift_due_date
 from ajour.domain.tax_calendar.rules import RULES, TaxStatus
 
 
 def list_year(statuses, year=2027):
-    profile = dict.fromkeys(map(TaxStatus, statuses.split()), date.min)
+    profile = build_permanent_profile(map(TaxStatus, statuses.split()))
     return list_deadlines(profile, date(year, 1, 1), date(year, 12, 31))
 
 
@@ -84,7 +84,23 @@ def test_year_without_a_production_calendar_has_provisional_nominal_dates():
 
 
 def test_deadline_before_the_start_of_a_status_is_omitted():
-    assert list_deadlines({TaxStatus.LLC: date(2027, 4, 1)}, date(2027, 1, 1), date(2027, 12, 31)) == []
+    profile = {TaxStatus.LLC: [StatusInterval(first_due_date=date(2027, 4, 1))]}
+    assert list_deadlines(profile, date(2027, 1, 1), date(2027, 12, 31)) == []
+
+
+@pytest.mark.parametrize(
+    ("obligation", "expected"),
+    [
+        ("withheld_tax", ["2026-04", "2026-05"]),
+        ("withheld_tax_report", ["2026-Q2", "2026-Q3", "2026"]),
+        ("payroll_tax_notice", ["2026-04", "2026-05", "2026-06"]),
+    ],
+)
+def test_employment_gives_deadlines_only_for_the_periods_that_include_it(obligation, expected):
+    employment = StatusInterval(first_day=date(2026, 4, 6), last_day=date(2026, 5, 1))
+    profile = {TaxStatus.EMPLOYER: [employment], TaxStatus.CONTRIBUTOR: [employment]}
+    deadlines = list_deadlines(profile, date(2026, 1, 1), date(2027, 12, 31))
+    assert [deadline.period for deadline in deadlines if deadline.obligation == obligation] == expected
 
 
 @pytest.mark.parametrize(

@@ -35,13 +35,13 @@ from ajour.domain.companies import CompanyState
 from ajour.domain.dates import get_local_date
 from ajour.domain.periods import list_period_aliases
 from ajour.domain.reports import ReportForm
-from ajour.domain.tax_calendar.deadlines import Deadline, TaxProfile, list_deadlines
+from ajour.domain.tax_calendar.deadlines import Deadline, build_permanent_profile, list_deadlines
 from ajour.domain.tax_calendar.rules import TaxStatus
 from ajour.schemas.base import Page
 from ajour.schemas.tax_calendar import DeadlineListQuery, DeadlineResponse
 
 LOOKAHEAD = timedelta(days=60)
-EVERY_STATUS: TaxProfile = dict.fromkeys(TaxStatus, date.min)
+EVERY_STATUS = build_permanent_profile(TaxStatus)
 STATUS_BITS = {status: 1 << index for index, status in enumerate(TaxStatus)}
 # From the start of a date in any time zone to after its end in every other.
 TIME_ZONE_MARGIN = timedelta(days=3)
@@ -127,7 +127,7 @@ def serialize_deadline(index: int, deadline: Deadline) -> dict[str, object]:
 def select_candidates(client_filter: ColumnElement[bool], cursor: str, limit: int) -> Select[Company, int, str]:
     """Pair each of DEADLINES with the clients that have its statuses and lack its report, by CalendarEntry.id.
 
-    A candidate is not an entry if the client acquired one of the statuses after the due date.
+    A candidate is not an entry if the client had one of the statuses only at another time.
     """
     status_mask = reduce(add, (case((STATUS_FILTERS[status], bit), else_=0) for status, bit in STATUS_BITS.items()))
     clients = (

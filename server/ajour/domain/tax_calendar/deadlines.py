@@ -1,21 +1,30 @@
 """Applies the calendar's rules and the production calendar to one company."""
 
-from collections.abc import Mapping
+from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import date
 from enum import StrEnum
 from functools import cache
 
 from ajour.domain.months import add_months
-from ajour.domain.periods import get_period_end
+from ajour.domain.periods import get_period_end, get_period_start
 from ajour.domain.production_calendar import UnknownYearError, move_back_to_working_day, move_forward_to_working_day
 from ajour.domain.reports import ReportForm
 from ajour.domain.tax_calendar.rules import RULES, Obligation, Rule, TaxPayment, TaxStatus, is_conditional
 
 EARLY_DECEMBER_PAYMENT_YEAR = 2027
 
-# Each status of a company, with the date from which the team answers for the deadlines that follow from it.
-TaxProfile = Mapping[TaxStatus, date]
+
+@dataclass(frozen=True)
+class StatusInterval:
+    """The days on which a company has a status. The team is responsible for its deadlines from `first_due_date`."""
+
+    first_due_date: date = date.min
+    first_day: date = date.min
+    last_day: date = date.max
+
+
+TaxProfile = Mapping[TaxStatus, Sequence[StatusInterval]]
 
 
 class DeadlineState(StrEnum):
@@ -29,13 +38,19 @@ class Deadline:
     obligation: Obligation
     statuses: set[TaxStatus]
     period: str
+    first_covered_day: date
+    last_covered_day: date
     due_date: date
     is_conditional: bool
     # The year has no production calendar, so `due_date` is the nominal date and may move.
     is_provisional: bool
 
     def applies_to(self, profile: TaxProfile) -> bool:
-        return profile.keys() >= self.statuses and all(profile[status] <= self.due_date for status in self.statuses)
+        return all(any(map(self.applies_during, profile.get(status, []))) for status in self.statuses)
+
+    def applies_during(self, interval: StatusInterval) -> bool:
+        is_overlapping = interval.first_day <= self.last_covered_day and self.first_covered_day <= interval.last_day
+        return is_overlapping and interval.first_due_date <= self.due_date
 
     def get_state(self, today: date, *, is_filed: bool) -> DeadlineState | None:
         """Return None for a past deadline that needs no attention."""
@@ -43,6 +58,10 @@ class Deadline:
             return DeadlineState.FILED if is_filed else DeadlineState.PLANNED
         is_report_owed = isinstance(self.obligation, ReportForm) and not self.is_conditional
         return DeadlineState.OVERDUE if is_report_owed and not is_filed else None
+
+
+def build_permanent_profile(statuses: Iterable[TaxStatus]) -> TaxProfile:
+    return {status: [StatusInterval()] for status in statuses}
 
 
 def list_deadlines(profile: TaxProfile, first_day: date, last_day: date) -> list[Deadline]:
@@ -79,10 +98,19 @@ def build_deadline(rule: Rule, period: str) -> Deadline:
         obligation=rule.obligation,
         statuses=rule.statuses,
         period=period,
+        first_covered_day=get_first_covered_day(rule, period),
+        last_covered_day=period_end,
         due_date=due_date or nominal_date,
         is_conditional=is_conditional(rule.obligation, period_end.year),
         is_provisional=due_date is None,
     )
+
+
+def get_first_covered_day(rule: Rule, period: str) -> date:
+    """A quarterly payroll report is cumulative from 1 January. A notice of contributions states the previous month."""
+    if rule.obligation is ReportForm.PAYROLL_TAX_NOTICE and TaxStatus.CONTRIBUTOR in rule.statuses:
+        return add_months(get_period_start(period), -1)
+    return get_period_start(period.partition("-Q")[0])
 
 
 def shift_due_date(nominal_date: date, *, is_payment: bool) -> date:

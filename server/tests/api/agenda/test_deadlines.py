@@ -92,6 +92,40 @@ async def test_first_employee_adds_payroll_deadlines(api, database, company, own
     assert await get_annual_report_state(api(owner), company) == "planned"
 
 
+@pytest.fixture
+def add_only_employee(api, database, company, owner):
+    async def post_employee(**fields):
+        await database.update_row(company, employee_count=0, legal_form=LegalForm.SOLE)
+        employee = {"fullName": "Белова Анна", "position": "Бариста", "hireDate": "2026-03-02"} | fields
+        response = await api(owner).post(f"/companies/{company.id}/employees", json=employee)
+        return response.raise_for_status().json()["id"]
+
+    return post_employee
+
+
+def list_contribution_periods(deadlines):
+    return [item["period"] for item in deadlines if item["form"] == "contributions_report"]
+
+
+async def test_last_dismissal_leaves_the_reports_of_its_year(api, company, owner, add_only_employee):
+    await add_only_employee(dismissalDate="2026-06-01")
+    assert list_contribution_periods(await list_calendar(api(owner), company)) == ["2026"]
+
+
+async def test_first_hire_adds_no_report_for_an_earlier_period(api, company, owner, add_only_employee):
+    await add_only_employee(hireDate="2027-01-11")
+    assert list_contribution_periods(await list_calendar(api(owner), company)) == ["2027-Q1"]
+
+
+@pytest.mark.parametrize(("dismissal_date", "expected"), [("2026-06-01", ["2026"]), (None, [])])
+async def test_archived_employee_counts_only_with_a_dismissal_date(
+    api, owner, manager, add_only_employee, dismissal_date, expected
+):
+    employee_id = await add_only_employee(dismissalDate=dismissal_date)
+    (await api(owner).delete(f"/employees/{employee_id}")).raise_for_status()
+    assert list_contribution_periods(await list_staff_deadlines(api(manager))) == expected
+
+
 async def test_year_without_a_production_calendar_does_not_break_the_agenda(api, clock, factory):
     clock.now = datetime(2040, 1, 11, tzinfo=UTC)
     company = await factory.create_company()
