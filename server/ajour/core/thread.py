@@ -55,7 +55,7 @@ TIMESTAMP_STATEMENT = build_timestamp_update(bindparam("thread_company_id")).ret
 def build_system_message(
     company_id: UUID, code: str, values: dict[str, str | int], *, is_confidential: bool
 ) -> Message:
-    """Build a message that the app words from `code` and `values`."""
+    """Build a message that the app localizes from `code` and `values`."""
     return Message(
         company_id=company_id,
         kind=MessageKind.SYSTEM,

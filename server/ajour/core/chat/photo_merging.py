@@ -34,7 +34,6 @@ async def merge_photos(
         return request
     await release_connection(session)
     document = await store_photo_pdf(services, photos)
-    session.add(document)
     index = media_ids.index(photos[0].id)
     photo_ids = {photo.id for photo in photos}
     files = [file for file in request.attachments if file.media_id not in photo_ids]

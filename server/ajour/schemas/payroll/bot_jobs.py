@@ -72,7 +72,7 @@ BotJobRequest = Annotated[
 
 
 class BotJobResponse(ApiModel):
-    """`error` is an error code, which the app words with `error_values`."""
+    """`error` is an error code, which the app localizes with `error_values`."""
 
     id: UUID
     company_id: UUID
