@@ -64,7 +64,7 @@ async def list_review_queue(session: AsyncSession, user: User, query: Attachment
 
 
 async def count_review_queue(session: AsyncSession, user: User) -> int:
-    result = await session.execute(select(func.count(Attachment.id)).where(build_queue_filter(user)))
+    result = await session.execute(select(func.count()).select_from(Attachment).where(build_queue_filter(user)))
     return result.scalar_one()
 
 
