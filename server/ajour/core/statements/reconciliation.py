@@ -4,13 +4,14 @@ Every run matches all payments again, so the result does not depend on the order
 """
 
 from collections.abc import Sequence
+from dataclasses import fields
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
 import anyio.to_thread
-from sqlalchemy import select
+from sqlalchemy import Row, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import raiseload
 
 from ajour.core.events import get_company_audience, queue_event
 from ajour.core.orders.events import publish_order_updates, record_order_activity
@@ -22,6 +23,8 @@ from ajour.domain.bank_payments import PaymentStatus, get_unmatched_status
 from ajour.domain.dates import get_local_date
 from ajour.domain.orders import OrderState
 from ajour.domain.reconciliation import ApprovedOrder, Debit, Match, match_debits
+
+DEBIT_COLUMNS = [getattr(BankPayment, field.name) for field in fields(Debit)]
 
 
 def queue_reconciliation_event(session: AsyncSession, company_id: UUID) -> None:
@@ -45,30 +48,35 @@ async def reconcile_payments(session: AsyncSession, company: Company, now: datet
     )
     orders = (await session.scalars(approved_orders)).all()
     first_order_time = min((order.created_at for order in orders), default=now)
-    candidate_payments = select(BankPayment).where(
+    candidate_payments = select(*DEBIT_COLUMNS, BankPayment.status, BankPayment.order_id).where(
         BankPayment.company_id == company.id,
         BankPayment.paid_on >= get_local_date(first_order_time, company.time_zone),
         BankPayment.payee_inn.in_(approved_orders.with_only_columns(PaymentOrder.payee_inn))
         | BankPayment.payee_account.in_(approved_orders.with_only_columns(PaymentOrder.bank_account))
         | BankPayment.amount_kopecks.in_(approved_orders.with_only_columns(PaymentOrder.amount_kopecks)),
     )
-    payments = (await session.scalars(candidate_payments.options(raiseload(BankPayment.order)))).all()
+    payments = (await session.execute(candidate_payments)).all()
     matches = await anyio.to_thread.run_sync(
         match_debits,
-        [build_debit(payment) for payment in payments],
+        [Debit(*payment[: len(DEBIT_COLUMNS)]) for payment in payments],
         [build_approved_order(order, company.time_zone) for order in orders],
     )
-    update_statuses(payments, matches)
+    await update_statuses(session, payments, matches)
     queue_reconciliation_event(session, company.id)
     return await update_paid_dates(session, company, orders, matches, now)
 
 
-def update_statuses(payments: Sequence[BankPayment], matches: Sequence[Match]) -> None:
+async def update_statuses(
+    session: AsyncSession, payments: Sequence[Row[*tuple[Any, ...]]], matches: Sequence[Match]
+) -> None:
     results = {match.debit.id: (match.status, match.order.id) for match in matches}
+    changes = []
     for payment in payments:
         status, order_id = results.get(payment.id) or (get_unmatched_status(payment.payee_account), None)
         if (status, order_id) != (payment.status, payment.order_id):
-            payment.status, payment.order_id, payment.dismissed_at = status, order_id, None
+            changes.append({"id": payment.id, "status": status, "order_id": order_id, "dismissed_at": None})
+    if changes:
+        await session.execute(update(BankPayment), changes)
 
 
 async def update_paid_dates(
@@ -83,18 +91,6 @@ async def update_paid_dates(
         record_order_activity(session, company, ActivityAction.ORDER_PAID, order, now)
     await publish_order_updates(session, changed_orders, now)
     return len(newly_paid_orders)
-
-
-def build_debit(payment: BankPayment) -> Debit:
-    return Debit(
-        id=payment.id,
-        number=payment.number,
-        payee_inn=payment.payee_inn,
-        payee_account=payment.payee_account,
-        amount_kopecks=payment.amount_kopecks,
-        purpose=payment.purpose,
-        paid_on=payment.paid_on,
-    )
 
 
 def build_approved_order(order: PaymentOrder, time_zone: str) -> ApprovedOrder:
