@@ -1,5 +1,6 @@
 """The chat card of a bot job. It is always confidential, because it shows salaries and health data."""
 
+from collections.abc import Sequence
 from datetime import datetime
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -35,9 +36,10 @@ async def post_job_card(session: AsyncSession, access: CompanyAccess, job: BotJo
     queue_job_event(session, job)
 
 
-async def publish_job_update(session: AsyncSession, job: BotJob, *, now: datetime) -> None:
-    await mark_messages_updated(session, Message.bot_job_id == job.id, now=now)
-    queue_job_event(session, job)
+async def publish_job_updates(session: AsyncSession, jobs: Sequence[BotJob], *, now: datetime) -> None:
+    await mark_messages_updated(session, Message.bot_job_id.in_([job.id for job in jobs]), now=now)
+    for job in jobs:
+        queue_job_event(session, job)
 
 
 def queue_job_event(session: AsyncSession, job: BotJob) -> None:

@@ -7,7 +7,7 @@ from pydantic import TypeAdapter
 from sqlalchemy import delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from ajour.core.bot.cards import publish_job_update
+from ajour.core.bot.cards import publish_job_updates
 from ajour.core.bot.drafting import calculate_draft, load_job_employees
 from ajour.core.locks import lock_company
 from ajour.core.media import add_media
@@ -79,7 +79,7 @@ async def fail_job(session: AsyncSession, job: BotJob, error: AppError, *, now: 
 
 async def dequeue_job(session: AsyncSession, job: BotJob, *, now: datetime) -> None:
     await session.execute(delete(QueuedBotJob).where(QueuedBotJob.job_id == job.id))
-    await publish_job_update(session, job, now=now)
+    await publish_job_updates(session, [job], now=now)
 
 
 async def select_number(session: AsyncSession, job: BotJob) -> int:

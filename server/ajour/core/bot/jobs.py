@@ -7,7 +7,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ajour.core.access import CompanyAccess, get_company_resource
-from ajour.core.bot.cards import post_job_card, publish_job_update
+from ajour.core.bot.cards import post_job_card, publish_job_updates
 from ajour.core.bot.drafting import build_requested_absence, calculate_draft, load_job_employees
 from ajour.core.locks import lock_company
 from ajour.core.pagination import RowPage, fetch_page
@@ -111,4 +111,4 @@ async def retry_job(session: AsyncSession, access: CompanyAccess, job: BotJob, *
     if job.state is BotJobState.FAILED:
         job.state, job.error, job.error_values, job.attempt_count = BotJobState.QUEUED, None, {}, 0
         session.add(QueuedBotJob(job_id=job.id, company_id=job.company_id))
-        await publish_job_update(session, job, now=now)
+        await publish_job_updates(session, [job], now=now)

@@ -5,7 +5,7 @@ from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ajour.core.access import CompanyAccess, get_company_resource
-from ajour.core.bot.cards import publish_job_update
+from ajour.core.bot.cards import publish_job_updates
 from ajour.core.locks import lock_company
 from ajour.core.pagination import RowPage, fetch_page
 from ajour.core.payroll.histories import load_history, lock_employee, lock_payroll, queue_payroll_update
@@ -58,7 +58,8 @@ async def cancel_absence(session: AsyncSession, company: Company, absence: Absen
         raise ConflictError("absence_paid", f"absence_id={absence.id} has a final payroll entry")
     await session.execute(delete(PayrollEntry).where(PayrollEntry.absence_id == absence.id))
     absence.cancelled_at = now
-    for job in await session.scalars(select(BotJob).where(BotJob.absence_id == absence.id)):
-        job.is_absence_cancelled = True
-        await publish_job_update(session, job, now=now)
+    if jobs := (await session.scalars(select(BotJob).where(BotJob.absence_id == absence.id))).all():
+        for job in jobs:
+            job.is_absence_cancelled = True
+        await publish_job_updates(session, jobs, now=now)
     queue_payroll_update(session, company.id)
