@@ -1,15 +1,11 @@
 import { type ActivityEntryResponse, listActivity, type ListActivityData } from '@/generated';
 
 import { buildAgendaKey } from './agenda';
-import { type ListFilter, type PagedQuery, usePagedQuery } from './usePagedQuery';
+import { useCompanyList } from './useCompanyList';
+import { type ListFilter, type PagedQuery } from './usePagedQuery';
 
 type ActivityFilter = ListFilter<ListActivityData>;
 
 export function useActivity(companyId: string, filter: ActivityFilter): PagedQuery<ActivityEntryResponse> {
-  return usePagedQuery({
-    queryKey: [...buildAgendaKey(companyId), 'activity', filter],
-    fetchPage: (cursor, signal) =>
-      listActivity({ path: { company_id: companyId }, query: { ...filter, cursor }, signal }),
-    isTransient: Boolean(filter.query),
-  });
+  return useCompanyList(listActivity, { companyId, keyPrefix: [...buildAgendaKey(companyId), 'activity'], filter });
 }

@@ -1,11 +1,4 @@
-import {
-  type QueryClient,
-  useMutation,
-  type UseMutationResult,
-  useQuery,
-  useQueryClient,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { CalendarDate } from '@/domain/dates';
 import { hasPermission } from '@/domain/permissions';
@@ -23,18 +16,16 @@ import {
 } from '@/generated';
 import { getData } from '@/net/http';
 
-import { buildCompanyKey } from './companies';
+import { ResourceCache, useApplyChange } from './ResourceCache';
 import { useIdempotencyHeaders } from './useIdempotencyHeaders';
 import { type PagedQuery, usePagedQuery } from './usePagedQuery';
 import { useServerEvent } from './useServerEvent';
 
-const buildListKey = (companyId: string) => [...buildCompanyKey(companyId), 'demands'] as const;
-const buildDemandKey = (companyId: string, demandId: string) =>
-  [...buildCompanyKey(companyId), 'demand', demandId] as const;
+export const demandCache = new ResourceCache<DemandResponse>({ list: 'demands', item: 'demand' });
 
 export function useDemands(companyId: string): PagedQuery<DemandResponse> {
   return usePagedQuery({
-    queryKey: [...buildListKey(companyId), 'all'],
+    queryKey: [...demandCache.buildListKey(companyId), 'all'],
     fetchPage: (cursor, signal) => listDemands({ path: { company_id: companyId }, query: { cursor }, signal }),
   });
 }
@@ -42,7 +33,7 @@ export function useDemands(companyId: string): PagedQuery<DemandResponse> {
 /** Counts the open demands, up to one page of them. Without the confidential permission the count is 0. */
 export function useOpenDemandCount(company: CompanyResponse): number {
   const query = useQuery({
-    queryKey: [...buildListKey(company.id), 'openCount'],
+    queryKey: [...demandCache.buildListKey(company.id), 'openCount'],
     queryFn: async ({ signal }) =>
       (await getData(listDemands({ path: { company_id: company.id }, query: { isOpen: true }, signal }))).items.length,
     enabled: hasPermission(company, 'confidential'),
@@ -52,14 +43,9 @@ export function useOpenDemandCount(company: CompanyResponse): number {
 
 export function useDemand(companyId: string, demandId: string): UseQueryResult<DemandResponse> {
   return useQuery({
-    queryKey: buildDemandKey(companyId, demandId),
+    queryKey: demandCache.buildItemKey(companyId, demandId),
     queryFn: ({ signal }) => getData(getDemand({ path: { demand_id: demandId }, signal })),
   });
-}
-
-/** Caches `demand` as stale data, so that its screen opens at once and offline. */
-export function cacheDemand(queryClient: QueryClient, demand: DemandResponse): void {
-  queryClient.setQueryData(buildDemandKey(demand.companyId, demand.id), demand, { updatedAt: 0 });
 }
 
 export function useDemandTerms(receivedAt: CalendarDate): DemandTerm[] {
@@ -76,7 +62,7 @@ export function useCreateDemand(companyId: string): UseMutationResult<DemandResp
   return useMutation({
     mutationFn: (body: DemandCreate) =>
       getData(createDemand({ path: { company_id: companyId }, body, headers: getHeaders(body) })),
-    onSuccess: useStoreDemand(),
+    onSuccess: useApplyChange(demandCache),
     meta: { isErrorHandled: true },
   });
 }
@@ -84,20 +70,12 @@ export function useCreateDemand(companyId: string): UseMutationResult<DemandResp
 export function useUpdateDemand(demandId: string): UseMutationResult<DemandResponse, Error, DemandUpdate> {
   return useMutation({
     mutationFn: (body: DemandUpdate) => getData(updateDemand({ path: { demand_id: demandId }, body })),
-    onSuccess: useStoreDemand(),
+    onSuccess: useApplyChange(demandCache),
   });
 }
 
 export function useDemandLiveUpdates(): void {
-  const storeDemand = useStoreDemand();
-  useServerEvent('demand:new', storeDemand);
-  useServerEvent('demand:update', storeDemand);
-}
-
-function useStoreDemand(): (demand: DemandResponse) => void {
-  const queryClient = useQueryClient();
-  return (demand) => {
-    queryClient.setQueryData(buildDemandKey(demand.companyId, demand.id), (cached) => cached && demand);
-    void queryClient.invalidateQueries({ queryKey: buildListKey(demand.companyId) });
-  };
+  const applyChange = useApplyChange(demandCache);
+  useServerEvent('demand:new', applyChange);
+  useServerEvent('demand:update', applyChange);
 }

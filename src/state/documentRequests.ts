@@ -23,8 +23,9 @@ import { getData } from '@/net/http';
 
 import { buildAgendaKey } from './agenda';
 import { useOutboxEntries } from './chat/hooks';
+import { useCompanyList } from './useCompanyList';
 import { useIdempotencyHeaders } from './useIdempotencyHeaders';
-import { type ListFilter, type PagedQuery, usePagedQuery } from './usePagedQuery';
+import { type ListFilter, type PagedQuery } from './usePagedQuery';
 
 type RequestFilter = ListFilter<ListDocumentRequestsData>;
 
@@ -32,11 +33,7 @@ type RequestFilter = ListFilter<ListDocumentRequestsData>;
 const buildRequestsKey = (companyId: string) => [...buildAgendaKey(companyId), 'requests'] as const;
 
 export function useDocumentRequests(companyId: string, filter: RequestFilter): PagedQuery<DocumentRequestResponse> {
-  return usePagedQuery({
-    queryKey: [...buildRequestsKey(companyId), filter],
-    fetchPage: (cursor, signal) =>
-      listDocumentRequests({ path: { company_id: companyId }, query: { ...filter, cursor }, signal }),
-  });
+  return useCompanyList(listDocumentRequests, { companyId, keyPrefix: buildRequestsKey(companyId), filter });
 }
 
 export function useDocumentRequest(companyId: string, requestId: string): UseQueryResult<DocumentRequestDetails> {

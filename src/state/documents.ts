@@ -24,6 +24,7 @@ import {
 import { getData } from '@/net/http';
 
 import { buildCompanyKey } from './companies';
+import { useCompanyList } from './useCompanyList';
 import { type ListFilter, type PagedQuery, usePagedQuery } from './usePagedQuery';
 import { useServerEvent } from './useServerEvent';
 
@@ -37,12 +38,7 @@ const buildArchiveKey = (companyId: string) => [...buildCompanyKey(companyId), '
 const buildAttachmentKey = (companyId: string, attachmentId: string) => [...buildArchiveKey(companyId), attachmentId];
 
 export function useAttachments(companyId: string, filter: ArchiveFilter): PagedQuery<AttachmentDetails> {
-  return usePagedQuery({
-    queryKey: [...buildArchiveKey(companyId), filter],
-    fetchPage: (cursor, signal) =>
-      listAttachments({ path: { company_id: companyId }, query: { ...filter, cursor }, signal }),
-    isTransient: Boolean(filter.query),
-  });
+  return useCompanyList(listAttachments, { companyId, keyPrefix: buildArchiveKey(companyId), filter });
 }
 
 export function useAttachment(companyId: string, attachmentId: string): UseQueryResult<OpenedAttachment> {

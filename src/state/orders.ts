@@ -32,6 +32,7 @@ import { i18n } from '@/i18n';
 import { getData } from '@/net/http';
 
 import { buildCompanyKey } from './companies';
+import { useCompanyList } from './useCompanyList';
 import { useIdempotencyHeaders } from './useIdempotencyHeaders';
 import { type ListFilter, type PagedQuery, usePagedQuery } from './usePagedQuery';
 import { useServerEvent } from './useServerEvent';
@@ -51,11 +52,7 @@ export function invalidatePayments(queryClient: QueryClient, companyId: string):
 }
 
 export function useOrders(companyId: string, filter: OrderFilter): PagedQuery<OrderResponse> {
-  return usePagedQuery({
-    queryKey: [...buildOrderListKey(companyId), filter],
-    fetchPage: (cursor, signal) =>
-      listOrders({ path: { company_id: companyId }, query: { ...filter, cursor }, signal }),
-  });
+  return useCompanyList(listOrders, { companyId, keyPrefix: buildOrderListKey(companyId), filter });
 }
 
 export function useAwaitingTotal(companyId: string): UseQueryResult<PaymentTotal> {

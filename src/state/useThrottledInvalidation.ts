@@ -2,7 +2,7 @@ import { hashKey, type QueryKey, useQueryClient } from '@tanstack/react-query';
 import debounce from 'lodash.debounce';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 
-import { isAppVisible } from './notifications/visibility';
+import { isAppVisible } from './appVisibility';
 
 /** Returns a stable function that invalidates a query key: at once, and during a burst once per `intervalMs`. */
 export function useThrottledInvalidation(intervalMs: number): (queryKey: QueryKey) => void {

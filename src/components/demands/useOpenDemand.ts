@@ -3,12 +3,12 @@ import { router } from 'expo-router';
 
 import { getDemandPath } from '@/domain/paths';
 import type { DemandResponse } from '@/generated';
-import { cacheDemand } from '@/state/demands';
+import { demandCache } from '@/state/demands';
 
 export function useOpenDemand(demand: DemandResponse): () => void {
   const queryClient = useQueryClient();
   return () => {
-    cacheDemand(queryClient, demand);
+    demandCache.seedItem(queryClient, demand);
     router.push(getDemandPath(demand));
   };
 }

@@ -3,12 +3,12 @@ import { router } from 'expo-router';
 
 import { getReportPath } from '@/domain/paths';
 import type { ReportResponse } from '@/generated';
-import { cacheReport } from '@/state/reports';
+import { reportCache } from '@/state/reports';
 
 export function useOpenReport(report: ReportResponse): () => void {
   const queryClient = useQueryClient();
   return () => {
-    cacheReport(queryClient, report);
+    reportCache.seedItem(queryClient, report);
     router.push(getReportPath(report));
   };
 }

@@ -3,6 +3,8 @@ import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 
+import { isAppVisible } from '../appVisibility';
+
 /** The company whose chat the user is looking at. */
 export const useOpenChatStore = create<{ companyId: string | null }>(() => ({ companyId: null }));
 
@@ -15,7 +17,7 @@ export function useTrackOpenChat(companyId: string): number | null {
   useFocusEffect(
     useCallback(() => {
       const setIsVisible = (isVisible: boolean) => setVisibleSince(isVisible ? Date.now() : null);
-      setIsVisible(AppState.currentState !== 'background');
+      setIsVisible(isAppVisible());
       const subscription = AppState.addEventListener('change', (state) => setIsVisible(state === 'active'));
       return () => {
         subscription.remove();

@@ -5,9 +5,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '@/adapters';
 import type { Push } from '@/adapters/PushGateway';
+import { isTypedMessage } from '@/domain/chat/messages';
 import { isNotificationTarget } from '@/domain/notifications';
 import { updateProfile } from '@/generated';
 
+import { useIsAppVisible } from '../appVisibility';
 import { buildCompanyKey } from '../companies';
 import { openPath } from '../navigation';
 import { useSession, useSessionStore } from '../session';
@@ -16,7 +18,6 @@ import { useThrottledInvalidation } from '../useThrottledInvalidation';
 import { INBOX_KEY, unreadQueryOptions, useMarkNotificationRead, useUnreadNotifications } from './inbox';
 import { usePermissionPrompt } from './permission';
 import { updateTray } from './tray';
-import { useIsAppVisible } from './visibility';
 
 const REFRESH_INTERVAL_MS = 1000;
 
@@ -63,10 +64,7 @@ function useInboxEvents(): void {
   const refreshInbox = () => invalidateQueries(INBOX_KEY);
 
   useServerEvent('notification:update', refreshInbox);
-  useServerEvent(
-    'message:new',
-    ({ kind, authorId }) => ['text', 'file'].includes(kind) && authorId !== user.id && refreshInbox(),
-  );
+  useServerEvent('message:new', (message) => isTypedMessage(message) && message.authorId !== user.id && refreshInbox());
   useServerEvent('message:update', ({ deletedAt }) => deletedAt !== null && refreshInbox());
   useServerEvent('read:update', ({ userId }) => userId === user.id && refreshInbox());
 }

@@ -4,9 +4,9 @@ import { useRef } from 'react';
 import { useAdapters } from '@/adapters';
 import type { PushPermission } from '@/adapters/PushGateway';
 
+import { isAppVisible } from '../appVisibility';
 import { useSession } from '../session';
 import { useServerEvent } from '../useServerEvent';
-import { isAppVisible } from './visibility';
 
 const PERMISSION_KEY = ['pushPermission'] as const;
 const PROMPT_RECORD_NAME = 'wasPushPermissionRequested';
