@@ -1,12 +1,11 @@
-// Importing the worker module makes pdf.js run it on the main thread, without a separate bundle.
-import 'pdfjs-dist/build/pdf.worker.mjs';
-
-import { getDocument, type PDFDocumentProxy } from 'pdfjs-dist';
+import { getDocument, type PDFDocumentProxy, PDFWorker } from 'pdfjs-dist';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import type { PdfViewProps } from '@/adapters/PdfView';
 
 const CANVAS_WIDTH = 780;
+
+const worker = PDFWorker.fromPort({ port: new Worker(new URL('./pdfWorker', window.location.href)) }) as PDFWorker;
 
 /** Draws a page, and labels it with its text for the end-to-end tests. */
 async function renderPage(pdf: PDFDocumentProxy, pageNumber: number): Promise<HTMLCanvasElement> {
@@ -35,7 +34,7 @@ export function PdfView({ uri, password, onPageChange, onPasswordRequired, onErr
   );
 
   useEffect(() => {
-    const task = getDocument({ url: uri, password });
+    const task = getDocument({ url: uri, password, worker });
     task.promise.then((pdf) => showPages(pdf)).catch((error: Error) => task.destroyed || reportError(error));
     return () => void task.destroy();
   }, [uri, password]);

@@ -1,7 +1,7 @@
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { Icon, type IconName } from './Icon';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { type ColorName, radius, spacing, useColors } from './theme';
 import { Touchable } from './Touchable';
@@ -35,7 +35,7 @@ export function Button({ label, onPress, variant = 'primary', icon, isLoading, d
       onPress={onPress}
       style={[styles.button, background && { backgroundColor: colors[background] }, style]}
     >
-      {isLoading && <ActivityIndicator aria-hidden size={18} color={colors[foreground]} />}
+      {isLoading && <Spinner aria-hidden color={foreground} />}
       {icon && !isLoading && <Icon name={icon} size={20} color={foreground} />}
       <Text variant="row" color={foreground} align="center" style={styles.label}>
         {label}

@@ -1,21 +1,24 @@
-import { View } from 'react-native';
-import { ProgressBar as PaperProgressBar } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
 
 import { radius, useColors } from './theme';
-
-const HEIGHT = 8;
 
 /** `progress` runs from 0 to 1. `label` is read by screen readers. */
 export function ProgressBar({ progress, label }: { progress: number; label: string }) {
   const colors = useColors();
+  const percent = Math.round(progress * 100);
   return (
-    <View style={{ height: HEIGHT }}>
-      <PaperProgressBar
-        aria-label={label}
-        progress={progress}
-        color={colors.primary}
-        style={{ height: HEIGHT, borderRadius: radius.pill }}
-      />
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={[styles.bar, { backgroundColor: colors.divider }]}
+    >
+      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors.primary }]} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({ bar: { height: 8, borderRadius: radius.pill, overflow: 'hidden' } });

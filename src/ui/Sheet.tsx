@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -35,20 +35,20 @@ export function Sheet({ sheet, title, subtitle, children }: SheetProps) {
     <Modal
       aria-label={title}
       isVisible={sheet.isOpen}
-      onBackdropPress={sheet.close}
       onBackButtonPress={sheet.close}
       {...{ [HIDDEN_EVENT_NAME]: sheet.handleHidden }}
       animationInTiming={duration}
       animationOutTiming={duration}
       backdropTransitionInTiming={duration}
       backdropTransitionOutTiming={duration}
-      backdropColor={colors.backdrop}
+      customBackdrop={<View style={[styles.backdrop, { backgroundColor: colors.backdrop }]} />}
       backdropOpacity={1}
       deviceWidth={width}
       statusBarTranslucent
       style={styles.modal}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.container, { paddingTop: insets.top + spacing.xl }]}>
+        <Pressable aria-hidden tabIndex={-1} testID="backdrop" onPress={sheet.close} style={StyleSheet.absoluteFill} />
         <View style={[styles.sheet, { backgroundColor: colors.surface }]}>
           <View style={styles.header}>
             <View style={styles.titleLine}>
@@ -73,8 +73,9 @@ export function Sheet({ sheet, title, subtitle, children }: SheetProps) {
 }
 
 const styles = StyleSheet.create({
+  backdrop: { flex: 1 },
   modal: { margin: 0 },
-  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  container: { flex: 1, justifyContent: 'flex-end' },
   sheet: { flexShrink: 1, borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
   header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   titleLine: { flexDirection: 'row', marginRight: -spacing.sm, marginBottom: -spacing.xs },

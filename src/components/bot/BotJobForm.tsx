@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native-paper';
 import type { z } from 'zod';
 
 import { AppError } from '@/domain/errors';
@@ -15,6 +14,7 @@ import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { playTapHaptic } from '@/ui/feedback';
+import { Spinner } from '@/ui/Spinner';
 
 import { FormScreen } from '../common/FormScreen';
 import { MissingDataCard } from './MissingDataCard';
@@ -63,7 +63,7 @@ export function BotJobForm<Values extends FieldValues>({ type, form, schema, chi
       <Card>{children(preview)}</Card>
       {isLoading && (
         <Card>
-          <ActivityIndicator aria-label={t('bot.preview.calculating')} />
+          <Spinner aria-label={t('bot.preview.calculating')} />
         </Card>
       )}
       {error && <Banner tone="error" text={getErrorText(error)} />}

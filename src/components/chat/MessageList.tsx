@@ -3,7 +3,6 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 import Animated, { FadeInDown, useReducedMotion } from 'react-native-reanimated';
 
 import { isOwnMessage, isReadByRecipient } from '@/domain/chat/messages';
@@ -17,6 +16,7 @@ import { useCurrentCompany } from '@/state/companies';
 import { useSession } from '@/state/session';
 import { Button } from '@/ui/Button';
 import { ListCell } from '@/ui/ListCell';
+import { Spinner } from '@/ui/Spinner';
 import { spacing } from '@/ui/theme';
 
 import { JumpButton } from './JumpButton';
@@ -145,7 +145,7 @@ function PageStatus({ request }: { request: PageRequest }) {
   return (
     <View style={styles.pageStatus}>
       {request.isPending ? (
-        <ActivityIndicator aria-label={t('common.loading')} />
+        <Spinner aria-label={t('common.loading')} />
       ) : (
         <Button
           variant="plain"

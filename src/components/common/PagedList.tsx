@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { loadNextPage, type PagedQuery } from '@/state/usePagedQuery';
 import { Button } from '@/ui/Button';
 import { CardList, type CardListProps } from '@/ui/CardList';
 import { ScreenNotice, type ScreenNoticeProps } from '@/ui/ScreenNotice';
+import { Spinner } from '@/ui/Spinner';
 import { spacing } from '@/ui/theme';
 
 import { QueryView } from './QueryView';
@@ -54,8 +54,7 @@ export function PagedList<Item extends { id: string }>({
 
 function NextPageStatus({ query }: { query: PagedQuery<unknown> }) {
   const { t } = useTranslation();
-  if (query.isFetchingNextPage)
-    return <ActivityIndicator aria-label={t('common.loading')} style={{ margin: spacing.lg }} />;
+  if (query.isFetchingNextPage) return <Spinner aria-label={t('common.loading')} style={{ margin: spacing.lg }} />;
   return query.isFetchNextPageError ? (
     <Button variant="plain" label={t('common.retry')} onPress={() => void loadNextPage(query)} />
   ) : null;

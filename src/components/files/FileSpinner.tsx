@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 
+import { Spinner } from '@/ui/Spinner';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
 
@@ -10,7 +10,7 @@ export function FileSpinner({ progressText }: { progressText?: string }) {
   const { t } = useTranslation();
   return (
     <View style={styles.container}>
-      <ActivityIndicator aria-label={t('common.loading')} size="large" />
+      <Spinner aria-label={t('common.loading')} size="large" />
       <Text variant="caption" color="textSecondary">
         {progressText ?? t('common.loading')}
       </Text>

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { hasPermission } from '@/domain/permissions';
 import type { IntegrationResponse, IntegrationSystem } from '@/generated';
@@ -16,6 +15,7 @@ import { RowCard } from '@/ui/Card';
 import { ConfirmSheet } from '@/ui/ConfirmSheet';
 import { IconBox } from '@/ui/IconBox';
 import { Row } from '@/ui/Row';
+import { Spinner } from '@/ui/Spinner';
 import { StatusRow } from '@/ui/StatusRow';
 import { spacing } from '@/ui/theme';
 import { useSheet } from '@/ui/useSheet';
@@ -91,7 +91,7 @@ function SyncRow({ integration }: { integration: IntegrationResponse }) {
     <Row
       icon="retry"
       title={t('integrations.syncNow')}
-      trailing={isSyncing && <ActivityIndicator aria-hidden size={18} />}
+      trailing={isSyncing && <Spinner aria-hidden />}
       aria-busy={isSyncing}
       disabled={isSyncing || !isOnline}
       onPress={() => sync.mutate(integration.system)}

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native-paper';
 
 import type { OrderResponse } from '@/generated';
 import { useCurrentCompany } from '@/state/companies';
@@ -8,6 +7,7 @@ import { RowCard } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 import { IconBox } from '@/ui/IconBox';
 import { Row } from '@/ui/Row';
+import { Spinner } from '@/ui/Spinner';
 import { useSheet } from '@/ui/useSheet';
 
 import { QrSheet } from './QrSheet';
@@ -28,7 +28,7 @@ export function BankActions({ order }: { order: OrderResponse }) {
   const getShareProps = (download: SharedDownload) => ({
     trailing:
       share.isPending && share.variables.path === download.path ? (
-        <ActivityIndicator aria-label={t('common.loading')} size={20} />
+        <Spinner aria-label={t('common.loading')} />
       ) : (
         <Icon name="share" size={20} />
       ),

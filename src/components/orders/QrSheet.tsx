@@ -1,7 +1,6 @@
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { ErrorNotice } from '@/components/common/QueryView';
 import type { OrderResponse } from '@/generated';
@@ -9,6 +8,7 @@ import { formatMoney, joinParts } from '@/i18n/format';
 import { useCachedDownload } from '@/state/files';
 import { Button } from '@/ui/Button';
 import { Sheet } from '@/ui/Sheet';
+import { Spinner } from '@/ui/Spinner';
 import { Text } from '@/ui/Text';
 import { radius, useColors } from '@/ui/theme';
 import type { SheetController } from '@/ui/useSheet';
@@ -53,7 +53,7 @@ function QrImage({ path }: { path: string }) {
       {uri ? (
         <Image accessible alt={t('orders.bank.qr')} source={uri} cachePolicy="memory" style={StyleSheet.absoluteFill} />
       ) : (
-        <ActivityIndicator aria-label={t('common.loading')} />
+        <Spinner aria-label={t('common.loading')} />
       )}
     </View>
   );

@@ -1,7 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { isConnectionError } from '@/domain/errors';
 import { CODE_LENGTH, formatIdentifier } from '@/domain/identifiers';
@@ -11,6 +10,7 @@ import { sendCode, type SentCode } from '@/state/authentication';
 import { useCountdown } from '@/state/useCountdown';
 import { Button } from '@/ui/Button';
 import { playErrorHaptic } from '@/ui/feedback';
+import { Spinner } from '@/ui/Spinner';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
 
@@ -80,7 +80,7 @@ export function CodeEntry({ sentCode, onVerify }: CodeEntryProps) {
       ) : (
         <Button variant="secondary" label={t('signIn.resend')} disabled={isPending} onPress={resendCode} />
       )}
-      {isPending && <ActivityIndicator aria-label={t('common.loading')} />}
+      {isPending && <Spinner aria-label={t('common.loading')} />}
     </>
   );
 }

@@ -30,12 +30,18 @@ describe('strip', () => {
 });
 
 describe('agenda', () => {
-  test('shows the progress of the month and why a document was returned', async () => {
+  test('shows the progress of the month', async () => {
+    httpMock.onGet(AGENDA_PATH).reply(200, buildAgenda([buildRequest()]));
+    await renderApp(AGENDA_PATH);
+    expect(await screen.findByText('8 of 9')).toBeOnTheScreen();
+    expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 89 });
+  });
+
+  test('shows why a document was returned', async () => {
     const request = buildRequest({ state: 'returned', returnReason: 'the stamp is cut off' });
     httpMock.onGet(AGENDA_PATH).reply(200, buildAgenda([request]));
     await renderApp(AGENDA_PATH);
-    expect(await screen.findByText('8 of 9')).toBeOnTheScreen();
-    expect(screen.getByText('Returned: the stamp is cut off')).toBeOnTheScreen();
+    expect(await screen.findByText('Returned: the stamp is cut off')).toBeOnTheScreen();
   });
 
   test('offers a client employee no tax calendar', async () => {

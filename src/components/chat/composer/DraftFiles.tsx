@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { Thumbnail } from '@/components/files/MediaThumbnail';
 import { RemoveFileButton } from '@/components/files/RemoveFileButton';
 import { isImage, type LocalFile } from '@/domain/files';
 import { formatFileSize } from '@/i18n/format';
 import { Icon } from '@/ui/Icon';
+import { Spinner } from '@/ui/Spinner';
 import { Text } from '@/ui/Text';
 import { radius, spacing, useColors } from '@/ui/theme';
 
@@ -32,7 +32,7 @@ export function DraftFiles({ files, isPreparing, onChange }: DraftFilesProps) {
       {files.map((file, index) => (
         <DraftFile key={index} file={file} onRemove={() => onChange(files.filter((other) => other !== file))} />
       ))}
-      {isPreparing && <ActivityIndicator aria-label={t('common.loading')} style={styles.photo} />}
+      {isPreparing && <Spinner aria-label={t('common.loading')} style={styles.photo} />}
     </ScrollView>
   );
 }

@@ -1,4 +1,4 @@
-import { act, screen, within } from '@testing-library/react-native';
+import { act, screen, userEvent, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { AccessibilityInfo } from 'react-native';
 
@@ -49,6 +49,12 @@ test('a sheet closes when another screen opens', async () => {
   await openLanguageSheet();
   await act(async () => router.push('/notifications'));
   expect(screen.queryByTestId('sheet', { includeHiddenElements: true })).toBeNull();
+});
+
+test('a sheet closes on a press outside it', async () => {
+  await openLanguageSheet();
+  await userEvent.press(screen.getByTestId('backdrop', { includeHiddenElements: true }));
+  expect(screen.queryByTestId('sheet')).toBeNull();
 });
 
 test('a toast appears once, above an open sheet', async () => {
