@@ -122,7 +122,7 @@ test('an open chat gains and loses confidential messages with the role', async (
   await teamApi.post(`${company.path}/orders`, { data: { ...order, isConfidential: true } });
   await teamApi.post(`${company.path}/orders`, { data: { ...order, payee: 'Public Payee' } });
   const { items } = await (await ownerApi.get(`${company.path}/memberships`)).json();
-  const membershipPath = `/memberships/${items.find(({ role }) => role === 'employee').id}`;
+  const membershipPath = `/memberships/${items.find(({ role }: { role: string }) => role === 'employee').id}`;
   const page = await openApp(company.identifiers.employee, `${company.path}/chat`);
   await expect(page.getByText('Public Payee').first()).toBeVisible();
 
@@ -135,7 +135,9 @@ test('an open chat gains and loses confidential messages with the role', async (
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain('Private Payee');
 });
 
-test('a test login picks a company, switches to another and signs out without a trace', async ({ openApp }) => {
+test('a test login picks a company, switches to another and signs out without leaving stored data', async ({
+  openApp,
+}) => {
   const page = await openApp(null);
   await pressButton(page, 'Test logins');
   await page.getByText('Owner of three companies').click();

@@ -8,7 +8,7 @@ import { expect, test } from './support/fixtures';
 const DEMAND = { authority: 'Tax office', summary: 'Explain the rent expenses', receivedAt: '2026-12-28' };
 
 async function waitForPush(page: Page): Promise<Push> {
-  return (await page.waitForFunction(() => window.pushGateway.pushes[0])).jsonValue();
+  return (await page.waitForFunction(() => window.pushGateway.pushes[0]!)).jsonValue();
 }
 
 async function tapPush(page: Page, push: Push) {

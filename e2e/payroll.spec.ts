@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { addDays, getToday } from '@/domain/dates';
 import { addMonths, getMonth, getUpcomingPayment } from '@/domain/payroll';
 
+import { chooseFiles, getButton } from './support/actions';
 import { expect, test as base } from './support/fixtures';
 
 const TODAY = getToday('Europe/Moscow');
@@ -19,7 +20,7 @@ const test = base.extend<{ createEmployee: (details?: object) => Promise<string>
   },
 });
 
-async function pressButton(page: Page, name: string) {
+async function pressButtonByPrefix(page: Page, name: string) {
   await page
     .getByRole('button', { name: new RegExp(`^${name}`) })
     .last()
@@ -27,15 +28,15 @@ async function pressButton(page: Page, name: string) {
 }
 
 async function openBotForm(page: Page, title: string) {
-  await pressButton(page, 'Bot');
-  await pressButton(page, title);
+  await pressButtonByPrefix(page, 'Bot');
+  await pressButtonByPrefix(page, title);
 }
 
 async function pickDate(page: Page, label: string, date: string) {
-  await pressButton(page, label);
+  await pressButtonByPrefix(page, label);
   const input = page.locator('input[type=date]');
   await input.fill(date);
-  await pressButton(page, 'Done');
+  await pressButtonByPrefix(page, 'Done');
   await expect(input).toBeHidden();
 }
 
@@ -49,11 +50,11 @@ test('the vacation form without employees leads to the employee editor', async (
   await openBotForm(page, 'Vacation');
   await expect(page.getByText('Add an employee first')).toBeVisible();
 
-  await pressButton(page, 'Add employee');
+  await pressButtonByPrefix(page, 'Add employee');
   await page.getByLabel('Full name').fill(EMPLOYEE.fullName);
   await page.getByLabel('Position').fill(EMPLOYEE.position);
   await pickDate(page, 'Hire date', EMPLOYEE.hireDate);
-  await pressButton(page, 'Save');
+  await pressButtonByPrefix(page, 'Save');
   await expect(page.getByRole('button', { name: `Employee, ${EMPLOYEE.fullName}` })).toBeVisible();
 });
 
@@ -95,8 +96,8 @@ test('filling from the salary completes the vacation preview', async ({ company,
   const page = await openApp(company.identifiers.owner);
   await openBotForm(page, 'Vacation');
   await pickDateRange(page, 7);
-  await pressButton(page, 'Fill from salary');
-  await pressButton(page, 'Confirm 24 payments');
+  await pressButtonByPrefix(page, 'Fill from salary');
+  await pressButtonByPrefix(page, 'Confirm 24 payments');
   await expect(page.getByText('23,890.79 ₽')).toBeVisible();
 });
 
@@ -104,8 +105,8 @@ test('missing data becomes a task for the payroll accountant', async ({ company,
   await createEmployee();
   const page = await openApp(company.identifiers.owner);
   await openBotForm(page, 'Employee payment documents');
-  await pressButton(page, 'Ask the accountant');
-  await pressButton(page, 'Send the task');
+  await pressButtonByPrefix(page, 'Ask the accountant');
+  await pressButtonByPrefix(page, 'Send the task');
 
   const accountantPage = await openApp(company.identifiers.payroll, '/staff/tasks');
   await expect(accountantPage.getByText('Please complete the payroll data')).toBeVisible();
@@ -117,10 +118,10 @@ test('a statement started from the employee arrives in the chat', async ({ compa
     hireDate: `${getUpcomingPayment(TODAY).period}-01`,
   });
   const page = await openApp(company.identifiers.payroll, `${company.path}/employees/${employeeId}`);
-  await pressButton(page, 'Prepare a document');
-  await pressButton(page, 'Employee payment documents');
+  await pressButtonByPrefix(page, 'Prepare a document');
+  await pressButtonByPrefix(page, 'Employee payment documents');
   await page.getByRole('radio', { name: 'Salary' }).click();
-  await pressButton(page, 'Prepare documents');
+  await pressButtonByPrefix(page, 'Prepare documents');
   await expect(page.getByText('To pay: 87,000 ₽')).toBeVisible();
 });
 
@@ -130,10 +131,8 @@ test('the accountant imports a workbook after its preview', async ({ company, op
     company.identifiers.payroll,
     `${company.path}/employees/${employeeId}/income?month=2026-01`,
   );
-  await pressButton(page, 'Import from Excel');
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose a file');
-  await (await fileChooser).setFiles('e2e/support/income2026.xlsx');
-  await pressButton(page, 'Import 3 payments');
+  await pressButtonByPrefix(page, 'Import from Excel');
+  await chooseFiles(getButton(page, 'Choose a file'), 'e2e/support/income2026.xlsx');
+  await pressButtonByPrefix(page, 'Import 3 payments');
   await expect(page.getByRole('img', { name: /January 2026, 50,500.50/ })).toBeVisible();
 });

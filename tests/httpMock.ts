@@ -14,8 +14,10 @@ export function buildErrorBody(code: string, values = {}) {
   return { code, message: code, values, fields: {} };
 }
 
+export type RequestMethod = 'post' | 'patch' | 'put' | 'delete';
+
 /** Returns the parsed JSON bodies that the app sent to `path`. */
-export function listRequestBodies(method: 'post' | 'patch' | 'put', path: string): unknown[] {
+export function listRequestBodies(method: RequestMethod, path: string): unknown[] {
   return httpMock.history[method].filter(({ url }) => url === path).map(({ data }) => JSON.parse(data ?? 'null'));
 }
 

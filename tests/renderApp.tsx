@@ -1,6 +1,6 @@
 import { toast } from '@backpackapp-io/react-native-toast';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { notifyManager, timeoutManager } from '@tanstack/react-query';
+import { notifyManager } from '@tanstack/react-query';
 import { act, configure, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
@@ -20,15 +20,11 @@ import { buildPage, defaultHttpMock, httpMock, matchPath } from './httpMock';
 
 jest.mock('socket.io-client', () => ({ io: () => jest.requireActual('./fakes/socket').fakeSocket }));
 
-configure({ asyncUtilTimeout: 20_000 });
+const START_TIME = new Date('2027-01-11T12:00:00Z');
+
+// In fake time, so a busy machine cannot cause a timeout.
+configure({ asyncUtilTimeout: 3000 });
 notifyManager.setScheduler(queueMicrotask);
-// The timers that evict unused queries outlive a test, and must not keep its process alive.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
-  setInterval: (callback, delayMs) => setInterval(callback, delayMs),
-  clearTimeout: (timer) => clearTimeout(timer),
-  clearInterval: (timer) => clearInterval(timer),
-});
 
 function resetMemory() {
   useSessionStore.setState(useSessionStore.getInitialState());
@@ -37,6 +33,7 @@ function resetMemory() {
 }
 
 beforeEach(async () => {
+  jest.useFakeTimers({ now: START_TIME, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
   toast.remove();
   fakeSocket.reset();
   resetMemory();
@@ -68,7 +65,7 @@ export async function renderApp(path: string, { role = 'owner', ...options }: Re
       <ExpoRoot context={getMockContext('./src/app')} location={path} />
     </AdaptersContext>,
   );
-  await act(() => new Promise((resolve) => setTimeout(resolve)));
+  await act(() => jest.advanceTimersByTimeAsync(0));
   return { adapters };
 }
 

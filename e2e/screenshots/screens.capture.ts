@@ -11,7 +11,8 @@ import { FORBIDDEN_ROUTES, ROUTES } from './routes';
 import type { ScreenRecorder } from './ScreenRecorder';
 
 function getTexts(): typeof en {
-  return test.info().project.name === 'en' ? en : ru;
+  // The types differ only in the plural forms.
+  return test.info().project.name === 'en' ? en : (ru as unknown as typeof en);
 }
 
 async function captureLoadedState(recorder: ScreenRecorder, state: string): Promise<void> {

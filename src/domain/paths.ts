@@ -1,6 +1,6 @@
 import type { CompanyResponse } from '@/generated';
 
-interface CompanyResource {
+export interface CompanyResource {
   id: string;
   companyId: string;
 }

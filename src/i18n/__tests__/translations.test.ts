@@ -40,7 +40,7 @@ test('every error code that the server raises has a text', () => {
     .filter((fileName) => fileName.endsWith('.py'))
     .map((fileName) => readFileSync(path.join(SERVER_DIRECTORY, fileName), 'utf8'))
     .join('\n');
-  const serverCodes = new Set([...source.matchAll(/Error\(\s*"([a-z_]+)",/g)].map((match) => match[1]));
+  const serverCodes = new Set([...source.matchAll(/Error\(\s*"([a-z_]+)",/g)].map((match) => match[1]!));
   const translatedCodes = listTranslatedErrorCodes();
   expect([...serverCodes].filter((code) => !translatedCodes.includes(code))).toEqual([]);
 });

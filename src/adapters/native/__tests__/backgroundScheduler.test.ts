@@ -12,7 +12,7 @@ jest.mock('expo-background-task', () => ({
 test('registers the defined task with an interval of 15 minutes', async () => {
   backgroundScheduler.defineTask(jest.fn());
   await backgroundScheduler.startTask();
-  const [taskName] = TaskManager.defineTask.mock.lastCall;
+  const [taskName] = jest.mocked(TaskManager.defineTask).mock.lastCall!;
   expect(BackgroundTask.registerTaskAsync).toHaveBeenCalledWith(taskName, { minimumInterval: 15 });
 });
 
@@ -21,6 +21,6 @@ test.each([
   ['failed', () => Promise.reject(new Error('no connection'))],
 ])('reports the result %s to the system', async (expectedResult, task) => {
   backgroundScheduler.defineTask(task);
-  const [, executeTask] = TaskManager.defineTask.mock.lastCall;
-  expect(await executeTask()).toBe(expectedResult);
+  const [, executeTask] = jest.mocked(TaskManager.defineTask).mock.lastCall!;
+  expect(await executeTask({} as never)).toBe(expectedResult);
 });

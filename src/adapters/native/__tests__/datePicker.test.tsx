@@ -18,7 +18,7 @@ function buildPicker(onChange = jest.fn()) {
 
 function renderPicker(onChange = jest.fn()) {
   render(buildPicker(onChange));
-  return (isAndroid ? DateTimePickerAndroid.open : DateTimePicker).mock.lastCall[0];
+  return ((isAndroid ? DateTimePickerAndroid.open : DateTimePicker) as jest.Mock).mock.lastCall[0];
 }
 
 beforeEach(() => jest.clearAllMocks());

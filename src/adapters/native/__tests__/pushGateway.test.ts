@@ -1,6 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
+import type { Push } from '@/adapters/PushGateway';
 import { NOTIFICATION_KINDS } from '@/domain/notifications';
 
 import { pushGateway } from '../pushGateway';
@@ -22,8 +23,8 @@ jest.mock('expo-notifications', () => ({
 }));
 
 const isAndroid = Platform.OS === 'android';
-const push = { id: 'push-1', kind: 'order', companyId: 'company-1', path: '/path', title: 'Title', body: 'Body' };
-const response = { notification: { request: { content: { data: { push } } } } };
+const push: Push = { id: 'push-1', kind: 'order', companyId: 'company-1', path: '/path', title: 'Title', body: 'Body' };
+const response = { notification: { request: { content: { data: { push } } } } } as never;
 
 beforeEach(() => jest.clearAllMocks());
 
@@ -33,7 +34,7 @@ test('has no device token', async () => {
 
 test('creates one channel per kind on Android only', async () => {
   await pushGateway.register();
-  const channelIds = Notifications.setNotificationChannelAsync.mock.calls.map(([channelId]) => channelId);
+  const channelIds = jest.mocked(Notifications.setNotificationChannelAsync).mock.calls.map(([channelId]) => channelId);
   expect(channelIds).toEqual(isAndroid ? NOTIFICATION_KINDS : []);
 });
 
@@ -48,7 +49,7 @@ test('shows a push at once, in the channel of its kind', async () => {
 
 test('reports and clears the tap that started the app', () => {
   const handler = jest.fn();
-  Notifications.getLastNotificationResponse.mockReturnValueOnce(response);
+  jest.mocked(Notifications.getLastNotificationResponse).mockReturnValueOnce(response);
   pushGateway.onOpen(handler);
   expect(handler.mock.calls).toEqual([[push]]);
   expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
@@ -57,26 +58,26 @@ test('reports and clears the tap that started the app', () => {
 test('reports a tap while the app runs', () => {
   const handler = jest.fn();
   pushGateway.onOpen(handler);
-  Notifications.addNotificationResponseReceivedListener.mock.lastCall[0](response);
+  jest.mocked(Notifications.addNotificationResponseReceivedListener).mock.lastCall![0](response);
   expect(handler.mock.calls).toEqual([[push]]);
 });
 
 test('dismisses only the pushes that are not kept', async () => {
   const presented = ['kept', 'obsolete'].map((identifier) => ({ request: { identifier } }));
-  Notifications.getPresentedNotificationsAsync.mockResolvedValueOnce(presented);
+  jest.mocked(Notifications.getPresentedNotificationsAsync).mockResolvedValueOnce(presented as never);
   await pushGateway.keepPushes(['kept']);
-  expect(Notifications.dismissNotificationAsync.mock.calls).toEqual([['obsolete']]);
+  expect(jest.mocked(Notifications.dismissNotificationAsync).mock.calls).toEqual([['obsolete']]);
 });
 
 test('shows the system prompt while it is available', async () => {
-  Notifications.getPermissionsAsync.mockResolvedValueOnce({ granted: false, canAskAgain: true });
+  jest.mocked(Notifications.getPermissionsAsync).mockResolvedValueOnce({ granted: false, canAskAgain: true } as never);
   await pushGateway.requestPermission();
   expect(Notifications.requestPermissionsAsync).toHaveBeenCalled();
 });
 
 test('opens the system settings after a final denial', async () => {
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
-  Notifications.getPermissionsAsync.mockResolvedValueOnce({ granted: false, canAskAgain: false });
+  jest.mocked(Notifications.getPermissionsAsync).mockResolvedValueOnce({ granted: false, canAskAgain: false } as never);
   await pushGateway.requestPermission();
   expect(openSettings).toHaveBeenCalled();
 });

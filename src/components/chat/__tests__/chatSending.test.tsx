@@ -8,7 +8,6 @@ import { fakeSocket } from '@tests/fakes/socket';
 import { buildErrorBody, httpMock, matchPath } from '@tests/httpMock';
 import { fillField, pressButton, renderApp, selectOption, setServerReachable, terminateApp } from '@tests/renderApp';
 import { EMPTY_DRAFT } from '@/domain/chat/draft';
-import { addDays, getToday } from '@/domain/dates';
 import { translateCode } from '@/i18n';
 import { Drafts } from '@/state/chat/Drafts';
 import { UserStorage } from '@/storage/UserStorage';
@@ -149,8 +148,7 @@ describe('sending', () => {
     await selectOption('Tax');
     await sendText('Estimate the tax');
     await findStatus('Sent');
-    const taskDue = addDays(getToday('Europe/Moscow'), 1);
-    expect(listSendRequests()).toMatchObject([{ isTask: true, taskDue, taskTopic: 'tax' }]);
+    expect(listSendRequests()).toMatchObject([{ isTask: true, taskDue: '2027-01-12', taskTopic: 'tax' }]);
   });
 
   test('prefills a confidential payroll task from a link', async () => {

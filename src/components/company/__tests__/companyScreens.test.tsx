@@ -2,12 +2,13 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildCompany, buildMembership, buildUser, COMPANY_ID, COMPANY_PATH } from '@tests/builders/accounts';
 import { fakeSocket } from '@tests/fakes/socket';
-import { buildErrorBody, buildPage, httpMock, listRequestBodies, matchPath } from '@tests/httpMock';
+import { buildErrorBody, buildPage, httpMock, listRequestBodies, matchPath, type RequestMethod } from '@tests/httpMock';
 import { fillField, pressButton, renderApp, selectOption } from '@tests/renderApp';
+import type { CompanyResponse, Role } from '@/generated';
 
 const MEMBERSHIPS_PATH = `${COMPANY_PATH}/memberships`;
-const ALL_ROLES = ['owner', 'employee', 'manager', 'primary', 'payroll', 'tax'];
-const FEE = {
+const ALL_ROLES: Role[] = ['owner', 'employee', 'manager', 'primary', 'payroll', 'tax'];
+const FEE: Partial<CompanyResponse> = {
   employeeCount: 5,
   monthlyOps: 0,
   monthlyFeeKopecks: 400_000,
@@ -18,18 +19,18 @@ const FEE = {
   ],
 };
 
-function mockMemberships(roles) {
+function mockMemberships(roles: Role[]) {
   httpMock.onGet(matchPath(MEMBERSHIPS_PATH)).reply(200, buildPage(roles.map((role) => buildMembership(role))));
 }
 
-function expectRequest(method, path, body) {
+function expectRequest(method: RequestMethod, path: string, body: unknown) {
   return waitFor(() => expect(listRequestBodies(method, path)).toMatchObject([body]));
 }
 
 beforeEach(() => mockMemberships(ALL_ROLES));
 
 describe('onboarding', () => {
-  async function submitApplication(inn) {
+  async function submitApplication(inn: string) {
     await renderApp('/onboarding');
     await fillField('INN', inn);
     await fillField('Company name', 'Zerno');
@@ -123,7 +124,7 @@ test('the details of a sole trader have no KPP', async () => {
 });
 
 describe('details editor', () => {
-  async function saveAccount(account) {
+  async function saveAccount(account: string) {
     httpMock.onPatch(COMPANY_PATH).reply(200, buildCompany());
     await renderApp(`${COMPANY_PATH}/details/edit`);
     await fillField('BIK', '044030827');
@@ -174,7 +175,7 @@ describe('users with access', () => {
   test.each([
     ['owner', /Pavel Gromov/],
     ['manager', /Anna Belova/],
-  ])('offers the %s no removal of %s', async (role, name) => {
+  ] as const)('offers the %s no removal of %s', async (role, name) => {
     await renderApp(`${COMPANY_PATH}/users`, { role });
     await pressButton(name);
     expect(screen.queryByText('Remove access')).toBeNull();

@@ -7,22 +7,31 @@ import { FakePushGateway } from '@tests/fakes/pushGateway';
 import { fakeSocket } from '@tests/fakes/socket';
 import { buildErrorBody, buildPage, httpMock, listRequestBodies, matchPath } from '@tests/httpMock';
 import { pressButton, renderApp } from '@tests/renderApp';
+import type { Push } from '@/adapters/PushGateway';
+import type { MessageResponse, NotificationResponse, Role } from '@/generated';
 import { closeSession } from '@/state/session';
 
-const demandPush = { id: 'message-1', companyId: 'company-1', path: `${COMPANY_PATH}/demands/demand-1` };
-let pushGateway;
-let inbox;
+const demandPush: Push = {
+  id: 'message-1',
+  kind: 'demand',
+  title: 'Zerno Coffee',
+  body: 'Regulator demand',
+  companyId: 'company-1',
+  path: `${COMPANY_PATH}/demands/demand-1`,
+};
+let pushGateway: FakePushGateway;
+let inbox: NotificationResponse[];
 
-const renderAt = (path, role = 'owner') => renderApp(path, { role, adapters: { pushGateway } });
+const renderAt = (path: string, role: Role = 'owner') => renderApp(path, { role, adapters: { pushGateway } });
 const listPushIds = () => pushGateway.pushes.map(({ id }) => id);
 
 /** `toBeChecked` does not recognize Android's native switch, whose prop is `on`. */
-function isSwitchOn(label) {
+function isSwitchOn(label: string) {
   const { props } = screen.getByLabelText(label);
   return props.on ?? props.value;
 }
 
-async function receiveMessages(...messages) {
+async function receiveMessages(...messages: MessageResponse[]) {
   await waitFor(() => expect(pushGateway.keepPushes).toHaveBeenCalled());
   inbox = messages.map((message) => buildNotification(message));
   await fakeSocket.receiveEvent('message:new', messages[0]);
@@ -68,7 +77,7 @@ test('fetches the inbox when the gateway receives an unknown push', async () => 
   expect(await screen.findByText('Regulator demand')).toBeOnTheScreen();
 });
 
-test.each(['owner', 'tax'])('opens the tapped item on a cold start for the role %s', async (role) => {
+test.each(['owner', 'tax'] as const)('opens the tapped item on a cold start for the role %s', async (role) => {
   pushGateway.tapPush(demandPush);
   await renderAt('/', role);
   expect(await screen.findByText('Explain the rent expenses')).toBeOnTheScreen();
@@ -101,7 +110,7 @@ test('marks all as read up to the newest listed notification', async () => {
   inbox = [buildDemandNotification()];
   await renderAt('/notifications');
   await pressButton('Mark all as read');
-  expect(listRequestBodies('post', '/notifications/read')).toEqual([{ readUntil: inbox[0].createdAt }]);
+  expect(listRequestBodies('post', '/notifications/read')).toEqual([{ readUntil: inbox[0]!.createdAt }]);
 });
 
 test('asks for the permission at the first message, not at the start', async () => {

@@ -3,7 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildCompany, buildUser, COMPANY_ID, COMPANY_PATH } from '@tests/builders/accounts';
 import { buildLocalFile, buildMedia } from '@tests/builders/documents';
-import { createFakeFilePicker } from '@tests/fakes/files';
+import { createFakeFilePicker, createFakeFileStore } from '@tests/fakes/files';
 import { fakeSocket } from '@tests/fakes/socket';
 import { buildErrorBody, buildPage, httpMock, listRequestBodies } from '@tests/httpMock';
 import { fillField, pressButton, renderApp, selectOption, setServerReachable, terminateApp } from '@tests/renderApp';
@@ -16,7 +16,7 @@ import { useSessionStore } from '@/state/session';
 const SALARY = 'salary of 90,000';
 const PAYROLL_KEY = [...buildCompanyKey(COMPANY_ID), 'payroll'];
 
-const getSession = () => useSessionStore.getState().session;
+const getSession = () => useSessionStore.getState().session!;
 
 async function readStoredText() {
   return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
@@ -24,12 +24,13 @@ async function readStoredText() {
 
 /** Opens the profile of an owner whose device holds a payroll list and a payroll PDF. */
 async function renderWithPayrollData() {
-  const { adapters } = await renderApp('/profile');
+  const fileStore = createFakeFileStore();
+  const { adapters } = await renderApp('/profile', { adapters: { fileStore } });
   await screen.findByText('Devices');
   getSession().queryClient.setQueryData(PAYROLL_KEY, SALARY);
-  await adapters.fileStore.copyFile('file:///payroll.pdf', ['cache', 'users', 'user-owner', 'files', 'payroll.pdf']);
+  await fileStore.copyFile('file:///payroll.pdf', ['cache', 'users', 'user-owner', 'files', 'payroll.pdf']);
   await waitFor(async () => expect(await readStoredText()).toContain(SALARY));
-  return adapters;
+  return { ...adapters, fileStore };
 }
 
 async function signOut() {
@@ -75,7 +76,7 @@ describe('sign-out', () => {
   test('discards a response that arrives after the next user has signed in', async () => {
     await renderApp('/profile');
     await screen.findByText('Devices');
-    let deliverResponse;
+    let deliverResponse!: (data: string) => void;
     const queryFn = () => new Promise((resolve) => (deliverResponse = resolve));
     void getSession().queryClient.prefetchQuery({ queryKey: PAYROLL_KEY, queryFn });
     await signOut();
@@ -88,7 +89,7 @@ describe('sign-out', () => {
   });
 
   test('keeps the next user signed in when the old token is refused late', async () => {
-    let deliverResponse;
+    let deliverResponse!: (response: [number, object]) => void;
     httpMock.onGet('/me/devices').reply(() => new Promise((resolve) => (deliverResponse = resolve)));
     await renderApp('/profile');
     await screen.findByText('Devices');
@@ -97,7 +98,7 @@ describe('sign-out', () => {
     await signInAsEmployee();
     deliverResponse([401, buildErrorBody('session_invalid')]);
     await act(() => request);
-    expect(getSession()?.token).toBe('next-token');
+    expect(getSession().token).toBe('next-token');
   });
 
   test('names the two unsent files before it deletes them', async () => {
@@ -170,7 +171,7 @@ describe('sign-out without a connection', () => {
     await setServerReachable(false);
     await setServerReachable(true);
     await waitFor(async () => expect(await adapters.tokenStore.readSignedOutTokens()).toEqual([]));
-    expect(getSession()?.token).toBe('token');
+    expect(getSession().token).toBe('token');
   });
 });
 
@@ -185,9 +186,9 @@ test('a session that another device ends leaves no list or downloaded file', asy
 describe('access changes', () => {
   const OWNER_ACCESS = { [COMPANY_ID]: ['member', 'confidential', 'owner'] };
 
-  async function changeAccess(permissionsByCompany) {
+  async function changeAccess(permissionsByCompany: Record<string, string[]>) {
     httpMock.onGet('/me/access').reply(200, { permissionsByCompany });
-    await fakeSocket.receiveEvent('connect');
+    await fakeSocket.receiveEvent('connect', undefined);
     await waitFor(async () => {
       expect(await getSession().storage.readRecord('grantedAccess')).toEqual({ permissionsByCompany });
     });
@@ -277,7 +278,7 @@ describe('profile', () => {
   test.each([
     ['manager', 1],
     ['tax', 0],
-  ])('shows the role %s %i links to the staff list', async (role, expectedCount) => {
+  ] as const)('shows the role %s %i links to the staff list', async (role, expectedCount) => {
     await renderApp('/staff/profile', { role });
     await screen.findByText('Devices');
     expect(screen.queryAllByRole('button', { name: 'Staff' })).toHaveLength(expectedCount);

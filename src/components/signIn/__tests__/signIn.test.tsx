@@ -35,11 +35,16 @@ test("only Android's phone pad has a Send key", async () => {
   expect(input.props.enterKeyHint).toBe(Platform.OS === 'android' ? 'send' : undefined);
 });
 
-test('stores the token and leads a new account to onboarding', async () => {
-  const { adapters } = await requestCode();
+test('leads a new account to onboarding', async () => {
+  await requestCode();
   await fillField('Code', '012345');
   expect(await screen.findByText('Send the application')).toBeOnTheScreen();
-  expect(await adapters.tokenStore.readToken()).toBe('new-token');
+});
+
+test('stores the token of the new session', async () => {
+  const { adapters } = await requestCode();
+  await fillField('Code', '012345');
+  await waitFor(async () => expect(await adapters.tokenStore.readToken()).toBe('new-token'));
 });
 
 test('asks an invited user for their name', async () => {

@@ -62,7 +62,7 @@ test('finishes a refresh before it loads the next page', async () => {
   await renderApp(PATH, { role: 'primary' });
   const list = await screen.findByTestId('list');
 
-  let deliverResponse;
+  let deliverResponse!: (response: [number, object]) => void;
   httpMock.onGet('/companies').reply(() => new Promise((resolve) => (deliverResponse = resolve)));
   await fakeSocket.receiveEvent('company:update', { companyId: COMPANY_ID });
   await act(async () => fireEvent(list, 'endReached'));

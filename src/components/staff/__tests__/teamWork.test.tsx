@@ -90,7 +90,7 @@ describe('team notes', () => {
     await typeNewNote();
     await pressButton('Save');
     await pressButton('Save');
-    const keys = httpMock.history.post.map(({ headers }) => headers['Idempotency-Key']);
+    const keys = httpMock.history.post.map(({ headers }) => headers?.['Idempotency-Key']);
     expect(keys).toEqual([expect.any(String), keys[0]]);
   });
 

@@ -4,8 +4,13 @@ import { buildUser, COMPANY_PATH } from '@tests/builders/accounts';
 import { buildRequest } from '@tests/builders/agenda';
 import { buildMessage } from '@tests/builders/messages';
 import { buildDemand, buildNotification, buildReport } from '@tests/builders/notices';
+import { buildOrder } from '@tests/builders/orders';
+import { buildBotJob } from '@tests/builders/payroll';
 import { createFakeAdapters } from '@tests/fakes/adapters';
+import { FakePushGateway } from '@tests/fakes/pushGateway';
 import { buildPage, httpMock, matchPath } from '@tests/httpMock';
+import type { Adapters } from '@/adapters';
+import type { MessageResponse, NotificationKind, NotificationResponse } from '@/generated';
 import { i18n } from '@/i18n';
 import { writeLanguagePreference } from '@/storage/languagePreference';
 import { writeSignedInUser } from '@/storage/signedInUser';
@@ -14,9 +19,9 @@ import { fetchNotificationsInBackground } from '../backgroundTask';
 
 const CHAT_PATH = `${COMPANY_PATH}/chat?messageId=message-1`;
 const notification = buildNotification(buildMessage(1));
-let adapters;
+let adapters: Adapters & { pushGateway: FakePushGateway };
 
-async function runTask(unread) {
+async function runTask(unread: NotificationResponse[]) {
   httpMock.onGet(matchPath('/notifications')).replyOnce(200, buildPage(unread));
   await fetchNotificationsInBackground(adapters);
   return adapters.pushGateway.pushes;
@@ -25,14 +30,14 @@ async function runTask(unread) {
 beforeEach(async () => {
   await AsyncStorage.clear();
   await i18n.changeLanguage('en');
-  adapters = createFakeAdapters();
+  adapters = { ...createFakeAdapters(), pushGateway: new FakePushGateway() };
   await adapters.tokenStore.writeToken('stored-token');
   await writeSignedInUser(buildUser());
 });
 
 test('authenticates with the stored token while no app is mounted', async () => {
   await runTask([]);
-  expect(httpMock.history.get[0].headers.Authorization).toBe('Bearer stored-token');
+  expect(httpMock.history.get[0]?.headers?.Authorization).toBe('Bearer stored-token');
 });
 
 test('sends no request while signed out', async () => {
@@ -48,9 +53,9 @@ test('shows nothing that was unread before the first run', async () => {
 describe('after the first run', () => {
   beforeEach(() => runTask([]));
 
-  test.each([
+  test.each<[NotificationKind, Partial<MessageResponse>, string, string]>([
     ['message', {}, 'Marina Orlova: Message 1', CHAT_PATH],
-    ['bot_job', { botJob: { type: 'vacation', employeeName: 'Anna' } }, 'Document ready: Vacation · Anna', CHAT_PATH],
+    ['bot_job', { botJob: buildBotJob({ employeeName: 'Anna' }) }, 'Document ready: Vacation · Anna', CHAT_PATH],
     [
       'document_request',
       { documentRequest: buildRequest(), body: 'December act' },
@@ -59,7 +64,7 @@ describe('after the first run', () => {
     ],
     [
       'order',
-      { order: { id: 'order-1', companyId: 'company-1', state: 'awaiting', payee: 'Vector', amountKopecks: 150_00 } },
+      { order: buildOrder({ payee: 'Vector', amountKopecks: 150_00 }) },
       'Payment to approve: Vector · 150\u00A0₽',
       `${COMPANY_PATH}/orders/order-1`,
     ],
@@ -74,7 +79,7 @@ describe('after the first run', () => {
     await writeLanguagePreference('ru');
     const message = buildMessage(1, 'tax', { report: buildReport({ title: '6-НДФЛ' }) });
     const [push] = await runTask([buildNotification(message, { kind: 'report' })]);
-    expect(push.body).toBe('Отчёт сдан: 6-НДФЛ · 4 квартал 2026');
+    expect(push?.body).toBe('Отчёт сдан: 6-НДФЛ · 4 квартал 2026');
   });
 
   test('does not repeat a push that the user dismissed', async () => {
