@@ -25,6 +25,10 @@ export function getDocumentPath({ companyId, id }: CompanyResource): string {
   return `/companies/${companyId}/documents/${id}`;
 }
 
+export function getEmployeePath({ companyId, id }: CompanyResource): string {
+  return `/companies/${companyId}/employees/${id}`;
+}
+
 export function getOrderPath({ companyId, id }: CompanyResource): string {
   return `/companies/${companyId}/orders/${id}`;
 }

@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 import type { PayAmounts, PayrollEntryDetails } from '@/generated';
 
 import type { CalendarDate } from './dates';
-import { getCalendarPeriod, getQuarter, type PeriodUnit } from './periods';
+import { getCalendarPeriod, getQuarterPeriod, type PeriodUnit } from './periods';
 
 /** A month as `YYYY-MM`. */
 export type Month = string;
@@ -14,10 +14,6 @@ export const MAX_STATEMENT_EMPLOYEE_COUNT = 250;
 const FIRST_PAYROLL_YEAR = 2020;
 export const MONTHS_PER_YEAR = 12;
 const LATEST_SALARY_DAY = 15;
-
-export function getEmployeePath(employee: { id: string; companyId: string }): string {
-  return `/companies/${employee.companyId}/employees/${employee.id}`;
-}
 
 export function getYear(date: CalendarDate): number {
   return dayjs(date).year();
@@ -60,7 +56,7 @@ export function listBonusPeriods(accrualMonth: Month, hireDate: CalendarDate): s
     offsets.map((offset) => getCalendarPeriod(accrualMonth, unit, offset).dateTo).filter((date) => date >= hireDate);
   return [
     ...listEndDates('month', [-1]).map(getMonth),
-    ...listEndDates('quarter', [0, -1, -2]).map((date) => `${getYear(date)}-Q${getQuarter(date)}`),
+    ...listEndDates('quarter', [0, -1, -2]).map(getQuarterPeriod),
     ...listEndDates('year', [0, -1]).map((date) => String(getYear(date))),
   ];
 }

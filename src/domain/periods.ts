@@ -23,3 +23,8 @@ export function getCalendarPeriod(date: CalendarDate, unit: PeriodUnit, offset: 
 export function getQuarter(date: CalendarDate): number {
   return Math.floor(dayjs(date).month() / MONTH_COUNTS.quarter) + 1;
 }
+
+/** Returns the quarter of `date` as `2027-Q1`. */
+export function getQuarterPeriod(date: CalendarDate): string {
+  return `${dayjs(date).year()}-Q${getQuarter(date)}`;
+}

@@ -1,9 +1,7 @@
-import dayjs from 'dayjs';
-
 import type { CompanyResponse, ReportAuthority, ReportForm } from '@/generated';
 
 import { type CalendarDate, getToday } from './dates';
-import { getCalendarPeriod, getQuarter } from './periods';
+import { getCalendarPeriod, getQuarter, getQuarterPeriod } from './periods';
 
 // An audit covers three earlier years, so the team may file corrections that far back for a new client.
 const CORRECTION_YEAR_COUNT = 3;
@@ -54,6 +52,5 @@ export function listFilterPeriods(company: CompanyResponse): string[] {
 }
 
 export function getPreviousQuarter(today: CalendarDate): string {
-  const date = getCalendarPeriod(today, 'quarter', -1).dateFrom;
-  return `${dayjs(date).year()}-Q${getQuarter(date)}`;
+  return getQuarterPeriod(getCalendarPeriod(today, 'quarter', -1).dateFrom);
 }

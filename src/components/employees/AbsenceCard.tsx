@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { getChatPath } from '@/domain/paths';
-import { getEmployeePath } from '@/domain/payroll';
+import { getChatPath, getEmployeePath } from '@/domain/paths';
 import type { AbsenceResponse } from '@/generated';
 import { joinParts } from '@/i18n/format';
 import { formatDateRange } from '@/i18n/payrollFormat';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { getEmployeePath } from '@/domain/payroll';
+import { getEmployeePath } from '@/domain/paths';
 import type { GapKind, PayrollGap } from '@/generated';
 import { describeGap } from '@/i18n/payrollFormat';
 import { useCurrentCompany } from '@/state/companies';

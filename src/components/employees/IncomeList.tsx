@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import type { CalendarDate } from '@/domain/dates';
-import { getEmployeePath } from '@/domain/payroll';
+import { getEmployeePath } from '@/domain/paths';
 import { formatMonth, joinParts } from '@/i18n/format';
 import { useRefreshPayroll } from '@/state/payroll/cache';
 import type { YearIncome } from '@/state/payroll/entries';

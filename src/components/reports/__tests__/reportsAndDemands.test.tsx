@@ -6,7 +6,8 @@ import { buildDemand, buildReport } from '@tests/builders/notices';
 import { createFakeFilePicker } from '@tests/fakes/files';
 import { fakeSocket } from '@tests/fakes/socket';
 import { buildPage, httpMock, listRequestBodies, matchPath } from '@tests/httpMock';
-import { fillField, pickDate, pressButton, renderApp, selectOption } from '@tests/renderApp';
+import { fillField, pickDate, pressButton, renderApp, selectOption, terminateApp } from '@tests/renderApp';
+import { UserStorage } from '@/storage/UserStorage';
 
 const REPORTS_PATH = `${COMPANY_PATH}/reports`;
 const DEMANDS_PATH = `${COMPANY_PATH}/demands`;
@@ -47,6 +48,18 @@ describe('reports', () => {
     expect(await screen.findByText('Nothing found')).toBeOnTheScreen();
   });
 
+  test('stores the list on the device, but not the results of a search', async () => {
+    httpMock.onGet(REPORTS_PATH).reply(200, buildPage([buildReport()]));
+    httpMock.onGet(`${REPORTS_PATH}?query=profit`).reply(200, buildPage([buildReport({ title: 'Profit tax' })]));
+    await renderApp(ARCHIVE_PATH);
+    await fillField('Search reports', 'profit');
+    await screen.findByText('Profit tax');
+    await terminateApp();
+
+    const storedText = JSON.stringify(await new UserStorage('user-owner').loadCache());
+    expect(storedText.match(/VAT return|Profit tax/g)).toEqual(['VAT return']);
+  });
+
   test('retracts a report after a confirmation', async () => {
     httpMock.onGet('/reports/report-1').reply(200, buildReport());
     httpMock.onDelete('/reports/report-1').reply(200, buildReport({ media: null }));
@@ -79,6 +92,15 @@ describe('demands', () => {
     await fakeSocket.receiveEvent('demand:update', buildDemand({ needsDocuments: true }));
     expect(await screen.findByText('We need documents from you.')).toBeOnTheScreen();
     expect(screen.queryByText('No action needed.')).not.toBeOnTheScreen();
+  });
+
+  test('opens offline from the query key that every release stores', async () => {
+    const queryKey = ['companies', 'company-1', 'demand', 'demand-1'];
+    await new UserStorage('user-owner').writeCacheEntry(JSON.stringify(queryKey), { queryKey, data: buildDemand() });
+    httpMock.onGet('/demands/demand-1').networkError();
+    await renderApp(`${DEMANDS_PATH}/demand-1`);
+
+    expect(await screen.findByText('Explain the rent expenses')).toBeOnTheScreen();
   });
 
   test('marks an open demand whose due date has passed', async () => {

@@ -6,7 +6,7 @@ import { LinkRow } from '@/components/common/LinkRow';
 import { PagedList } from '@/components/common/PagedList';
 import { PermissionGate } from '@/components/common/PermissionGate';
 import { Screen } from '@/components/common/Screen';
-import { getEmployeePath } from '@/domain/payroll';
+import { getEmployeePath } from '@/domain/paths';
 import { formatMoney, joinParts } from '@/i18n/format';
 import { useCurrentCompany } from '@/state/companies';
 import { useEmployees } from '@/state/payroll/employees';

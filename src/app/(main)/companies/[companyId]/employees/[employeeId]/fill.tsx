@@ -5,7 +5,7 @@ import { QueryView } from '@/components/common/QueryView';
 import { goBack, Screen } from '@/components/common/Screen';
 import { EmployeeLoader, type EmployeeProps } from '@/components/employees/EmployeeLoader';
 import { EntryRow } from '@/components/employees/EntryRow';
-import { getEmployeePath } from '@/domain/payroll';
+import { getEmployeePath } from '@/domain/paths';
 import { formatMonth } from '@/i18n/format';
 import { useFillFromSalary, useSalaryFillPreview } from '@/state/payroll/entries';
 import { ActionBar } from '@/ui/ActionBar';

@@ -6,7 +6,7 @@ import { goBack, Screen } from '@/components/common/Screen';
 import { AbsenceCard } from '@/components/employees/AbsenceCard';
 import { EmployeeLoader, type EmployeeProps } from '@/components/employees/EmployeeLoader';
 import { EmployeeSummary } from '@/components/employees/EmployeeSummary';
-import { getEmployeePath } from '@/domain/payroll';
+import { getEmployeePath } from '@/domain/paths';
 import { useCurrentCompany } from '@/state/companies';
 import { useRefreshPayroll } from '@/state/payroll/cache';
 import { useArchiveEmployee, useRestoreEmployee } from '@/state/payroll/employees';
