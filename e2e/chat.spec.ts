@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 
 import type { Page } from '@playwright/test';
 import { io } from 'socket.io-client';
@@ -17,7 +17,7 @@ const buildPdf = (sizeBytes: number) => ({
 
 const getStatus = (page: Page, status: string) => page.getByRole('button', { name: new RegExp(`, ${status}$`) });
 
-async function attachFile(page: Page, source: string, file: typeof PHOTO) {
+async function attachFile(page: Page, source: string, file: typeof PHOTO | string) {
   await pressButton(page, 'Attach files');
   await chooseFiles(getButton(page, source), file);
 }
@@ -71,7 +71,10 @@ test('a photo queued offline survives a restart and arrives once', async ({ comp
 test('a 25 MB PDF is rejected with the size limit, and the typed text stays', async ({ company, openApp }) => {
   const page = await openApp(company.identifiers.owner, `${company.path}/chat`);
   await getComposer(page).fill('The lease');
-  await attachFile(page, 'Files', buildPdf(25 * 1024 * 1024));
+  // Playwright takes many seconds to pass a buffer of this size to the browser.
+  const filePath = test.info().outputPath('scan.pdf');
+  writeFileSync(filePath, buildPdf(25 * 1024 * 1024).buffer);
+  await attachFile(page, 'Files', filePath);
   await expect(page.getByRole('alert')).toContainText('20 MB');
   await pressButton(page, 'Close');
   await expect(getComposer(page)).toHaveValue('The lease');
