@@ -81,7 +81,10 @@ export class ScreenRecorder {
 
 async function isDomStable(): Promise<boolean> {
   let hasChanged = false;
-  const observer = new MutationObserver(() => (hasChanged = true));
+  const observer = new MutationObserver((mutations) => {
+    // A spinner never stops.
+    hasChanged ||= mutations.some(({ target }) => !target.parentElement?.closest('[role=progressbar]'));
+  });
   observer.observe(document.body, { attributes: true, characterData: true, childList: true, subtree: true });
   await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
   observer.disconnect();

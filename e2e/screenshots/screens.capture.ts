@@ -37,6 +37,7 @@ for (const entry of ROUTES) {
     if (entry.hasQuery) await recorder.api.holdRequests();
     await loadScreen();
     if (entry.hasQuery) {
+      await expect(page.getByRole('progressbar').first()).toBeVisible();
       await recorder.captureState('loading');
       await recorder.api.failRequests();
       await captureLoadedState(recorder, 'error');
@@ -69,12 +70,17 @@ for (const entry of ROUTES) {
     await recorder.captureState('offline');
   });
 
-  if (empty) {
-    const tag = empty === 'newCompany' ? ['@newCompany'] : [];
-    test(`${route} without data`, { tag }, async ({ prepareScreen, emptyCompany }) => {
-      const newAccount = { identifier: emptyCompany.identifiers[entry.login as Role], companyId: emptyCompany.id };
-      const { recorder, loadScreen } = await prepareScreen(entry, empty === 'newCompany' ? newAccount : undefined);
-      if (empty !== 'newCompany') await recorder.api.serveEmptyPages(empty);
+  if (empty === 'newCompany') {
+    test(`${route} without data`, { tag: '@newCompany' }, async ({ prepareScreen, emptyCompany }) => {
+      const account = { identifier: emptyCompany.identifiers[entry.login as Role], companyId: emptyCompany.id };
+      const { recorder, loadScreen } = await prepareScreen(entry, account);
+      await loadScreen();
+      await captureLoadedState(recorder, 'empty');
+    });
+  } else if (empty) {
+    test(`${route} without data`, async ({ prepareScreen }) => {
+      const { recorder, loadScreen } = await prepareScreen(entry);
+      await recorder.api.serveEmptyPages(empty);
       await loadScreen();
       await captureLoadedState(recorder, 'empty');
     });
