@@ -18,6 +18,15 @@ export function ListSkeleton({ hasAmount }: { hasAmount?: boolean }) {
   );
 }
 
+/** A list whose rows have no icon. */
+export function TextListSkeleton() {
+  return (
+    <Skeleton style={styles.page}>
+      <TextRowBlocks />
+    </Skeleton>
+  );
+}
+
 /** A list among cards that have already loaded. */
 export function CardSkeleton() {
   return (

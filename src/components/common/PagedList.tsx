@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { loadNextPage, type PagedQuery } from '@/state/usePagedQuery';
@@ -14,6 +15,7 @@ interface PagedListProps<Item> extends Pick<
   'renderItem' | 'getSectionTitle' | 'header' | 'onRefresh'
 > {
   query: PagedQuery<Item>;
+  skeleton?: ReactNode;
   empty: ScreenNoticeProps;
   /** Whether a search or a filter is applied. An empty result then reads "Nothing found" instead of `empty`. */
   isFiltered?: boolean;
@@ -22,6 +24,7 @@ interface PagedListProps<Item> extends Pick<
 /** A paged query as a list, with every state, pull to refresh and loading on scroll. */
 export function PagedList<Item extends { id: string }>({
   query,
+  skeleton,
   empty,
   isFiltered,
   ...listProps
@@ -34,7 +37,7 @@ export function PagedList<Item extends { id: string }>({
   );
 
   return (
-    <QueryView query={query}>
+    <QueryView query={query} skeleton={skeleton}>
       {(items) =>
         items.length === 0 && !listProps.header ? (
           emptyNotice

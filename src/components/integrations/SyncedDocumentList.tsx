@@ -10,6 +10,7 @@ import { Badge } from '@/ui/Badge';
 import { ChipRow } from '@/ui/Chip';
 import { FigureRow } from '@/ui/FigureRow';
 import { FilterChip } from '@/ui/FilterChip';
+import { TextListSkeleton } from '@/ui/ScreenSkeletons';
 import { SearchField } from '@/ui/SearchField';
 import { Toolbar } from '@/ui/Toolbar';
 
@@ -43,6 +44,7 @@ export function SyncedDocumentList({ system }: { system: IntegrationSystem }) {
       </Toolbar>
       <PagedList
         query={documentsQuery}
+        skeleton={<TextListSkeleton />}
         renderItem={(document) => <SyncedDocumentRow document={document} />}
         getSectionTitle={(document) => formatMonth(document.documentDate)}
         isFiltered={query !== '' || type !== null}

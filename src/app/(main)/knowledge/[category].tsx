@@ -10,6 +10,7 @@ import { NewArticleButton } from '@/components/knowledge/ManagerActions';
 import type { ArticleCategory, ArticleResponse } from '@/generated';
 import { useArticles } from '@/state/articles';
 import { CardList } from '@/ui/CardList';
+import { TextListSkeleton } from '@/ui/ScreenSkeletons';
 
 export default function CategoryScreen() {
   const { t } = useTranslation();
@@ -37,7 +38,9 @@ export default function CategoryScreen() {
       subtitle={t('common.tabs.knowledge')}
       actions={<NewArticleButton />}
     >
-      <QueryView query={articlesQuery}>{renderArticles}</QueryView>
+      <QueryView query={articlesQuery} skeleton={<TextListSkeleton />}>
+        {renderArticles}
+      </QueryView>
     </Screen>
   );
 }

@@ -9,6 +9,7 @@ import { hasPermission } from '@/domain/permissions';
 import { useCurrentCompany } from '@/state/companies';
 import { useDemands } from '@/state/demands';
 import { HeaderButton } from '@/ui/Header';
+import { TextListSkeleton } from '@/ui/ScreenSkeletons';
 
 export default function DemandsScreen() {
   const { t } = useTranslation();
@@ -25,6 +26,7 @@ export default function DemandsScreen() {
     >
       <PagedList
         query={demandsQuery}
+        skeleton={<TextListSkeleton />}
         renderItem={(demand) => <DemandCard isListRow demand={demand} />}
         getSectionTitle={({ state }) => t(state === 'closed' ? 'demands.closedSection' : 'demands.openSection')}
         empty={{

@@ -11,6 +11,7 @@ import { useDeleteTeamNote, useTeamNotes } from '@/state/teamNotes';
 import { Banner } from '@/ui/Banner';
 import { ConfirmSheet } from '@/ui/ConfirmSheet';
 import { HeaderButton } from '@/ui/Header';
+import { TextListSkeleton } from '@/ui/ScreenSkeletons';
 import { useSheet } from '@/ui/useSheet';
 
 export default function TeamNotesScreen() {
@@ -36,6 +37,7 @@ export default function TeamNotesScreen() {
     >
       <PagedList
         query={query}
+        skeleton={<TextListSkeleton />}
         header={query.data?.length ? <Banner icon="confidential" text={t('staff.notes.privacy')} /> : null}
         empty={{
           icon: 'notes',

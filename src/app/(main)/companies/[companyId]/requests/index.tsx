@@ -13,6 +13,7 @@ import { useDocumentRequests } from '@/state/documentRequests';
 import { ChipRow } from '@/ui/Chip';
 import { FilterChip } from '@/ui/FilterChip';
 import { HeaderButton } from '@/ui/Header';
+import { TextListSkeleton } from '@/ui/ScreenSkeletons';
 import { Toolbar } from '@/ui/Toolbar';
 
 const STATES: RequestState[] = ['open', 'returned', 'answered', 'closed', 'cancelled'];
@@ -45,6 +46,7 @@ export default function RequestsScreen() {
       </Toolbar>
       <PagedList
         query={query}
+        skeleton={<TextListSkeleton />}
         getSectionTitle={(request) => formatMonth(request.month)}
         renderItem={(request) => <RequestRow request={request} />}
         isFiltered={state !== null}
