@@ -31,7 +31,7 @@ export function NameForm({ onSaved, ...screenProps }: NameFormProps) {
     <FormScreen {...screenProps} form={form} onSubmit={(values) => updateProfile(values).then(onSaved)}>
       <Card>
         <View style={styles.avatar}>
-          <UserAvatar user={{ ...profile, displayName: typedName }} tone="info" size={88} />
+          <UserAvatar user={{ ...profile, displayName: typedName }} role={profile.staffRole} tone="info" size={88} />
         </View>
         <TextField
           form={form}

@@ -27,7 +27,7 @@ export function PhotoCard() {
 
   return (
     <Card style={styles.card}>
-      <UserAvatar user={profile} role={profile.staffRole} size={88} />
+      <UserAvatar user={profile} role={profile.staffRole} tone="info" size={88} />
       <View>
         {profile.displayName !== '' && (
           <Text variant="sheetTitle" align="center">
