@@ -1,6 +1,6 @@
 import type { Page, Request, Route } from '@playwright/test';
 
-import { API_URL } from '../support/environment';
+import { API_URL, RETRY_OPTIONS } from '../support/environment';
 import { replaceWithExtreme } from './sampleData';
 
 /** The requests of the layouts, which must succeed before any screen renders. */
@@ -63,7 +63,7 @@ export class ApiInterceptor {
 
   async serveExtremes(): Promise<void> {
     await this.page.route(`${API_URL}/**`, async (route) => {
-      const response = await route.fetch();
+      const response = await route.fetch(RETRY_OPTIONS);
       const hasJsonBody = response.status() === 200 && response.headers()['content-type'] === 'application/json';
       if (!hasJsonBody) return route.fulfill({ response });
       return route.fulfill({ response, json: JSON.parse(await response.text(), replaceWithExtreme) });

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { Role } from '@/generated';
 
-import { API_URL } from '../support/environment';
+import { API_URL, RETRY_OPTIONS } from '../support/environment';
 import { buildLocalStorage, test as base } from '../support/fixtures';
 import type { RouteEntry } from './routes';
 import { COFFEE_SHOP_ID, IDENTIFIERS, PENDING_COMPANY_ID, resolvePath } from './sampleData';
@@ -32,7 +32,10 @@ interface Fixtures {
 export const test = base.extend<Fixtures, { workerPage: Page; emptyCompany: EmptyCompany }>({
   emptyCompany: [
     async ({ workerPage }, provide) => {
-      const response = await workerPage.request.post(`${API_URL}/dev/companies`, { failOnStatusCode: true });
+      const response = await workerPage.request.post(`${API_URL}/dev/companies`, {
+        ...RETRY_OPTIONS,
+        failOnStatusCode: true,
+      });
       await provide(await response.json());
     },
     { scope: 'worker' },

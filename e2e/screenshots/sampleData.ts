@@ -1,5 +1,6 @@
 import type { APIRequestContext } from '@playwright/test';
 
+import { RETRY_OPTIONS } from '../support/environment';
 import type { Login } from './routes';
 
 export const IDENTIFIERS: Record<Login, string> = {
@@ -44,7 +45,7 @@ export async function resolvePath(api: APIRequestContext, template: string, comp
     let value = FIXED_PARAMS[name!];
     if (!value) {
       const { listPath, field = 'id' } = LISTED_PARAMS[name!]!;
-      const response = await api.get(await resolvePath(api, listPath, companyId));
+      const response = await api.get(await resolvePath(api, listPath, companyId), RETRY_OPTIONS);
       value = String((await response.json()).items[0][field]);
     }
     resolvedPath = resolvedPath.replace(placeholder, value);

@@ -6,6 +6,9 @@ export const APP_PORT = API_PORT + 1;
 export const API_URL = `http://127.0.0.1:${API_PORT}`;
 export const APP_URL = `http://127.0.0.1:${APP_PORT}`;
 
+/** Repeats a request after ECONNRESET, which occurs when the server closes an idle connection as it is reused. */
+export const RETRY_OPTIONS = { maxRetries: 2 };
+
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 export function findChromium(): string {

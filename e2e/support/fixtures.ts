@@ -3,7 +3,7 @@ import { type APIRequestContext, type BrowserContextOptions, type Page, test as 
 import type { Role, VerifyResponse } from '@/generated';
 
 import { API_URL_KEY, TOKEN_KEY } from '../../dev/browser/storageKeys';
-import { API_URL, APP_URL } from './environment';
+import { API_URL, APP_URL, RETRY_OPTIONS } from './environment';
 
 export { expect } from '@playwright/test';
 
@@ -17,7 +17,10 @@ interface Fixtures {
 }
 
 async function createSession(request: APIRequestContext, identifier: string): Promise<VerifyResponse> {
-  const response = await request.post(`${API_URL}/dev/sessions/${identifier}`, { failOnStatusCode: true });
+  const response = await request.post(`${API_URL}/dev/sessions/${identifier}`, {
+    ...RETRY_OPTIONS,
+    failOnStatusCode: true,
+  });
   return response.json();
 }
 
@@ -33,7 +36,9 @@ export async function buildLocalStorage(request: APIRequestContext, identifier: 
 
 export const test = base.extend<Fixtures>({
   company: async ({ request }, provide) => {
-    const company = await (await request.post(`${API_URL}/dev/companies`, { failOnStatusCode: true })).json();
+    const company = await (
+      await request.post(`${API_URL}/dev/companies`, { ...RETRY_OPTIONS, failOnStatusCode: true })
+    ).json();
     await provide({ ...company, path: `/companies/${company.id}` });
   },
 
