@@ -26,6 +26,8 @@ export function DateRangeFields<Values extends DateRange, Output>({
     field: { value: endDate },
     fieldState: { error },
   } = useController({ control, name: endName });
+  // The text of a range error needs the width of both fields.
+  const isRangeError = Boolean(error && endDate);
 
   useEffect(() => {
     if (startDate && endDate) void trigger(endName);
@@ -40,10 +42,10 @@ export function DateRangeFields<Values extends DateRange, Output>({
           name={endName}
           label={t('bot.fields.endDate')}
           minDate={startDate || undefined}
-          isErrorHidden
+          isErrorHidden={isRangeError}
         />
       </FieldPair>
-      {error && <ErrorText>{error.message}</ErrorText>}
+      {isRangeError && <ErrorText>{error?.message}</ErrorText>}
     </View>
   );
 }
