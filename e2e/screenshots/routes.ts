@@ -16,6 +16,8 @@ export interface RouteEntry {
   hasValidation?: boolean;
   /** Whether the screen is also captured with the longest names and the largest amounts. */
   hasExtremes?: boolean;
+  /** Whether the screen shows a PDF, which is drawn some time after its download. */
+  hasPdf?: boolean;
   /** The label of the button that opens each sheet. */
   sheets?: Record<string, (texts: typeof en) => string>;
 }
@@ -95,7 +97,7 @@ export const ROUTES: RouteEntry[] = [
   { route: `${COMPANY}/demands`, login: 'tax', ...LIST },
   { route: `${COMPANY}/demands/[demandId]`, login: 'tax', ...QUERY },
   { route: `${COMPANY}/demands/new`, login: 'tax', ...FORM },
-  { route: `${COMPANY}/reports/[reportId]`, login: 'owner', ...QUERY },
+  { route: `${COMPANY}/reports/[reportId]`, login: 'owner', ...QUERY, hasPdf: true },
   { route: `${COMPANY}/reports/new`, login: 'tax', ...FORM },
   { route: '/notifications', login: 'owner', ...LIST },
   { route: '/notifications/settings', login: 'owner', ...QUERY },

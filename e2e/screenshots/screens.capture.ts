@@ -44,6 +44,7 @@ for (const entry of ROUTES) {
       await recorder.api.restoreRequests();
     }
     await expect(page.getByText(getTexts().common.loadFailed)).toHaveCount(0);
+    if (entry.hasPdf) await expect(page.locator('canvas').first()).toBeVisible();
     await captureLoadedState(recorder, 'data');
 
     for (const [name, getLabel] of Object.entries(entry.sheets ?? {})) {
