@@ -34,26 +34,29 @@ export function EmployeeField<Values extends FieldValues, Output>(props: Employe
 export function EmployeeListField<Values extends FieldValues, Output>(props: EmployeeFieldProps<Values, Output>) {
   const { form, name, employees } = props;
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control: form.control, name });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control: form.control, name });
   const sheet = useSheet();
   const label = t('bot.fields.employees');
-  const selectedIds: string[] = field.value;
+  const selectedIds: string[] = value;
   const selected = employees.filter(({ id }) => selectedIds.includes(id));
   const areAllSelected = selected.length === employees.length;
   const text = selected.length > 1 ? t('bot.employeeCount', { count: selected.length }) : selected[0]?.fullName;
 
   const toggleEmployee = (id: string) =>
-    field.onChange(selectedIds.includes(id) ? selectedIds.filter((otherId) => otherId !== id) : [...selectedIds, id]);
+    onChange(selectedIds.includes(id) ? selectedIds.filter((otherId) => otherId !== id) : [...selectedIds, id]);
 
   return (
-    <FieldFrame label={label} error={fieldState.error?.message}>
+    <FieldFrame ref={ref} label={label} error={fieldState.error?.message}>
       <PickerBox label={label} text={text} icon="expand" hasError={fieldState.invalid} sheet={sheet} />
       <Sheet sheet={sheet} title={label}>
         <View>
           <CheckboxRow
             title={t('bot.fields.allEmployees')}
             isChecked={areAllSelected}
-            onPress={() => field.onChange(areAllSelected ? [] : employees.map(({ id }) => id))}
+            onPress={() => onChange(areAllSelected ? [] : employees.map(({ id }) => id))}
           />
           {employees.map(({ id, fullName, position }) => (
             <CheckboxRow

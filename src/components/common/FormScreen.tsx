@@ -1,11 +1,12 @@
 import { type PropsWithChildren, useState } from 'react';
 import { type FieldValues, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsPreparingFiles } from '@/components/files/useFilePicker';
 import { ActionBar } from '@/ui/ActionBar';
+import { FormScrollView } from '@/ui/form/FormScrollView';
 import { SubmitButton, type SubmitProps } from '@/ui/form/SubmitButton';
 import { spacing } from '@/ui/theme';
 
@@ -31,13 +32,7 @@ export function FormScreen<Values extends FieldValues, Output>(
 
   return (
     <Screen offlineText={t('common.offlineForm')} {...screenProps}>
-      <KeyboardAwareScrollView
-        bottomOffset={barHeight + spacing.xl}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ gap: spacing.md, padding: spacing.md }}
-      >
-        {children}
-      </KeyboardAwareScrollView>
+      <FormScrollView bottomOffset={barHeight + spacing.xl}>{children}</FormScrollView>
       <KeyboardStickyView
         offset={{ opened: insets.bottom }}
         onLayout={(event) => setBarHeight(event.nativeEvent.layout.height)}

@@ -29,13 +29,16 @@ interface FileFieldProps<Values extends FieldValues, Output> extends FieldProps<
 export function FileField<Values extends FieldValues, Output>(props: FileFieldProps<Values, Output>) {
   const { form, name, accept, progress = null, ...frameProps } = props;
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control: form.control, name });
-  const picker = useFilePicker({ accept, maxCount: 1, onPick: ([pickedFile]) => field.onChange(pickedFile) });
-  const file = field.value as LocalFile | null;
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control: form.control, name });
+  const picker = useFilePicker({ accept, maxCount: 1, onPick: ([pickedFile]) => onChange(pickedFile) });
+  const file = value as LocalFile | null;
   const isUploading = progress !== null;
 
   return (
-    <FieldFrame {...frameProps} error={fieldState.error?.message}>
+    <FieldFrame ref={ref} {...frameProps} error={fieldState.error?.message}>
       {file ? (
         <Row
           leading={<Thumbnail uri={file.uri} mime={file.mime} />}
@@ -43,12 +46,7 @@ export function FileField<Values extends FieldValues, Output>(props: FileFieldPr
           subtitle={isUploading ? t('files.uploading', { percent: Math.round(progress * 100) }) : describeFile(file)}
           subtitleColor={isUploading ? 'info' : undefined}
           trailing={
-            <IconButton
-              icon="close"
-              label={t('files.remove')}
-              disabled={isUploading}
-              onPress={() => field.onChange(null)}
-            />
+            <IconButton icon="close" label={t('files.remove')} disabled={isUploading} onPress={() => onChange(null)} />
           }
         />
       ) : (

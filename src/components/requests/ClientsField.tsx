@@ -23,17 +23,20 @@ const MAX_NAMED_CLIENT_COUNT = 3;
 
 export function ClientsField({ form }: { form: UseFormReturn<RequestInput, unknown, RequestOutput> }) {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control: form.control, name: 'companies' });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control: form.control, name: 'companies' });
   const sheet = useSheet();
   const label = t('requests.form.clients');
-  const count = field.value.length;
+  const count = value.length;
   const countText = t('requests.form.clientCount', { count });
-  const text = count > MAX_NAMED_CLIENT_COUNT ? countText : field.value.map(({ name }) => name).join(', ');
+  const text = count > MAX_NAMED_CLIENT_COUNT ? countText : value.map(({ name }) => name).join(', ');
   return (
-    <FieldFrame label={label} error={fieldState.error?.message}>
+    <FieldFrame ref={ref} label={label} error={fieldState.error?.message}>
       <PickerBox label={label} text={text || undefined} icon="expand" hasError={fieldState.invalid} sheet={sheet} />
       <Sheet sheet={sheet} title={label} subtitle={countText}>
-        <ClientChecklist selected={field.value} onChange={field.onChange} />
+        <ClientChecklist selected={value} onChange={onChange} />
         <Button label={t('common.done')} onPress={sheet.close} />
       </Sheet>
     </FieldFrame>

@@ -13,11 +13,14 @@ interface ChoiceFieldProps<Values extends FieldValues, Output> extends FieldProp
 /** Pills, for up to four options. */
 export function ChoiceField<Values extends FieldValues, Output>(props: ChoiceFieldProps<Values, Output>) {
   const { form, name, options, ...frameProps } = props;
-  const { field, fieldState } = useController({ control: form.control, name });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control: form.control, name });
   return (
-    <FieldFrame {...frameProps} error={fieldState.error?.message}>
+    <FieldFrame ref={ref} {...frameProps} error={fieldState.error?.message}>
       <ChipGroup role="radiogroup" aria-label={props.label}>
-        <RadioChips options={options} value={field.value} onChange={field.onChange} />
+        <RadioChips options={options} value={value} onChange={onChange} />
       </ChipGroup>
     </FieldFrame>
   );
@@ -26,18 +29,21 @@ export function ChoiceField<Values extends FieldValues, Output>(props: ChoiceFie
 /** A box that opens a sheet, for longer lists of options. */
 export function SelectField<Values extends FieldValues, Output>(props: ChoiceFieldProps<Values, Output>) {
   const { form, name, options, ...frameProps } = props;
-  const { field, fieldState } = useController({ control: form.control, name });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control: form.control, name });
   const sheet = useSheet();
-  const selected = options.find((option) => option.value === field.value);
+  const selected = options.find((option) => option.value === value);
   return (
-    <FieldFrame {...frameProps} error={fieldState.error?.message}>
+    <FieldFrame ref={ref} {...frameProps} error={fieldState.error?.message}>
       <PickerBox label={props.label} text={selected?.label} icon="expand" hasError={fieldState.invalid} sheet={sheet} />
       <OptionSheet
         sheet={sheet}
         title={props.label}
         options={options}
         value={selected?.value ?? null}
-        onChange={field.onChange}
+        onChange={onChange}
       />
     </FieldFrame>
   );

@@ -26,28 +26,24 @@ export function DateField<Values extends FieldValues, Output>(props: DateFieldPr
   const { form, name, minDate, maxDate, isClearable, defaultDate, isErrorHidden, ...frameProps } = props;
   const { label } = frameProps;
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control: form.control, name });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control: form.control, name });
   const sheet = useSheet();
-  const date: CalendarDate = field.value || (defaultDate ?? '');
+  const date: CalendarDate = value || (defaultDate ?? '');
   const text = date ? formatFullDate(date) : undefined;
 
   return (
-    <FieldFrame {...frameProps} error={isErrorHidden ? undefined : fieldState.error?.message}>
+    <FieldFrame ref={ref} {...frameProps} error={isErrorHidden ? undefined : fieldState.error?.message}>
       <View style={styles.line}>
         <View style={styles.box}>
           <PickerBox label={label} text={text} icon="calendar" hasError={fieldState.invalid} sheet={sheet} />
         </View>
         {isClearable && date ? (
-          <IconButton icon="close" label={`${t('common.clear')}, ${label}`} onPress={() => field.onChange('')} />
+          <IconButton icon="close" label={`${t('common.clear')}, ${label}`} onPress={() => onChange('')} />
         ) : null}
-        <DateSheet
-          sheet={sheet}
-          label={label}
-          value={date}
-          minDate={minDate}
-          maxDate={maxDate}
-          onChange={field.onChange}
-        />
+        <DateSheet sheet={sheet} label={label} value={date} minDate={minDate} maxDate={maxDate} onChange={onChange} />
       </View>
     </FieldFrame>
   );
