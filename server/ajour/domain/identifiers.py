@@ -8,6 +8,7 @@ from email_validator import EmailNotValidError, validate_email
 from ajour.domain.errors import InvalidInputError
 
 DEFAULT_PHONE_REGION = "RU"
+HIDDEN_IDENTIFIER = "•••"
 
 
 def is_email(identifier: str) -> bool:
@@ -27,6 +28,8 @@ def normalize_identifier(text: str) -> str:
 
 def mask_identifier(identifier: str) -> str:
     """Keep enough of a normalized `identifier` to recognize it: +7•••6789, a•••@example.com."""
+    if identifier == HIDDEN_IDENTIFIER:
+        return identifier
     if is_email(identifier):
         return f"{identifier[0]}•••@{identifier.rpartition('@')[2]}"
     return f"{identifier[:2]}•••{identifier[-4:]}"

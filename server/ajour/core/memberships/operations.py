@@ -11,7 +11,7 @@ from ajour.core.memberships.changes import get_managing_permission, lock_company
 from ajour.db.companies import Membership
 from ajour.db.users import User
 from ajour.domain.errors import NotFoundError
-from ajour.domain.identifiers import mask_identifier, normalize_identifier
+from ajour.domain.identifiers import HIDDEN_IDENTIFIER, normalize_identifier
 from ajour.domain.roles import CLIENT_ROLES
 from ajour.schemas.memberships import MembershipCreate
 
@@ -35,12 +35,12 @@ async def delete_membership(session: AsyncSession, membership_id: UUID, actor: U
 async def resolve_user(
     session: AsyncSession, request: MembershipCreate, actor: User, *, now: datetime
 ) -> tuple[User, str]:
-    """Return the user that `request` names, and as much of their identifier as `actor` may see."""
+    """Return the user that `request` names, and the identifier to show: only one that `actor` entered."""
     if request.identifier is not None:
         identifier = normalize_identifier(request.identifier)
         get_user = get_or_create_invitee if request.role in CLIENT_ROLES else get_or_create_user
         return await get_user(session, identifier, language=actor.language, now=now), identifier
     user = await session.get(User, request.user_id)
-    if user is None or not (stored_identifier := user.placeholder_identifier or user.auth_id):
+    if user is None or not (user.placeholder_identifier or user.auth_id):
         raise NotFoundError("not_found", f"user_id={request.user_id} not found")
-    return user, mask_identifier(stored_identifier)
+    return user, HIDDEN_IDENTIFIER

@@ -42,6 +42,12 @@ async def test_activity_log_does_not_reveal_an_invited_account(api, company, own
     assert invited_user.display_name not in response.text
 
 
+async def test_invitation_by_user_id_reveals_no_part_of_an_identifier(api, factory, company, owner):
+    user = await factory.create_user(phone=PHONE, email="anna@example.com")
+    contact = (await post_membership(api(owner), company, "employee", userId=str(user.id))).json()["user"]
+    assert (contact["phone"], contact["email"]) == ("•••", None)
+
+
 async def test_opening_the_company_accepts_the_invitation(api, company, owner, invited_user):
     await api(invited_user).get(f"/companies/{company.id}")
     member = await get_listed_member(api(owner), company, invited_user)
