@@ -1,5 +1,7 @@
 """Whole-database operations. Each is one statement, so foreign keys are checked after every table has changed."""
 
+from contextlib import asynccontextmanager
+
 from sqlalchemy import delete, select, text
 
 from ajour.db.base import Base
@@ -19,11 +21,17 @@ RESTORE_CTES = repeat_for_tables(
 )
 
 
-async def delete_all_rows(engine):
+@asynccontextmanager
+async def begin_without_trigger(engine, table_name, trigger_name):
     async with engine.begin() as connection:
-        await connection.execute(text("ALTER TABLE activity_entries DISABLE TRIGGER append_only"))
+        await connection.execute(text(f"ALTER TABLE {table_name} DISABLE TRIGGER {trigger_name}"))
+        yield connection
+        await connection.execute(text(f"ALTER TABLE {table_name} ENABLE TRIGGER {trigger_name}"))
+
+
+async def delete_all_rows(engine):
+    async with begin_without_trigger(engine, "activity_entries", "append_only") as connection:
         await connection.execute(DELETE_STATEMENT)
-        await connection.execute(text("ALTER TABLE activity_entries ENABLE TRIGGER append_only"))
 
 
 async def take_snapshot(engine):
@@ -36,5 +44,6 @@ async def restore_snapshot(engine, snapshot):
     if await take_snapshot(engine) == snapshot:
         return
     await delete_all_rows(engine)
-    async with engine.begin() as connection:
+    # The trigger reads the attachment's message and file, which the same statement may not have inserted yet.
+    async with begin_without_trigger(engine, "attachments", "set_search_text") as connection:
         await connection.execute(text(f"WITH {RESTORE_CTES} SELECT 1"), snapshot)
