@@ -16,7 +16,6 @@ from sqlalchemy import (
     bindparam,
     case,
     column,
-    exists,
     func,
     select,
     true,
@@ -138,19 +137,18 @@ def select_candidates(client_filter: ColumnElement[bool], cursor: str, limit: in
     can_apply = has_statuses & (clients.c.created_at < DEADLINES.c.created_before)
     # The first comparison spares building most of the ids.
     is_after_cursor = (DEADLINES.c.due_date.collate("C") > cursor) | (build_entry_id(clients.c.id) > cursor)
-    is_filed = exists().where(
+    filer_ids = select(Report.company_id).where(
         Report.form == DEADLINES.c.form,
         Report.period == any_(DEADLINES.c.period_aliases),
-        Report.company_id == clients.c.id,
         Report.retracted_at.is_(None),
     )
     company_ids = (
         select(clients.c.id)
-        # PostgreSQL expects so many conditions to match almost nothing, and would look up each client's report
-        # separately. coalesce() hides that estimate.
-        .where(func.coalesce(can_apply & is_after_cursor, False), ~is_filed.correlate_except(Report))
+        .where(can_apply, is_after_cursor)
         .correlate(DEADLINES)
-        .order_by(clients.c.id)
+        # EXCEPT reads a deadline's reports once. NOT EXISTS can get a plan that looks up each client's separately.
+        .except_(filer_ids.correlate(DEADLINES))
+        .order_by("id")
         .limit(limit)
         .lateral()
     )
