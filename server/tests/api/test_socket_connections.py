@@ -145,6 +145,15 @@ async def test_closed_socket_leaves_its_rooms_when_the_database_fails(connect_so
     assert publisher.socket_server.rooms(sid) == []
 
 
+async def test_closing_sockets_do_not_exhaust_the_connection_pool(api, connect_socket, services, database, owner):
+    sockets = [await connect_socket(owner) for _ in range(2 * services.engine.pool.size())]
+    async with services.engine.begin() as connection:
+        await connection.exec_driver_sql("LOCK TABLE socket_connections")
+        await asyncio.gather(*(socket.disconnect() for socket in sockets))
+        await database.wait_for_blocked_query()
+        assert (await api(owner).get("/me")).status_code == 200
+
+
 async def test_cleanup_deletes_only_expired_connections(services, database, clock, owner):
     await database.add_row(SocketConnection(sid="crashed", user_id=owner.id, expires_at=clock.now))
     await database.add_row(SocketConnection(sid="open", user_id=owner.id, expires_at=clock.now + CONNECTION_LIFETIME))

@@ -1,5 +1,7 @@
 """Authenticates a socket and joins it to the rooms of its user."""
 
+import asyncio
+
 import socketio
 import structlog
 from sqlalchemy import select
@@ -20,6 +22,9 @@ logger = structlog.get_logger()
 
 
 def register_connection_handlers(server: socketio.AsyncServer, services: Services) -> None:
+    # After each disconnect python-socketio scans every room. Thousands at once would block all requests for seconds.
+    disconnect_lock = asyncio.Lock()
+
     async def handle_connect(sid: str, _environ: object, auth: object = None) -> None:
         token = str(auth.get("token", "")) if isinstance(auth, dict) else ""
         await server.enter_room(sid, CONNECTING_ROOM)
@@ -41,7 +46,7 @@ def register_connection_handlers(server: socketio.AsyncServer, services: Service
         if reason == server.reason.SERVER_DISCONNECT:
             return
         try:
-            async with services.open_session() as session:
+            async with disconnect_lock, services.open_session() as session:
                 await delete_connection(session, sid)
                 await session.commit()
         except Exception as error:
