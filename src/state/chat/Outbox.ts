@@ -51,17 +51,16 @@ export class Outbox {
   private readonly attempts = new Map<string, { clientTempId: string; controller: AbortController }>();
   private readonly retryTimers = new Map<string, ReturnType<typeof setTimeout>>();
   private isRunning = false;
+  private areEntriesLoaded = false;
 
   constructor(private readonly dependencies: OutboxDependencies) {}
 
   /** Loads the stored entries and sends whenever the socket is connected. Returns the function that stops. */
   startSending(): () => void {
-    const { socket, storage } = this.dependencies;
     this.isRunning = true;
-    const unsubscribe = socket.subscribe('connect', () => this.resumeSending());
+    const unsubscribe = this.dependencies.socket.subscribe('connect', () => this.resumeSending());
     void this.storageQueue.runOperation(async () => {
-      const entries = await storage.listRecords<OutboxEntry>(RECORD_PREFIX);
-      this.store.setState({ entries: entries.sort((first, second) => first.sequenceNumber - second.sequenceNumber) });
+      await this.loadEntries();
       this.resumeSending();
     });
     return () => {
@@ -77,6 +76,8 @@ export class Outbox {
   enqueueMessage({ files = [], docType = null, quote = null, ...fields }: OutgoingMessage): Promise<void> {
     const { createId, getTime, storage } = this.dependencies;
     return this.storageQueue.runOperation(async () => {
+      // The sequence number must follow those of the stored entries, even before startSending.
+      if (!this.areEntriesLoaded) await this.loadEntries();
       const entry: OutboxEntry = {
         sequenceNumber: (this.entries.at(-1)?.sequenceNumber ?? 0) + 1,
         queuedAt: new Date(getTime()).toISOString(),
@@ -142,6 +143,12 @@ export class Outbox {
 
   private get entries(): OutboxEntry[] {
     return this.store.getState().entries;
+  }
+
+  private async loadEntries(): Promise<void> {
+    const entries = await this.dependencies.storage.listRecords<OutboxEntry>(RECORD_PREFIX);
+    this.store.setState({ entries: entries.sort((first, second) => first.sequenceNumber - second.sequenceNumber) });
+    this.areEntriesLoaded = true;
   }
 
   private findEntry(clientTempId: string): OutboxEntry | undefined {

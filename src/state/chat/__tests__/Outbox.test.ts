@@ -25,8 +25,8 @@ const buildError = (code: string, status?: number) => new AppError({ code, messa
 const flushPromises = () => jest.advanceTimersByTimeAsync(0);
 const listSentBodies = () => onSent.mock.calls.map(([message]) => message.body);
 
-/** Starts the app's outbox on a device whose storage and files outlive it. */
-async function startOutbox({ isConnected = true, userId = 'user-1' } = {}) {
+/** Creates the app's outbox on a device whose storage and files outlive it. */
+function createOutbox({ isConnected = true, userId = 'user-1' } = {}) {
   const socket = { isConnected, sendEvent, subscribe: jest.fn().mockReturnValue(jest.fn()) };
   const storage = new UserStorage(userId);
   const outbox = new Outbox({
@@ -39,6 +39,11 @@ async function startOutbox({ isConnected = true, userId = 'user-1' } = {}) {
     getTime: Date.now,
     getRandom: () => 0,
   });
+  return { outbox, socket, storage };
+}
+
+async function startOutbox(options: Parameters<typeof createOutbox>[0] = {}) {
+  const { outbox, socket, storage } = createOutbox(options);
   const stopOutbox = outbox.startSending();
   await flushPromises();
   return {
@@ -115,6 +120,18 @@ test('keeps the order across a retry and a restart, and skips a refused message'
   const { listEntries } = await startOutbox();
   expect(listSentBodies()).toEqual(['A', 'C']);
   expect(listEntries()).toMatchObject([{ request: { body: 'Refused' }, error: { code: 'invalid_input' } }]);
+});
+
+test('puts a message that is queued before the start behind the stored ones', async () => {
+  const firstRun = await startOutbox({ isConnected: false });
+  await firstRun.enqueueMessage('A');
+  await firstRun.enqueueMessage('B');
+  firstRun.stopOutbox();
+  const { outbox } = createOutbox();
+  await outbox.enqueueMessage({ companyId: COMPANY_ID, body: 'C' });
+  outbox.startSending();
+  await flushPromises();
+  expect(listSentBodies()).toEqual(['A', 'B', 'C']);
 });
 
 test('resends a refused message only on Retry', async () => {
