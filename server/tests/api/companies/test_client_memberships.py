@@ -48,6 +48,13 @@ async def test_invitation_by_user_id_reveals_no_part_of_an_identifier(api, facto
     assert (contact["phone"], contact["email"]) == ("•••", None)
 
 
+async def test_activity_log_has_no_identifier_for_an_invitation_by_user_id(api, factory, company, owner):
+    user = await factory.create_user(phone=PHONE)
+    await post_membership(api(owner), company, "employee", userId=str(user.id))
+    entries = (await api(owner).get(f"/companies/{company.id}/activity")).json()["items"]
+    assert entries[0]["subject"] == "•••"
+
+
 async def test_opening_the_company_accepts_the_invitation(api, company, owner, invited_user):
     await api(invited_user).get(f"/companies/{company.id}")
     member = await get_listed_member(api(owner), company, invited_user)
