@@ -154,6 +154,16 @@ async def test_closing_sockets_do_not_exhaust_the_connection_pool(api, connect_s
         assert (await api(owner).get("/me")).status_code == 200
 
 
+async def test_disconnect_packet_leaves_the_rooms_before_the_database_answers(connect_socket, services, owner):
+    socket = await connect_socket(owner)
+    sid = socket.get_sid()
+    async with services.engine.begin() as connection:
+        await connection.exec_driver_sql("LOCK TABLE socket_connections")
+        await socket.eio.send(str(socketio.packet.DISCONNECT))  # The transport stays open.
+        await wait_until(lambda: sid not in services.publisher.list_local_sids())
+        assert services.publisher.socket_server.rooms(sid) == []
+
+
 async def test_cleanup_deletes_only_expired_connections(services, database, clock, owner):
     await database.add_row(SocketConnection(sid="crashed", user_id=owner.id, expires_at=clock.now))
     await database.add_row(SocketConnection(sid="open", user_id=owner.id, expires_at=clock.now + CONNECTION_LIFETIME))

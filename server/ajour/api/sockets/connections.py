@@ -43,8 +43,13 @@ def register_connection_handlers(server: socketio.AsyncServer, services: Service
 
     async def handle_disconnect(sid: str, reason: str) -> None:
         """The socket stays in its rooms until this returns, and for good if this raises."""
-        if reason == server.reason.SERVER_DISCONNECT:
-            return
+        if reason == server.reason.CLIENT_DISCONNECT:
+            # Its transport may still be open, and a revocation cannot remove a disconnecting socket from its rooms.
+            server.start_background_task(record_disconnection, sid)
+        elif reason != server.reason.SERVER_DISCONNECT:
+            await record_disconnection(sid)
+
+    async def record_disconnection(sid: str) -> None:
         try:
             async with disconnect_lock, services.open_session() as session:
                 await delete_connection(session, sid)
